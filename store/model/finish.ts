@@ -1,0 +1,87 @@
+import { CARBON_FLOOR_PCT, oxygenFor } from './blow';
+import type { Plant } from './charge';
+import { COOLANT_DECIMALS, oreCeiling } from './coolant';
+import { GRADES, type Bath } from './grades';
+import { targetOf, type HeatPlan } from './heat-plan';
+import { modelOf, type ModelChoice } from './models';
+import { round, roundDown } from './precision';
+import { solve } from './solve';
+import { OVER_OXIDISED_PCT } from './warnings';
+
+/** [°C] About what a dip thermocouple can tell apart. */
+const ON_TARGET_C = 5;
+
+/** What is left to do from a sample, and where the heat then ends. */
+export interface Finish {
+  /** Extra oxygen [Nm³] and ore [t]. Both are 0 for a heat on target. */
+  o2Volume: number;
+  ore: number;
+  seconds: number;
+  predC: number;
+  predT: number;
+  /** Set if the temperature stays off target: at the lowest carbon, or with the most ore. */
+  shortfall: 'stillCold' | 'stillHot' | null;
+}
+
+type Step = Omit<Finish, 'seconds' | 'shortfall'>;
+
+/** [%] How far a cold heat may be blown for the sake of its temperature. */
+export const lowestFinishCarbon = (plan: HeatPlan): number =>
+  Math.max(GRADES[plan.gradeCode].cMin, OVER_OXIDISED_PCT.always);
+
+/**
+ * Joins the model's curve where it has the sample's carbon, and follows it from the sample's
+ * temperature. No bias applies: it estimates the very error that the sample has just measured.
+ */
+export function finishBlow(
+  plan: HeatPlan,
+  sample: Bath,
+  conditions: ModelChoice & { plant: Plant },
+): Finish {
+  const model = modelOf(conditions);
+  const target = targetOf(plan);
+  const curveWith = (ore: number) => model({ ...plan, ore: plan.ore + ore });
+  const oxygenTo = (carbonPct: number, ore: number) =>
+    oxygenFor(curveWith(ore), Math.max(CARBON_FLOOR_PCT, Math.min(carbonPct, sample.c)));
+
+  const blownNm3 = oxygenTo(sample.c, 0);
+  const atSample = curveWith(0)(blownNm3);
+
+  function step(o2Volume: number, ore: number): Step {
+    const blow = curveWith(ore)(blownNm3 + o2Volume);
+    return {
+      o2Volume,
+      ore,
+      predC: Math.min(sample.c, Math.max(CARBON_FLOOR_PCT, blow.carbonPct)),
+      predT: sample.t + (blow.temperatureC - atSample.temperatureC),
+    };
+  }
+  const blowTo = (carbonPct: number, ore: number) =>
+    step(Math.max(0, oxygenTo(carbonPct, ore) - blownNm3), ore);
+
+  function cooled(): Step {
+    const room = roundDown(oreCeiling(plan) - plan.ore, COOLANT_DECIMALS.ore);
+    const ore = solve((tonnes) => blowTo(target.c, tonnes).predT - target.t, 0, room, 0.01);
+    return blowTo(target.c, round(ore, COOLANT_DECIMALS.ore));
+  }
+
+  function heated(leastNm3: number): Step {
+    const mostNm3 = Math.max(leastNm3, blowTo(lowestFinishCarbon(plan), 0).o2Volume);
+    const o2Volume = solve((volume) => step(volume, 0).predT - target.t, leastNm3, mostNm3, 0.01);
+    return step(o2Volume, 0);
+  }
+
+  function shortfallOf({ predT }: Step): Finish['shortfall'] {
+    if (Math.abs(predT - target.t) <= ON_TARGET_C) return null;
+    return predT < target.t ? 'stillCold' : 'stillHot';
+  }
+
+  let end = blowTo(target.c, 0);
+  const off = shortfallOf(end);
+  if (off) end = off === 'stillHot' ? cooled() : heated(end.o2Volume);
+  return {
+    ...end,
+    seconds: (60 * end.o2Volume) / conditions.plant.o2Flow,
+    shortfall: shortfallOf(end),
+  };
+}

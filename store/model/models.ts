@@ -1,0 +1,27 @@
+import { balance } from './balance/balance';
+import type { Model } from './blow';
+import { calibrated, type Calibration } from './calibration';
+import type { Plant } from './charge';
+import type { Bath } from './grades';
+import { linear } from './linear';
+
+export const MODEL_IDS = ['balance', 'linear'] as const;
+
+export type ModelId = (typeof MODEL_IDS)[number];
+
+const MODELS: Record<ModelId, Model> = { balance, linear };
+
+/** A model as plain data, which is how each heat stores it. */
+export interface ModelChoice {
+  model: ModelId;
+  calibration: Calibration | null;
+}
+
+/** Everything beside the heat itself that advice depends on. */
+export interface Conditions extends ModelChoice {
+  plant: Plant;
+  bias: Bath;
+}
+
+export const modelOf = ({ model, calibration }: ModelChoice): Model =>
+  calibration ? calibrated(MODELS[model], calibration) : MODELS[model];

@@ -1,0 +1,48 @@
+import {
+  bathAfter,
+  boundedCarbon,
+  CARBON_FLOOR_PCT,
+  oxygenFor,
+  type Blow,
+  type BlowCurve,
+} from './blow';
+import type { Bath } from './grades';
+import type { HeatPlan } from './heat-plan';
+import { INPUT_LIMITS } from './limits';
+import { modelOf, type Conditions } from './models';
+import { clamp } from './precision';
+
+export interface Prediction {
+  o2Volume: number;
+  /** With the bias, as shown. */
+  predC: number;
+  predT: number;
+  beforeBias: Bath;
+  blow: Blow;
+}
+
+/** [Nm³] Solves for the target less the bias, so that a forecast on this oxygen shows the target. */
+export function recipeOxygen(curve: BlowCurve, targetC: number, bias: Bath): number {
+  const aim = Math.max(targetC, CARBON_FLOOR_PCT) - bias.c;
+  return oxygenFor(curve, Math.max(aim, CARBON_FLOOR_PCT));
+}
+
+/** Where the charge as entered ends: on the recipe's oxygen, or on the oxygen given. */
+export function predict(plan: HeatPlan, conditions: Conditions): Prediction {
+  const { bias } = conditions;
+  const { min, max } = INPUT_LIMITS.o2Volume;
+  const curve = modelOf(conditions)(plan);
+  const o2Volume =
+    plan.mode === 'recipe'
+      ? clamp(recipeOxygen(curve, plan.targetC, bias), min, max)
+      : plan.o2Volume;
+  const blow = curve(o2Volume);
+  const beforeBias = bathAfter(blow, plan);
+  return {
+    o2Volume,
+    predC: boundedCarbon(beforeBias.c + bias.c, plan),
+    predT: beforeBias.t + bias.t,
+    beforeBias,
+    blow,
+  };
+}
