@@ -1,0 +1,29 @@
+import type { Bath } from '../model/grades';
+import { inWindow } from '../model/window';
+import { LOG_LENGTH, type BlowEvent, type Heat } from './heat';
+
+export const withBlowEvent = (heat: Heat, event: BlowEvent): Heat => ({
+  ...heat,
+  blowLog: [...heat.blowLog, event].slice(-LOG_LENGTH.blow),
+});
+
+export const withoutLastBlowEvent = (heat: Heat): Heat => ({
+  ...heat,
+  blowLog: heat.blowLog.slice(0, -1),
+});
+
+/** Ore added without oxygen is logged like a reblow, but is not counted as one. */
+export const reblowsOf = (heat: Heat) =>
+  heat.blowLog.filter((event) => event.kind === 'reblow').filter(({ o2Volume }) => o2Volume > 0);
+
+/**
+ * The sample that the blow can be finished from: the latest word on the bath, if that is an in-blow
+ * reading or a measurement outside the window. After a reblow, no earlier sample describes it.
+ */
+export function sampleToFinish({ gradeCode, measurement, blowLog }: Heat): Bath | null {
+  const last = blowLog.at(-1);
+  if (last && !(measurement && Date.parse(measurement.takenAt) > Date.parse(last.at))) {
+    return last.kind === 'reading' ? last : null;
+  }
+  return measurement && !inWindow(gradeCode, measurement) ? measurement : null;
+}

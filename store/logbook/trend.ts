@@ -1,0 +1,48 @@
+import { BASELINE_HEATS, trackRecord } from '../learning/track-record';
+import type { Bath } from '../model/grades';
+import type { Marker } from './cover';
+import { savedError, standingOf, type MeasuredHeat } from './heat';
+import { predictionOf } from './measurement';
+
+const TREND_HEATS = 50;
+
+/** The trend's heats, and those that its first baseline looks back on. */
+export const TREND_LOOKBACK = TREND_HEATS + BASELINE_HEATS;
+
+export interface TrendPoint {
+  heat: MeasuredHeat;
+  error: Bath;
+  /** The bias that the heat was predicted with. */
+  bias: Bath;
+  outlier: boolean;
+  /** The memory was reset between this heat and the next point. */
+  resetAfter: boolean;
+}
+
+/** From measured heats, oldest first. */
+export function trendOf(measured: MeasuredHeat[], resets: Marker[]): TrendPoint[] {
+  return measured.slice(-TREND_HEATS).map((heat, i, heats) => {
+    const next = heats.at(i + 1)?.number ?? Infinity;
+    return {
+      heat,
+      error: savedError(heat.measurement),
+      bias: { c: heat.biasC, t: heat.biasT },
+      outlier: standingOf(heat) === 'outlier',
+      resetAfter: resets.some(
+        ({ afterNumber }) => afterNumber >= heat.number && afterNumber < next,
+      ),
+    };
+  });
+}
+
+export const trackRecordOf = (measured: MeasuredHeat[]) =>
+  trackRecord(
+    measured.map((heat) => ({
+      measured: heat.measurement,
+      model: predictionOf(heat),
+      history: heat.secondOpinion
+        ? { c: heat.secondOpinion.likelyC, t: heat.secondOpinion.likelyT }
+        : null,
+    })),
+    TREND_HEATS,
+  );
