@@ -1,0 +1,51 @@
+import { OBSERVED_FIELDS, type ObservedField } from '../../logbook/past-heat';
+import { ADDITIONS, byField, MORE_ADDITIONS } from '../../model/charge';
+import { limitOf, SAMPLE_LIMITS, type Range } from '../../model/limits';
+import { numberProblem } from '../numbers';
+import { fieldNamed, LOG_FIELDS, type LogField } from './column-names';
+
+export const MASS_UNITS = ['t', 'kg'] as const;
+
+/** Where a field's values come from: a column, or else one typed value for every heat. */
+export interface FieldSource {
+  column: number | null;
+  unit: (typeof MASS_UNITS)[number];
+  value: string;
+}
+
+export type Mapping = Record<LogField, FieldSource>;
+
+const MASSES: readonly LogField[] = ['hmMass', ...ADDITIONS];
+const SELDOM_CHARGED: readonly LogField[] = MORE_ADDITIONS;
+
+export const isMass = (field: LogField): boolean => MASSES.includes(field);
+
+/** Fluxes, ore and coal: what a typed log leaves blank when none was added. */
+export const isSmallAddition = (field: LogField): boolean =>
+  isMass(field) && field !== 'hmMass' && field !== 'scrap';
+
+/** The input limits, and no more of any one addition than of scrap: that would be kilograms. */
+export function loggedLimit(field: ObservedField, hmMass?: number): Range {
+  if (field === 'c' || field === 't') return SAMPLE_LIMITS[field];
+  return limitOf(isSmallAddition(field) ? 'scrap' : field, hmMass);
+}
+
+/** Matches columns by name. A field that two columns could be is left for the user to choose. */
+export function matchColumns(headings: string[]): Mapping {
+  const named = headings.map(fieldNamed);
+  return byField(LOG_FIELDS, (field): FieldSource => {
+    const column = named.indexOf(field);
+    if (column < 0 || column !== named.lastIndexOf(field)) {
+      const unused = column < 0 && SELDOM_CHARGED.includes(field);
+      return { column: null, unit: 't', value: unused ? '0' : '' };
+    }
+    return { column, unit: /kg|κιλ/i.test(headings[column]) ? 'kg' : 't', value: '' };
+  });
+}
+
+export const sourceProblem = (field: ObservedField, { column, value }: FieldSource) =>
+  column === null ? numberProblem(value, loggedLimit(field)) : null;
+
+/** The fields that have neither a column nor a valid value. The grade needs neither. */
+export const unmappedFields = (mapping: Mapping): ObservedField[] =>
+  OBSERVED_FIELDS.filter((field) => sourceProblem(field, mapping[field]));

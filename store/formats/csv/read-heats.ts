@@ -1,0 +1,89 @@
+import type { Observation } from '../../learning/observation';
+import type { Progress } from '../../logbook/outcome';
+import { GRADE_NAME_LENGTH, OBSERVED_FIELDS, type ObservedField } from '../../logbook/past-heat';
+import { within, type Range } from '../../model/limits';
+import { round } from '../../model/precision';
+import { MOST_DECIMALS, parseNumber } from '../numbers';
+import { cellNumber, markShownBy, type Mark } from './cell-number';
+import { isMass, isSmallAddition, loggedLimit, type Mapping } from './mapping';
+import type { Row, Table } from './table';
+
+/** A row that is not imported, with the first cell that is wrong in it. */
+export interface LeftOut {
+  row: number;
+  field: ObservedField;
+  cell: string;
+  cause: 'empty' | 'notANumber' | 'ambiguous' | 'outOfRange';
+  range: Range;
+}
+
+export interface LogReading {
+  heats: Observation[];
+  leftOut: LeftOut[];
+}
+
+/** Rows, spread over the file, that are searched for its decimal mark. */
+const MARK_SAMPLE = 200;
+
+const ROWS_PER_STEP = 50;
+
+const onlyOne = (marks: Mark[]) => (new Set(marks).size === 1 ? marks[0] : undefined);
+
+/** For each field, a function from a row to its value. */
+function readersFor({ rows }: Table, mapping: Mapping) {
+  const stride = Math.ceil(rows.length / MARK_SAMPLE);
+  const sample = rows.filter((_, i) => i % stride === 0);
+  const cellOf = (field: ObservedField, { cells }: Row) => cells[mapping[field].column ?? -1] ?? '';
+  const marks = OBSERVED_FIELDS.map((field) =>
+    sample.flatMap((row) => markShownBy(cellOf(field, row)) ?? []),
+  );
+  const fileMark = onlyOne(marks.flat());
+
+  return OBSERVED_FIELDS.map((field, i) => {
+    const { column, unit, value } = mapping[field];
+    const fixed = parseNumber(value);
+    const mark = marks[i].length > 0 ? onlyOne(marks[i]) : fileMark;
+    const perUnit = isMass(field) && unit === 'kg' ? 1000 : 1;
+    const whenEmpty = isSmallAddition(field) ? 0 : ('empty' as const);
+    function valueOf(cell: string) {
+      if (column === null) return fixed;
+      if (cell === '' || cell === '-') return whenEmpty;
+      const number = cellNumber(cell, mark);
+      return typeof number === 'number' ? round(number / perUnit, MOST_DECIMALS) : number;
+    }
+    return { field, valueOf, cellIn: (row: Row) => cellOf(field, row).trim() };
+  });
+}
+
+/** Turns rows into heats. The mapping must leave no field unmapped. */
+export async function readHeats(
+  table: Table,
+  mapping: Mapping,
+  progress: Progress,
+): Promise<LogReading> {
+  const readers = readersFor(table, mapping);
+  const reading: LogReading = { heats: [], leftOut: [] };
+
+  function read(row: Row) {
+    const grade = (row.cells[mapping.grade.column ?? -1] ?? '').trim().slice(0, GRADE_NAME_LENGTH);
+    const heat = { grade } as Observation;
+    for (const { field, valueOf, cellIn } of readers) {
+      const cell = cellIn(row);
+      const value = valueOf(cell);
+      const range = loggedLimit(field, heat.hmMass);
+      if (typeof value !== 'number' || !within(value, range)) {
+        const cause = typeof value === 'number' ? 'outOfRange' : value;
+        reading.leftOut.push({ row: row.row, field, cell, cause, range });
+        return;
+      }
+      heat[field] = value;
+    }
+    reading.heats.push(heat);
+  }
+
+  for (let from = 0; from < table.rows.length; from += ROWS_PER_STEP) {
+    table.rows.slice(from, from + ROWS_PER_STEP).forEach(read);
+    await progress(from / table.rows.length);
+  }
+  return reading;
+}

@@ -1,0 +1,103 @@
+import maxBy from 'lodash/maxBy';
+import Papa from 'papaparse';
+
+import { accepted, refused, type Outcome, type Progress } from '../../logbook/outcome';
+import { MEGABYTE, readText, type SourceFile } from '../file';
+import { fieldNamed } from './column-names';
+
+export const TABLE_LIMIT = { megabytes: 20, rows: 100_000, columns: 500 };
+
+export type TableRefusal =
+  | { cause: 'tooLarge' | 'tooManyRows' | 'tooManyColumns' | 'notUtf8' | 'noTable' }
+  | { cause: 'openQuote'; row: number };
+
+/** `row` counts from 1 and includes empty rows, as a spreadsheet does. */
+export interface Row {
+  row: number;
+  cells: string[];
+}
+
+export interface Table {
+  headings: string[];
+  rows: Row[];
+}
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** How far down the headings may stand. */
+const TOP = { rows: 50, characters: 2 ** 16 };
+
+const CHUNK_CHARACTERS = 2 ** 16;
+
+/** Known names count most; words in a language that we do not know break a tie. */
+const headingScore = (cells: string[]) =>
+  1000 * new Set(cells.map(fieldNamed).filter(Boolean)).size +
+  cells.filter((cell) => /[^\d\s.,:/-]/.test(cell)).length;
+
+/** The separator and the row that together look most like headings. */
+function findHeadings(top: string) {
+  const candidates = SEPARATORS.flatMap((delimiter) =>
+    Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: TOP.rows })
+      .data.map((cells, i) => ({ delimiter, row: i + 1, cells }))
+      .filter(({ cells }) => cells.length > 1),
+  );
+  return maxBy(candidates, ({ cells }) => headingScore(cells.slice(0, TABLE_LIMIT.columns)));
+}
+
+function parseRows(text: string, delimiter: string, after: number, progress: Progress) {
+  return new Promise<Outcome<Row[], TableRefusal>>((resolve, reject) => {
+    const rows: Row[] = [];
+    let row = 0;
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_CHARACTERS,
+      chunk({ data, errors, meta }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        // A stray quote swallows the rows after it, and they would go missing without a word.
+        const swallowing = errors.find(({ row: at = 0 }) => data[at]?.join('').includes('\n'));
+        if (swallowing) {
+          return resolve(refused({ cause: 'openQuote', row: row + 1 + (swallowing.row ?? 0) }));
+        }
+        for (const cells of data) {
+          row += 1;
+          if (row > after && cells.some((cell) => cell.trim() !== '')) rows.push({ row, cells });
+        }
+        if (rows.length > TABLE_LIMIT.rows) return resolve(refused({ cause: 'tooManyRows' }));
+        Promise.resolve(progress(meta.cursor / text.length))
+          .then(() => parser.resume())
+          .catch(reject);
+      },
+      complete: () => resolve(accepted(rows)),
+    });
+  });
+}
+
+/** Reads a CSV or TSV file into its headings and the rows under them. */
+export async function readTable(
+  file: SourceFile,
+  progress: Progress,
+): Promise<Outcome<Table, TableRefusal>> {
+  if (file.size > TABLE_LIMIT.megabytes * MEGABYTE) return refused({ cause: 'tooLarge' });
+
+  const pieces: string[] = [];
+  const read = await readText(
+    file,
+    (piece) => void pieces.push(piece),
+    (done) => progress(done / 4),
+  );
+  const text = pieces.join('').replace(/\r\n?/g, '\n');
+  // UTF-16 without a byte-order mark is valid UTF-8, with a NUL after each letter.
+  if (read === 'notUtf8' || text.includes('\0')) return refused({ cause: 'notUtf8' });
+
+  const top = findHeadings(text.slice(0, TOP.characters));
+  if (!top) return refused({ cause: 'noTable' });
+  if (top.cells.length > TABLE_LIMIT.columns) return refused({ cause: 'tooManyColumns' });
+
+  const rows = await parseRows(text, top.delimiter, top.row, (done) =>
+    progress((1 + 3 * done) / 4),
+  );
+  if (!rows.ok) return rows;
+  if (rows.value.length === 0) return refused({ cause: 'noTable' });
+  return accepted({ headings: top.cells.map((cell) => cell.trim()), rows: rows.value });
+}

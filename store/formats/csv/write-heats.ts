@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import Papa from 'papaparse';
+
+import { reblowsOf } from '../../logbook/blow-log';
+import { BLOWN_FIELDS, isMeasured, standingOf, type Heat } from '../../logbook/heat';
+import { predictionError } from '../../logbook/measurement';
+import type { Language } from '../../logbook/settings';
+import { HOT_METAL_FIELDS } from '../../model/charge';
+import { writeNumber } from '../numbers';
+import { COLUMN_NAMES, LOG_FIELDS } from './column-names';
+
+/** Excel splits on the system's list separator, which is a semicolon where commas mark decimals. */
+const SEPARATOR: Record<Language, string> = { en: ',', el: ';' };
+
+/** Without it Excel does not read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** What a spreadsheet would run as a formula. A plain negative number is not one. */
+const FORMULA = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
+
+/** A spreadsheet set to another separator must not split a cell into a formula. */
+const needsQuotes = (cell: unknown) => /[;,]\D/.test(String(cell));
+
+const WORDS = {
+  predicted: { en: 'awaiting', el: 'σε αναμονή' },
+  sound: { en: 'measured', el: 'μετρημένη' },
+  outlier: { en: 'outlier', el: 'ακραία τιμή' },
+  sublance: { en: 'sublance', el: 'βοηθητική λόγχη' },
+  lab: { en: 'lab', el: 'εργαστήριο' },
+};
+
+type Words = Record<Language, string>;
+type Column = [heading: Words, cell: (heat: Heat) => number | string | Words | undefined];
+
+const errorOf = (heat: Heat) => (isMeasured(heat) ? predictionError(heat) : undefined);
+
+const COLUMNS: Column[] = [
+  [{ en: 'Heat', el: 'Χύτευση' }, (heat) => heat.number],
+  [{ en: 'Plant number', el: 'Αριθμός εργοστασίου' }, (heat) => heat.plantNumber],
+  [{ en: 'Time', el: 'Ώρα' }, (heat) => dayjs(heat.createdAt).format('YYYY-MM-DD HH:mm')],
+  [COLUMN_NAMES.grade, (heat) => heat.gradeCode],
+  [{ en: 'Status', el: 'Κατάσταση' }, (heat) => WORDS[standingOf(heat)]],
+  ...HOT_METAL_FIELDS.map((field): Column => [COLUMN_NAMES[field], (heat) => heat[field]]),
+  ...BLOWN_FIELDS.map((field): Column => [
+    COLUMN_NAMES[field],
+    (heat) => ((heat.measurement ?? heat.pending)?.asBlown ?? heat)[field],
+  ]),
+  [{ en: 'Predicted C (%)', el: 'Πρόβλεψη C (%)' }, (heat) => heat.predC],
+  [{ en: 'Predicted T (°C)', el: 'Πρόβλεψη T (°C)' }, (heat) => heat.predT],
+  [COLUMN_NAMES.c, (heat) => (heat.measurement ?? heat.pending)?.c],
+  [COLUMN_NAMES.t, (heat) => (heat.measurement ?? heat.pending)?.t],
+  [{ en: 'Error C (%)', el: 'Σφάλμα C (%)' }, (heat) => errorOf(heat)?.c],
+  [{ en: 'Error T (°C)', el: 'Σφάλμα T (°C)' }, (heat) => errorOf(heat)?.t],
+  [{ en: 'Source', el: 'Πηγή' }, ({ measurement }) => measurement && WORDS[measurement.source]],
+  [{ en: 'Basicity', el: 'Βασικότητα' }, (heat) => heat.basicity],
+  [{ en: 'Reblows', el: 'Επανεμφυσήσεις' }, (heat) => reblowsOf(heat).length],
+];
+
+function lines(rows: string[][], language: Language): string {
+  const options = { delimiter: SEPARATOR[language], escapeFormulae: FORMULA, quotes: needsQuotes };
+  return rows.length > 0 ? `${Papa.unparse(rows, options)}\r\n` : '';
+}
+
+const headingLine = (headings: Words[], language: Language) =>
+  BYTE_ORDER_MARK + lines([headings.map((heading) => heading[language])], language);
+
+export const heatHeadings = (language: Language): string =>
+  headingLine(
+    COLUMNS.map(([heading]) => heading),
+    language,
+  );
+
+export function heatLines(heats: Heat[], language: Language): string {
+  const write = (cell: ReturnType<Column[1]> = '') => {
+    if (typeof cell === 'number') return writeNumber(cell, language);
+    return typeof cell === 'string' ? cell : cell[language];
+  };
+  return lines(
+    heats.map((heat) => COLUMNS.map(([, cell]) => write(cell(heat)))),
+    language,
+  );
+}
+
+/** The headings that the history import looks for, with no rows. */
+export const historyTemplate = (language: Language): string =>
+  headingLine(
+    LOG_FIELDS.map((field) => COLUMN_NAMES[field]),
+    language,
+  );

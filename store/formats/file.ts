@@ -1,0 +1,40 @@
+import type { Progress } from '../logbook/outcome';
+
+/** A file that the user picked. It is read in pieces, since it may be far larger than memory. */
+export interface SourceFile {
+  name: string;
+  size: number;
+  read: (offset: number, length: number) => Promise<Uint8Array>;
+}
+
+/** Produces a file's text, piece by piece. */
+export type FileContent = (write: (text: string) => void) => Promise<void> | void;
+
+export const MEGABYTE = 2 ** 20;
+
+/** Small enough for a slow tablet to work through between two frames. */
+const PIECE_BYTES = 2 ** 15;
+
+/** Hands the file's text to `take` in order, until that returns false. */
+export async function readText(
+  file: SourceFile,
+  take: (text: string) => boolean | void,
+  progress: Progress,
+): Promise<'read' | 'notUtf8'> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for (let offset = 0; offset < file.size; offset += MEGABYTE) {
+    const bytes = await file.read(offset, Math.min(MEGABYTE, file.size - offset));
+    for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+      const done = Math.min(1, (offset + start + PIECE_BYTES) / file.size);
+      let text: string;
+      try {
+        text = decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: done < 1 });
+      } catch {
+        return 'notUtf8';
+      }
+      if (take(text) === false) return 'read';
+      await progress(done);
+    }
+  }
+  return 'read';
+}
