@@ -15,26 +15,19 @@ export const MEGABYTE = 2 ** 20;
 /** Small enough for a slow tablet to work through between two frames. */
 const PIECE_BYTES = 2 ** 15;
 
-/** Hands the file's text to `take` in order, until that returns false. */
-export async function readText(
+/** Hands the file's bytes to `take` in order, for as long as that returns true. */
+export async function readPieces(
   file: SourceFile,
-  take: (text: string) => boolean | void,
+  take: (bytes: Uint8Array, last: boolean) => boolean,
   progress: Progress,
-): Promise<'read' | 'notUtf8'> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+): Promise<'whole' | 'stopped'> {
   for (let offset = 0; offset < file.size; offset += MEGABYTE) {
     const bytes = await file.read(offset, Math.min(MEGABYTE, file.size - offset));
     for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
       const done = Math.min(1, (offset + start + PIECE_BYTES) / file.size);
-      let text: string;
-      try {
-        text = decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: done < 1 });
-      } catch {
-        return 'notUtf8';
-      }
-      if (take(text) === false) return 'read';
+      if (!take(bytes.subarray(start, start + PIECE_BYTES), done === 1)) return 'stopped';
       await progress(done);
     }
   }
-  return 'read';
+  return 'whole';
 }

@@ -29,3 +29,15 @@ export function instantsAt(date: string, timeOfDay: string): Date[] {
     .filter((time) => time.format('YYYY-MM-DD HH:mm') === shown)
     .map((time) => time.toDate());
 }
+
+/** Typed start times, in which a blank is a shift that the plant does not work. */
+export function readShiftStarts(texts: string[]) {
+  const times = texts.map(parseTimeOfDay);
+  const starts = times.filter((time) => time !== null).sort();
+  const problems = times.map((time, i) => {
+    if (time) return times.indexOf(time) < i ? ('twice' as const) : undefined;
+    const needed = i === 0 && starts.length === 0;
+    return needed || texts[i].trim() !== '' ? ('notATime' as const) : undefined;
+  });
+  return { starts: problems.some(Boolean) ? null : starts, problems };
+}

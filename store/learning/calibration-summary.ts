@@ -4,7 +4,7 @@ import { modelOf, type ModelId } from '../model/models';
 import { effectsIn } from './effects';
 
 /** The step of each input that an operator thinks in. */
-const STEPS: [Trait, number][] = [
+const STEPS = [
   ['scrap', 1],
   ['ore', 1],
   ['lime', 1],
@@ -14,7 +14,7 @@ const STEPS: [Trait, number][] = [
   ['coal', 1],
   ['hmSi', 0.1],
   ['hmTemp', 10],
-];
+] as const;
 
 /** What a calibration does around a plant's typical charge. Effects are in °C, at equal carbon. */
 export function summarise(model: ModelId, calibration: Calibration, typical: Charge) {

@@ -8,6 +8,17 @@ export function runAtOnce<Result>(steps: Steps<Result>): Result {
   }
 }
 
+export async function runPaced<Result>(
+  steps: Steps<Result>,
+  pause: () => unknown,
+): Promise<Result> {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await pause();
+  }
+}
+
 const ITEMS_PER_STEP = 25;
 
 export function* mapInSteps<Item, Result>(

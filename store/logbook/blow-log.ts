@@ -1,6 +1,10 @@
+import sumBy from 'lodash/sumBy';
+
+import { finishBlow, type Finish } from '../model/finish';
 import type { Bath } from '../model/grades';
 import { inWindow } from '../model/window';
 import { LOG_LENGTH, type BlowEvent, type Heat } from './heat';
+import { blownOf } from './measurement';
 
 export const withBlowEvent = (heat: Heat, event: BlowEvent): Heat => ({
   ...heat,
@@ -26,4 +30,11 @@ export function sampleToFinish({ gradeCode, measurement, blowLog }: Heat): Bath 
     return last.kind === 'reading' ? last : null;
   }
   return measurement && !inWindow(gradeCode, measurement) ? measurement : null;
+}
+
+/** Under the heat's own model and calibration, on the charge as it now stands in the vessel. */
+export function finishFrom(heat: Heat, sample: Bath): Finish {
+  const blown = blownOf(heat, heat.measurement ?? heat.pending);
+  const ore = blown.ore + sumBy(heat.blowLog, (event) => (event.kind === 'reblow' ? event.ore : 0));
+  return finishBlow({ ...heat, ...blown, ore }, sample, heat);
 }

@@ -85,3 +85,8 @@ export const EXPORT_EVERY_DAYS = 7;
 export const isExportOverdue = ({ unexportedSince }: Cover, now: Date): boolean =>
   unexportedSince !== null &&
   now.getTime() - Date.parse(unexportedSince) >= EXPORT_EVERY_DAYS * 24 * 3_600_000;
+
+export const withUnexported = (cover: Cover, now: Date): Cover => ({
+  ...cover,
+  unexportedSince: cover.unexportedSince ?? now.toISOString(),
+});

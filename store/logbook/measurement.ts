@@ -46,6 +46,10 @@ export const predictionError = (heat: MeasuredHeat): Bath =>
 export const correctableUntil = ({ enteredAt }: Measurement): Date =>
   dayjs(enteredAt).add(CORRECTION_HOURS, 'hour').toDate();
 
+/** True once its measurement can no longer be corrected. */
+export const isClosed = ({ measurement }: Heat, now: Date): boolean =>
+  measurement !== undefined && now > correctableUntil(measurement);
+
 export type TimeRefusal = 'beforeHeat' | 'inFuture';
 
 /** Times are typed to the minute, so that is how they are compared. */
@@ -77,7 +81,7 @@ export function measure(
   now: Date,
 ): Outcome<Heat, MeasurementRefusal> {
   const earlier = heat.measurement;
-  if (earlier && now > correctableUntil(earlier)) return refused('tooLate');
+  if (isClosed(heat, now)) return refused('tooLate');
   const badTime = timeRefusal(entry.takenAt, heat, now);
   if (badTime) return refused(badTime);
 

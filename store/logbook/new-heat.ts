@@ -43,8 +43,8 @@ export function newHeat(
     biasC: conditions.bias.c,
     biasT: conditions.bias.t,
     // Taken back from the rounded prediction, so that model value and bias add up to it.
-    modelC: roundCarbon(predC - (advice.predC - advice.beforeBias.c)),
-    modelT: roundTemperature(predT - conditions.bias.t),
+    modelC: roundCarbon(predC - roundCarbon(advice.predC - advice.beforeBias.c)),
+    modelT: predT - roundTemperature(conditions.bias.t),
     model: conditions.model,
     calibration: conditions.calibration,
     plant: conditions.plant,

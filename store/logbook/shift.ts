@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { instant } from './fields';
@@ -42,3 +43,7 @@ export const blankNote = ({ start, end }: Shift): Note => ({
   at: new Date((start + end) / 2).toISOString(),
   text: '',
 });
+
+/** When the first shift of a day, given as YYYY-MM-DD, starts. */
+export const firstShiftOn = (date: string, shiftStarts: string[]): number =>
+  Math.min(...shiftStarts.map((start) => dayjs(`${date} ${start}`).valueOf()));

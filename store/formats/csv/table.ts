@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 
 import { accepted, refused, type Outcome, type Progress } from '../../logbook/outcome';
-import { MEGABYTE, readText, type SourceFile } from '../file';
+import { MEGABYTE, readPieces, type SourceFile } from '../file';
 import { fieldNamed } from './column-names';
 
 export const TABLE_LIMIT = { megabytes: 20, rows: 100_000, columns: 500 };
@@ -28,6 +28,23 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const TOP = { rows: 50, characters: 2 ** 16 };
 
 const CHUNK_CHARACTERS = 2 ** 16;
+
+async function readUtf8(file: SourceFile, progress: Progress): Promise<string | null> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces: string[] = [];
+  function take(bytes: Uint8Array, last: boolean) {
+    try {
+      const piece = decoder.decode(bytes, { stream: !last });
+      pieces.push(piece);
+      // No text holds a NUL, but UTF-16 does, and passes for UTF-8 when it has no byte-order mark.
+      return !piece.includes('\0');
+    } catch {
+      return false;
+    }
+  }
+  const read = await readPieces(file, take, progress);
+  return read === 'whole' ? pieces.join('').replace(/\r\n?/g, '\n') : null;
+}
 
 /** Known names count most; words in a language that we do not know break a tie. */
 const headingScore = (cells: string[]) =>
@@ -80,15 +97,8 @@ export async function readTable(
 ): Promise<Outcome<Table, TableRefusal>> {
   if (file.size > TABLE_LIMIT.megabytes * MEGABYTE) return refused({ cause: 'tooLarge' });
 
-  const pieces: string[] = [];
-  const read = await readText(
-    file,
-    (piece) => void pieces.push(piece),
-    (done) => progress(done / 4),
-  );
-  const text = pieces.join('').replace(/\r\n?/g, '\n');
-  // UTF-16 without a byte-order mark is valid UTF-8, with a NUL after each letter.
-  if (read === 'notUtf8' || text.includes('\0')) return refused({ cause: 'notUtf8' });
+  const text = await readUtf8(file, (done) => progress(done / 4));
+  if (text === null) return refused({ cause: 'notUtf8' });
 
   const top = findHeadings(text.slice(0, TOP.characters));
   if (!top) return refused({ cause: 'noTable' });
