@@ -1,0 +1,102 @@
+import groupBy from 'lodash/groupBy';
+import { z } from 'zod';
+
+import { heatSchema, type Heat } from '../logbook/heat';
+import type { Progress } from '../logbook/outcome';
+import { BLOCK_PAGES, blockOf, pageOf, sectionKey } from './layout';
+import { blockSchema, countHeat, summarise, type Block, type Tallies } from './page-index';
+import type { Root } from './root';
+import { createShelf } from './shelf';
+import { UNREADABLE, type Vault } from './vault';
+
+const pageSchema = z.array(heatSchema);
+
+/** Pages enough for plant history and a screen of scattered rows; blocks for the whole index. */
+const KEPT = { pages: 48, blocks: 256 };
+
+type Journal = Root['journal'];
+
+const entriesOn = (page: number, journal: Journal) =>
+  journal.filter(({ number }) => pageOf(number) === page);
+
+function replay(stored: Heat[], entries: Journal): Heat[] {
+  if (entries.length === 0) return stored;
+  return stored
+    .filter((heat) => entries.every(({ number }) => number !== heat.number))
+    .concat(entries.flatMap(({ heat }) => heat ?? []))
+    .sort((a, b) => a.number - b.number);
+}
+
+export const pagesIn = (block: number): number[] =>
+  Array.from({ length: BLOCK_PAGES }, (_, i) => block * BLOCK_PAGES + i);
+
+/** One generation's pages of heats and their index, as they stand with a journal laid over them. */
+export function createHeatPages(vault: Vault, generation: number) {
+  const pages = createShelf(vault, sectionKey(generation, 'heats'), pageSchema, KEPT.pages);
+  const blocks = createShelf(vault, sectionKey(generation, 'index'), blockSchema, KEPT.blocks);
+
+  async function heatsOn(page: number, journal: Journal): Promise<Heat[]> {
+    const stored = await pages.read(page);
+    return replay(stored === UNREADABLE ? [] : (stored ?? []), entriesOn(page, journal));
+  }
+
+  /** What the stored index lacks, or has wrong, is taken from the pages. */
+  async function indexOf(block: number, journal: Journal): Promise<Block> {
+    const stored = await blocks.read(block);
+    return Promise.all(
+      pagesIn(block).map((page, i) =>
+        stored && stored !== UNREADABLE && entriesOn(page, journal).length === 0
+          ? stored[i]
+          : heatsOn(page, journal).then(summarise),
+      ),
+    );
+  }
+
+  return {
+    heatsOn,
+    indexOf,
+
+    /** Writes the journal into its pages. Returns the entries whose page cannot be read. */
+    async settle(journal: Journal): Promise<Journal> {
+      const stranded: Journal = [];
+      for (const page of new Set(journal.map(({ number }) => pageOf(number)))) {
+        const entries = entriesOn(page, journal);
+        const stored = await pages.read(page);
+        if (stored === UNREADABLE) {
+          stranded.push(...entries);
+          continue;
+        }
+        await pages.write(page, replay(stored ?? [], entries));
+        const block = blockOf(page);
+        const index = await indexOf(block, journal);
+        // An unreadable index may come back stale, so one entry stays to mark the page as changed.
+        if ((await blocks.read(block)) === UNREADABLE) stranded.push(...entries.slice(-1));
+        else await blocks.write(block, index);
+      }
+      return stranded;
+    },
+
+    /** Fills an empty generation. */
+    async fill(heats: Heat[], progress: Progress): Promise<Tallies> {
+      const byPage = groupBy(heats, ({ number }) => pageOf(number));
+      const tallies: Tallies = {};
+      let written = 0;
+      for (const block of new Set(Object.keys(byPage).map((page) => blockOf(Number(page))))) {
+        const index: Block = [];
+        for (const page of pagesIn(block)) {
+          const onPage = (byPage[page] ?? []).sort((a, b) => a.number - b.number);
+          index.push(summarise(onPage));
+          if (onPage.length === 0) continue;
+          await pages.write(page, onPage);
+          for (const heat of onPage) countHeat(tallies, heat, 1);
+          written += onPage.length;
+          await progress(written / heats.length);
+        }
+        await blocks.write(block, index);
+      }
+      return tallies;
+    },
+  };
+}
+
+export type HeatPages = ReturnType<typeof createHeatPages>;

@@ -1,0 +1,85 @@
+import type { Heat } from '../logbook/heat';
+import type { Progress } from '../logbook/outcome';
+import { pagesIn, type HeatPages } from './heat-pages';
+import { blockOf, BLOCK_PAGES, firstNumberOn, pageOf } from './layout';
+import { matcherFor, totalOf, type HeatFilter } from './page-index';
+import type { Root } from './root';
+
+/** Reads heats as of one root. */
+export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
+  const blocksFor = (filter: HeatFilter) => {
+    const wants = matcherFor(filter);
+    return Object.keys(tallies)
+      .map(Number)
+      .filter((block) => wants.block(block, tallies[block]));
+  };
+
+  async function pagesFor(filter: HeatFilter, block: number): Promise<number[]> {
+    const wants = matcherFor(filter);
+    const index = await pages.indexOf(block, journal);
+    return pagesIn(block).filter((page, i) => wants.page(page, index[i]));
+  }
+
+  /** The newest `limit` heats that match, newest first. */
+  async function find(filter: HeatFilter, limit: number): Promise<Heat[]> {
+    const wants = matcherFor(filter);
+    const found: Heat[] = [];
+    for (const block of blocksFor(filter).reverse()) {
+      for (const page of (await pagesFor(filter, block)).reverse()) {
+        found.push(...(await pages.heatsOn(page, journal)).filter(wants.heat).reverse());
+        if (found.length >= limit) return found.slice(0, limit);
+      }
+    }
+    return found;
+  }
+
+  /** Hands over what matches, oldest first, a page at a time, until `take` returns false. */
+  async function scan(filter: HeatFilter, take: (heats: Heat[]) => unknown, progress: Progress) {
+    const wants = matcherFor(filter);
+    const blocks = blocksFor(filter);
+    for (const [i, block] of blocks.entries()) {
+      for (const page of await pagesFor(filter, block)) {
+        if (take((await pages.heatsOn(page, journal)).filter(wants.heat)) === false) return;
+        await progress((i + (page % BLOCK_PAGES) / BLOCK_PAGES) / blocks.length);
+      }
+    }
+  }
+
+  return {
+    find,
+    scan,
+
+    async numbered(number: number): Promise<Heat | undefined> {
+      if (!(blockOf(pageOf(number)) in tallies)) return undefined;
+      return (await pages.heatsOn(pageOf(number), journal)).find((heat) => heat.number === number);
+    },
+
+    async firstSince(time: number): Promise<Heat | undefined> {
+      const found: Heat[] = [];
+      const during = { start: time, end: Infinity };
+      await scan(
+        { during },
+        (heats) => found.push(...heats) === 0,
+        () => {},
+      );
+      return found.at(0);
+    },
+
+    /** Counts whole blocks by their tallies, and reads only the one that `number` is in. */
+    async outliersAbove(number: number): Promise<number> {
+      const block = blockOf(pageOf(number));
+      const later = Object.entries(tallies).filter(([each]) => Number(each) > block);
+      const below = firstNumberOn((block + 1) * BLOCK_PAGES);
+      const near = await find({ standings: ['outlier'], above: number, below }, Infinity);
+      return near.length + totalOf(Object.fromEntries(later), ['outlier']);
+    },
+
+    /** Brings the index into memory, so that the first search need not wait for it. */
+    async warmIndex(pause: () => Promise<void>): Promise<void> {
+      for (const block of blocksFor({}).reverse()) {
+        await pages.indexOf(block, journal);
+        await pause();
+      }
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import type { Observation } from '../learning/observation';
+import type { HistoryImport } from '../logbook/cover';
+import type { Progress } from '../logbook/outcome';
+import { pastHeatSchema } from '../logbook/past-heat';
+import { PAST_PAGE_HEATS, sectionKey } from './layout';
+import { UNREADABLE, type Vault } from './vault';
+
+const pageSchema = z.array(pastHeatSchema);
+
+const pagesOf = (imports: HistoryImport[]) =>
+  imports.flatMap(({ id, heats }) =>
+    Array.from({ length: Math.ceil(heats / PAST_PAGE_HEATS) }, (_, page) => ({ id, page })),
+  );
+
+/** Imported heats. They count only once the cover lists their import, and never change. */
+export function pastPages(vault: Vault, generation: number) {
+  const keyOf = (id: string, page: number) => `${sectionKey(generation, 'past')}/${id}/${page}`;
+
+  async function read(id: string, page: number): Promise<Observation[]> {
+    const stored = await vault.read(keyOf(id, page), pageSchema);
+    return stored === UNREADABLE ? [] : (stored ?? []);
+  }
+
+  return {
+    async write(id: string, heats: Observation[], progress: Progress): Promise<void> {
+      for (let from = 0; from < heats.length; from += PAST_PAGE_HEATS) {
+        await vault.write(
+          keyOf(id, from / PAST_PAGE_HEATS),
+          heats.slice(from, from + PAST_PAGE_HEATS),
+        );
+        await progress(from / heats.length);
+      }
+    },
+
+    /** The last `count` heats of these imports, oldest first. */
+    async latest(imports: HistoryImport[], count: number): Promise<Observation[]> {
+      let heats: Observation[] = [];
+      for (const { id, page } of pagesOf(imports).reverse()) {
+        if (heats.length >= count) break;
+        heats = [...(await read(id, page)), ...heats].slice(-count);
+      }
+      return heats;
+    },
+
+    async scan(
+      imports: HistoryImport[],
+      take: (heats: Observation[], importId: string) => void,
+      progress: Progress,
+    ): Promise<void> {
+      const pages = pagesOf(imports);
+      for (const [i, { id, page }] of pages.entries()) {
+        take(await read(id, page), id);
+        await progress(i / pages.length);
+      }
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { z } from 'zod';
+
+import { UNREADABLE, type Vault } from './vault';
+
+/** Numbered values of one kind under one prefix, the most recently used kept in memory. */
+export function createShelf<Value>(
+  vault: Vault,
+  prefix: string,
+  schema: z.ZodType<Value>,
+  keep: number,
+) {
+  const cache = new Map<number, ReturnType<typeof peek>>();
+  const peek = (place: number) => vault.read(`${prefix}/${place}`, schema);
+
+  function remember(place: number, value: ReturnType<typeof peek>) {
+    cache.delete(place);
+    cache.set(place, value);
+    for (const oldest of cache.keys()) {
+      if (cache.size <= keep) break;
+      cache.delete(oldest);
+    }
+    return value;
+  }
+
+  return {
+    async read(place: number) {
+      const value = await remember(place, cache.get(place) ?? peek(place));
+      // The fault may pass, so the next read tries again.
+      if (value === UNREADABLE) cache.delete(place);
+      return value;
+    },
+
+    async write(place: number, value: Value): Promise<void> {
+      await vault.write(`${prefix}/${place}`, value);
+      void remember(place, Promise.resolve(value));
+    },
+  };
+}

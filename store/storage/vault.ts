@@ -1,0 +1,62 @@
+import type { z } from 'zod';
+
+import type { KeyValueStore } from './key-value-store';
+
+/** Android writes a value of over 2 MB and then cannot read it. Ours are nearly all ASCII. */
+const LONGEST_VALUE = 1_500_000;
+
+export const UNREADABLE = 'unreadable';
+
+/** A write that was not stored. */
+export class NotStored extends Error {}
+
+/** Checked JSON over a store. A key that failed to load is never written over. */
+export function createVault(store: KeyValueStore, onUnreadable: (keys: string[]) => void) {
+  const unreadable = new Set<string>();
+
+  function mark(key: string, failed: boolean) {
+    if (unreadable.has(key) === failed) return;
+    if (failed) unreadable.add(key);
+    else unreadable.delete(key);
+    onUnreadable([...unreadable]);
+  }
+
+  async function save(key: string, text: string | null) {
+    try {
+      await store.save(key, text);
+    } catch (cause) {
+      throw new NotStored(key, { cause });
+    }
+  }
+
+  return {
+    keys: store.keys,
+
+    /** Undefined if there is no such key. */
+    async read<Value>(key: string, schema: z.ZodType<Value>) {
+      try {
+        const text = await store.load(key);
+        const value = text === null ? undefined : schema.parse(JSON.parse(text));
+        mark(key, false);
+        return value;
+      } catch {
+        mark(key, true);
+        return UNREADABLE;
+      }
+    },
+
+    async write(key: string, value: unknown): Promise<void> {
+      const text = JSON.stringify(value);
+      if (unreadable.has(key) || text.length > LONGEST_VALUE) throw new NotStored(key);
+      await save(key, text);
+    },
+
+    /** Only for what the user has given up: it removes unreadable keys too. */
+    async discard(key: string): Promise<void> {
+      await save(key, null);
+      mark(key, false);
+    },
+  };
+}
+
+export type Vault = ReturnType<typeof createVault>;
