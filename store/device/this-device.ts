@@ -1,0 +1,28 @@
+import { getLocales } from 'expo-localization';
+
+import { LANGUAGES } from '../logbook/settings';
+import type { Device } from '../state/device';
+import { forgetFiles, pickFile, shareFile, sharePdf } from './files';
+import { newId } from './ids';
+import { idle, pause } from './pacing';
+import { claimStorage, storage } from './storage';
+
+/** The first of the user's languages that the app speaks. */
+const language = () =>
+  getLocales()
+    .flatMap(({ languageCode }) => LANGUAGES.filter((spoken) => spoken === languageCode))
+    .at(0) ?? 'en';
+
+export const thisDevice: Device = {
+  storage,
+  claimStorage,
+  now: () => new Date(),
+  newId,
+  language,
+  pause,
+  idle,
+  pickFile,
+  shareFile,
+  sharePdf,
+  forgetFiles,
+};

@@ -1,0 +1,56 @@
+import type { Draft } from '../formats/draft';
+import type { MeasurementForm } from '../formats/measurement-form';
+import type { CalibrationOffer } from '../learning/calibration-offer';
+import type { PlantHistory } from '../learning/plant-history';
+import type { Cover } from '../logbook/cover';
+import type { Assessment } from '../logbook/new-heat';
+import type { GradeCode } from '../model/grades';
+import type { Overview } from './overview';
+
+export const LIST_STATUSES = {
+  predicted: ['predicted'],
+  measured: ['sound', 'outlier'],
+  outlier: ['outlier'],
+} as const;
+
+export interface ListFilter {
+  grade: GradeCode | 'all';
+  status: keyof typeof LIST_STATUSES | 'all';
+  search: string;
+}
+
+export const NO_FILTER: ListFilter = { grade: 'all', status: 'all', search: '' };
+
+interface Learned {
+  /** Measured and imported heats at hand, up to what plant history looks at. */
+  heats: number;
+  offer: CalibrationOffer | null;
+  history: PlantHistory | null;
+}
+
+export type LongTask = 'reading' | 'exporting' | 'restoring' | 'importing' | 'deleting';
+
+export interface AppState {
+  phase: 'opening' | 'otherTab' | 'newerVersion' | 'storageFailed' | 'ready';
+  unreadableKeys: string[];
+  /** What is stored, and what follows from it. A new overview tells screens to read again. */
+  cover: Cover;
+  overview: Overview;
+  /** Null until it has first been worked out. */
+  learned: Learned | null;
+
+  draft: Draft;
+  /** Until it is edited, the draft follows the last heat and is not stored. */
+  draftEdited: boolean;
+  /** For `draft` as it was then; `assessment` is null if it was invalid. */
+  results: { draft: Draft; assessment: Assessment | null } | null;
+  /** The draft before the last Apply, while that can be undone. */
+  undo: Draft | null;
+
+  /** Typed but not saved, by heat id. */
+  measurementForms: Partial<Record<string, MeasurementForm>>;
+  listFilter: ListFilter;
+  progress: { task: LongTask; share: number } | null;
+  /** How often a restore or Delete all data has replaced the logbook since the app started. */
+  replacements: number;
+}

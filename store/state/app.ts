@@ -1,0 +1,49 @@
+import { learnInBackground } from './background-learning';
+import { backupActions } from './backup-actions';
+import { createCore } from './core';
+import { coverActions } from './cover-actions';
+import type { Device } from './device';
+import { draftActions } from './draft-actions';
+import { heatActions } from './heat-actions';
+import { historyActions } from './history-actions';
+import { reviewActions } from './review-actions';
+
+/** The whole app but its screens. */
+export function createApp(device: Device) {
+  const core = createCore(device);
+  const learning = learnInBackground(core);
+  let chores = Promise.resolve();
+
+  async function doChores() {
+    await device.idle();
+    await core.logbook().heats().warmIndex(device.pause);
+    await core.inTurn(() => core.logbook().tidy(device.pause));
+  }
+
+  return {
+    store: core.store,
+
+    actions: {
+      now: device.now,
+      async open() {
+        await core.open();
+        if (core.store.getState().phase === 'ready') chores = doChores();
+      },
+      ...draftActions(core),
+      ...heatActions(core),
+      ...coverActions(core),
+      ...reviewActions(core),
+      ...historyActions(core),
+      ...backupActions(core),
+    },
+
+    /** Resolves once all work that was started in the background has ended. */
+    async settled() {
+      await chores;
+      await learning();
+      await core.inTurn(async () => {});
+    },
+  };
+}
+
+export type App = ReturnType<typeof createApp>;

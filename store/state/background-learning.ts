@@ -1,0 +1,59 @@
+import { weighCalibration } from '../learning/calibration-offer';
+import { learnHistory } from '../learning/plant-history';
+import { runPaced } from '../learning/steps';
+import { isRefitDue, withFreshFit } from '../logbook/calibrating';
+import { accepted, refused } from '../logbook/outcome';
+import { withResults } from './assess';
+import type { Core } from './core';
+import { readObservations } from './observations';
+
+/** Keeps calibration, its offer and plant history current, without making any action wait. */
+export function learnInBackground({ store, device, logbook, change }: Core) {
+  let running: Promise<void> | null = null;
+  let wanted = false;
+
+  async function learn() {
+    const cover = logbook().cover();
+    const heats = await readObservations(logbook());
+
+    if (isRefitDue(cover, heats.length)) {
+      const fitted = await runPaced(withFreshFit(cover, heats, device.now()), device.pause);
+      // Every commit makes a new cover, so an unchanged one means that the fit is still current.
+      await change(async (book) =>
+        book.cover() === cover ? accepted(await book.writeCover(fitted)) : refused('outdated'),
+      );
+    }
+    if (wanted) return;
+
+    const offer = cover.calibration
+      ? null
+      : await runPaced(weighCalibration(cover.settings, heats), device.pause);
+    const history = await runPaced(learnHistory(heats, null), device.pause);
+    const learned = { heats: heats.length, offer, history };
+    if (!wanted) store.setState((state) => withResults({ ...state, learned }));
+  }
+
+  async function catchUp() {
+    try {
+      while (wanted) {
+        await device.idle();
+        wanted = false;
+        await learn();
+      }
+    } finally {
+      running = null;
+    }
+  }
+
+  store.subscribe((state, previous) => {
+    if (state.cover === previous.cover && state.phase === previous.phase) return;
+    if (state.phase !== 'ready') return;
+    wanted = true;
+    running ??= catchUp();
+  });
+
+  /** Resolves once nothing is left to learn. */
+  return async () => {
+    while (running) await running;
+  };
+}

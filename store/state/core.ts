@@ -1,0 +1,107 @@
+import { createStore } from 'zustand/vanilla';
+
+import { newDraft } from '../formats/draft';
+import { blankCover } from '../logbook/cover';
+import { refused, type Outcome, type Progress } from '../logbook/outcome';
+import { openLogbook, type Logbook } from '../storage/logbook';
+import { createQueue } from '../storage/queue';
+import { createVault, NotStored } from '../storage/vault';
+import { NO_FILTER, type AppState, type LongTask } from './app-state';
+import { withResults } from './assess';
+import type { Device } from './device';
+import { EMPTY_OVERVIEW, readOverview } from './overview';
+
+/** The state, the open logbook, and the one way in which actions change both. */
+export function createCore(device: Device) {
+  const blank = blankCover(device.language());
+  const store = createStore<AppState>(() => ({
+    phase: 'opening',
+    unreadableKeys: [],
+    cover: blank,
+    overview: EMPTY_OVERVIEW,
+    learned: null,
+    draft: newDraft(device.newId(), undefined, blank.settings),
+    draftEdited: false,
+    results: null,
+    undo: null,
+    measurementForms: {},
+    listFilter: NO_FILTER,
+    progress: null,
+    replacements: 0,
+  }));
+  const vault = createVault(device.storage, (unreadableKeys) => store.setState({ unreadableKeys }));
+  const inTurn = createQueue();
+  let opened: Logbook | undefined;
+
+  function logbook(): Logbook {
+    if (!opened) throw new Error('The logbook is not open');
+    return opened;
+  }
+
+  /** Shows what is stored. */
+  async function refresh() {
+    const overview = await readOverview(logbook());
+    const cover = logbook().cover();
+    store.setState((state) => {
+      const draftEdited =
+        state.draftEdited && overview.latest.every(({ id }) => id !== state.draft.id);
+      const draft = draftEdited
+        ? state.draft
+        : newDraft(device.newId(), overview.latest.at(0), cover.settings);
+      const undo = draftEdited ? state.undo : null;
+      return withResults({ ...state, phase: 'ready', cover, overview, draft, draftEdited, undo });
+    });
+  }
+
+  async function open() {
+    await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
+    const outcome = await openLogbook(vault, blank, device.now());
+    if (!outcome.ok) return store.setState({ phase: outcome.refusal });
+    opened = outcome.value;
+    const draft = await opened.draft().read();
+    if (draft) store.setState({ draft, draftEdited: true });
+    await refresh();
+  }
+
+  return {
+    device,
+    store,
+    logbook,
+    inTurn,
+
+    open: () => inTurn(open).catch(() => store.setState({ phase: 'storageFailed' })),
+
+    /** Makes one change at a time, and shows it only once it is stored. */
+    change<Value, Refusal = never>(
+      make: (logbook: Logbook) => Promise<Outcome<Value, Refusal>>,
+    ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
+      return inTurn(async () => {
+        try {
+          const outcome = await make(logbook());
+          if (outcome.ok) await refresh();
+          return outcome;
+        } catch (error) {
+          if (error instanceof NotStored) return refused('notSaved');
+          throw error;
+        }
+      });
+    },
+
+    /** Shows long work as it goes, and keeps the screen alive meanwhile. */
+    async withProgress<Result>(task: LongTask, work: (progress: Progress) => Promise<Result>) {
+      store.setState({ progress: { task, share: 0 } });
+      try {
+        return await work((done) => {
+          const share = Math.floor(done * 100) / 100;
+          if (share !== store.getState().progress?.share)
+            store.setState({ progress: { task, share } });
+          return device.pause();
+        });
+      } finally {
+        store.setState({ progress: null });
+      }
+    },
+  };
+}
+
+export type Core = ReturnType<typeof createCore>;

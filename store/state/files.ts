@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+
+import type { FileContent, SourceFile } from '../formats/file';
+import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
+import type { Core } from './core';
+import type { FileKind } from './device';
+
+/** Writes a dated file and hands it to the user. */
+export function exportFile(
+  { device, withProgress }: Core,
+  subject: string,
+  kind: FileKind,
+  content: (progress: Progress) => FileContent | Promise<FileContent>,
+): Promise<Outcome<void, 'notExported'>> {
+  const name = `turndown-${subject}-${dayjs(device.now()).format('YYYY-MM-DD-HHmm')}`;
+  return withProgress('exporting', async (progress) =>
+    device.shareFile(name, kind, await content(progress)),
+  ).then(accepted, () => refused('notExported'));
+}
+
+/** Lets the user pick a file, and reads it. Null if they pick none. */
+export async function openFile<Value, Refusal>(
+  { device, withProgress }: Core,
+  read: (file: SourceFile, progress: Progress) => Promise<Outcome<Value, Refusal>>,
+): Promise<Outcome<Value, Refusal | { cause: 'notOpened' }> | null> {
+  try {
+    const file = await device.pickFile();
+    return file && (await withProgress('reading', (progress) => read(file, progress)));
+  } catch {
+    return refused({ cause: 'notOpened' });
+  }
+}

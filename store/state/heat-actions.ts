@@ -1,0 +1,58 @@
+import type { MeasurementForm } from '../formats/measurement-form';
+import { withBlowEvent, withoutLastBlowEvent } from '../logbook/blow-log';
+import { afterMeasurement, withRefitDue } from '../logbook/calibrating';
+import { withUnexported, type Cover } from '../logbook/cover';
+import type { Heat, MeasurementEntry } from '../logbook/heat';
+import { measure } from '../logbook/measurement';
+import { accepted, refused, type Outcome } from '../logbook/outcome';
+import type { Bath } from '../model/grades';
+import type { Core } from './core';
+
+/** A new measurement brings the next fit nearer; a changed or deleted one calls for it at once. */
+function withLesson(cover: Cover, before: Heat, after: Heat | null): Cover {
+  if (before.measurement === after?.measurement) return cover;
+  return before.measurement ? withRefitDue(cover) : afterMeasurement(cover);
+}
+
+export function heatActions({ store, device, change }: Core) {
+  /** Changes the heat as it is stored when its turn comes; null deletes it. */
+  const amend = <Refusal = never>(
+    number: number,
+    make: (heat: Heat, now: Date) => Outcome<Heat | null, Refusal>,
+  ) =>
+    change<null, Refusal | 'noSuchHeat'>(async (book) => {
+      const before = await book.heats().numbered(number);
+      if (!before) return refused('noSuchHeat');
+      const now = device.now();
+      const after = make(before, now);
+      if (!after.ok) return after;
+      const cover = withLesson(withUnexported(book.cover(), now), before, after.value);
+      await book.writeHeat(number, after.value, cover);
+      return accepted(null);
+    });
+
+  return {
+    measure: (number: number, entry: MeasurementEntry) =>
+      amend(number, (heat, now) => measure(heat, entry, now)),
+
+    logReading: (number: number, { c, t }: Bath) =>
+      amend(number, (heat, now) =>
+        accepted(withBlowEvent(heat, { kind: 'reading', at: now.toISOString(), c, t })),
+      ),
+
+    logReblow: (number: number, { o2Volume, ore }: { o2Volume: number; ore: number }) =>
+      amend(number, (heat, now) =>
+        accepted(withBlowEvent(heat, { kind: 'reblow', at: now.toISOString(), o2Volume, ore })),
+      ),
+
+    removeLastBlowEvent: (number: number) =>
+      amend(number, (heat) => accepted(withoutLastBlowEvent(heat))),
+
+    deleteHeat: (number: number) => amend(number, () => accepted(null)),
+
+    keepMeasurementForm: (heatId: string, form: MeasurementForm | undefined) =>
+      store.setState(({ measurementForms }) => ({
+        measurementForms: { ...measurementForms, [heatId]: form },
+      })),
+  };
+}

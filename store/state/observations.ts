@@ -1,0 +1,16 @@
+import type { Observation } from '../learning/observation';
+import { HISTORY_WINDOW } from '../learning/plant-history';
+import { isMeasured } from '../logbook/heat';
+import { observe } from '../logbook/measurement';
+import type { Logbook } from '../storage/logbook';
+import { LIST_STATUSES } from './app-state';
+
+/** What calibration and plant history learn from, oldest first: imported heats, then the device's. */
+export async function readObservations(logbook: Logbook): Promise<Observation[]> {
+  const { restart, imports } = logbook.cover();
+  const filter = { standings: LIST_STATUSES.measured, above: restart?.afterNumber };
+  const own = (await logbook.heats().find(filter, HISTORY_WINDOW)).filter(isMeasured).reverse();
+  const current = imports.filter(({ at }) => !restart || Date.parse(at) > Date.parse(restart.at));
+  const past = await logbook.past().latest(current, HISTORY_WINDOW - own.length);
+  return [...past, ...own.map((heat) => observe(heat, heat.measurement))];
+}

@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+
+import { heatHeadings, heatLines } from '../formats/csv/write-heats';
+import type { Heat } from '../logbook/heat';
+import { accepted, refused } from '../logbook/outcome';
+import type { Note, Shift } from '../logbook/shift';
+import { shiftReport } from '../logbook/shift-report';
+import type { HeatFilter } from '../storage/page-index';
+import { LIST_STATUSES, type ListFilter } from './app-state';
+import type { Core } from './core';
+import { exportFile } from './files';
+
+const heatFilterOf = ({ grade, status, search }: ListFilter): HeatFilter => ({
+  grade: grade === 'all' ? undefined : grade,
+  standings: status === 'all' ? undefined : LIST_STATUSES[status],
+  search,
+});
+
+export function reviewActions(core: Core) {
+  const { store, device, logbook, change } = core;
+
+  return {
+    readHeat: (number: number) => logbook().heats().numbered(number),
+
+    filterList: (changes: Partial<ListFilter>) =>
+      store.setState(({ listFilter }) => ({ listFilter: { ...listFilter, ...changes } })),
+
+    /** Up to `count` rows that follow `shown`: newest first, but a heat searched by number on top. */
+    async readList(filter: ListFilter, shown: Heat[], count: number): Promise<Heat[]> {
+      const { find } = logbook().heats();
+      const wanted = heatFilterOf(filter);
+      const sought = Number(/^\s*#?(\d+)\s*$/.exec(filter.search)?.[1] ?? 0);
+      const older = shown.filter(({ number }) => number !== sought).at(-1)?.number;
+      const exact =
+        shown.length > 0 ? [] : await find({ ...wanted, above: sought - 1, below: sought + 1 }, 1);
+      const rest = await find({ ...wanted, below: older }, count + 1);
+      return [...exact, ...rest.filter(({ number }) => number !== sought)].slice(0, count);
+    },
+
+    exportList: (filter: ListFilter) =>
+      exportFile(core, 'heats', 'csv', (progress) => (write) => {
+        const { language } = logbook().cover().settings;
+        write(heatHeadings(language));
+        const take = (heats: Heat[]) => write(heatLines(heats, language));
+        return logbook().heats().scan(heatFilterOf(filter), take, progress);
+      }),
+
+    /** A shift ends with the bias that the next heat was given, or else with today's. */
+    async readShift(shift: Shift) {
+      const book = logbook();
+      const heats = (await book.heats().find({ during: shift }, Infinity)).reverse();
+      const next = await book.heats().firstSince(shift.end);
+      const bias = next ? { c: next.biasC, t: next.biasT } : store.getState().overview.memory.bias;
+      return {
+        heats,
+        report: heats.length > 0 ? shiftReport(heats, bias) : null,
+        notes: await book.notes().during(shift),
+      };
+    },
+
+    writeNote: (note: Note) => change(async (book) => accepted(await book.notes().write([note]))),
+
+    shareReport: (shift: Shift, html: string) =>
+      device
+        .sharePdf(`turndown-shift-${dayjs(shift.start).format('YYYY-MM-DD-HHmm')}`, html)
+        .then(accepted, () => refused('notExported')),
+  };
+}
