@@ -72,13 +72,16 @@ function reasonFor({ field, from, to }: Change): ChangeLogEntry['reason'] {
   return to > from ? 'tooHot' : 'tooCold';
 }
 
+export const loggedChanges = (changes: Change[], at: string): ChangeLogEntry[] =>
+  changes.map((change) => ({ ...change, at, reason: reasonFor(change) }));
+
 export function withChanges(
   draft: Draft,
   changes: Change[],
   at: string,
   language: Language,
 ): Draft {
-  const logged = changes.map((change) => ({ ...change, at, reason: reasonFor(change) }));
+  const logged = loggedChanges(changes, at);
   return changes.reduce(
     (changed, { field, to }) => withText(changed, field, writeNumber(to, language)),
     { ...draft, changeLog: [...draft.changeLog, ...logged].slice(-LOG_LENGTH.changes) },

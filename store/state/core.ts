@@ -11,6 +11,8 @@ import { withResults } from './assess';
 import type { Device } from './device';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 
+type Write<Value, Refusal> = (logbook: Logbook) => Promise<Outcome<Value, Refusal>>;
+
 /** The state, the open logbook, and the one way in which actions change both. */
 export function createCore(device: Device) {
   const blank = blankCover(device.language());
@@ -53,6 +55,16 @@ export function createCore(device: Device) {
     });
   }
 
+  /** Writes take turns, and one that storage turns down is refused as not saved. */
+  function write<Value, Refusal = never>(
+    make: Write<Value, Refusal>,
+  ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
+    return inTurn(() => make(logbook())).catch((error: unknown) => {
+      if (error instanceof NotStored) return refused('notSaved');
+      throw error;
+    });
+  }
+
   async function open() {
     await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
     const outcome = await openLogbook(vault, blank, device.now());
@@ -71,21 +83,15 @@ export function createCore(device: Device) {
 
     open: () => inTurn(open).catch(() => store.setState({ phase: 'storageFailed' })),
 
-    /** Makes one change at a time, and shows it only once it is stored. */
-    change<Value, Refusal = never>(
-      make: (logbook: Logbook) => Promise<Outcome<Value, Refusal>>,
-    ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
-      return inTurn(async () => {
-        try {
-          const outcome = await make(logbook());
-          if (outcome.ok) await refresh();
-          return outcome;
-        } catch (error) {
-          if (error instanceof NotStored) return refused('notSaved');
-          throw error;
-        }
-      });
-    },
+    write,
+
+    /** A write that the overview may depend on. It shows only once it is stored. */
+    change: <Value, Refusal = never>(make: Write<Value, Refusal>) =>
+      write(async (book) => {
+        const outcome = await make(book);
+        if (outcome.ok) await refresh();
+        return outcome;
+      }),
 
     /** Shows long work as it goes, and keeps the screen alive meanwhile. */
     async withProgress<Result>(task: LongTask, work: (progress: Progress) => Promise<Result>) {

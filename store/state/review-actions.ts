@@ -17,7 +17,7 @@ const heatFilterOf = ({ grade, status, search }: ListFilter): HeatFilter => ({
 });
 
 export function reviewActions(core: Core) {
-  const { store, device, logbook, change } = core;
+  const { store, device, logbook } = core;
 
   return {
     readHeat: (number: number) => logbook().heats().numbered(number),
@@ -58,7 +58,8 @@ export function reviewActions(core: Core) {
       };
     },
 
-    writeNote: (note: Note) => change(async (book) => accepted(await book.notes().write([note]))),
+    writeNote: (note: Note) =>
+      core.write(async (book) => accepted(await book.notes().write([note]))),
 
     shareReport: (shift: Shift, html: string) =>
       device

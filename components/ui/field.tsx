@@ -1,0 +1,164 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { BACKSPACE, useFocusState, useForm } from './form-focus';
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text, useTextStyles } from './text';
+import { RADIUS, space, themed, TOUCH, useColours } from './theme';
+import { useLayout } from './use-layout';
+
+type InputOptions = Pick<
+  TextInputProps,
+  'autoFocus' | 'inputMode' | 'maxLength' | 'multiline' | 'placeholder'
+>;
+
+export interface FieldProps extends InputOptions {
+  /** Its testID is `input-` and this. Listed in the screen's `keypadFields`, it takes the keypad. */
+  id: string;
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  unit?: string;
+  error?: string;
+  warning?: string;
+  hint?: string;
+  /** For a value that the user has yet to look at. */
+  faint?: boolean;
+  /** Without the lines above and below; the label is then only spoken. */
+  bare?: boolean;
+}
+
+export function Field({
+  id,
+  label,
+  value,
+  onChange,
+  unit,
+  error,
+  warning,
+  hint,
+  faint,
+  bare,
+  ...input
+}: FieldProps) {
+  const styles = useStyles();
+  const type = useTextStyles();
+  const colours = useColours();
+  const { textScale } = useLayout();
+  const { focus, keypadFields } = useForm();
+  const keypad = keypadFields.includes(id);
+  const active = useFocusState((state) => state.active === id);
+  const [focused, setFocused] = useState(false);
+  const view = useRef<View>(null);
+  const box = useRef<TextInput>(null);
+  const replacing = useRef(true);
+
+  function change(text: string) {
+    replacing.current = false;
+    onChange(text);
+  }
+
+  const press = useEffectEvent((key: string) => {
+    const kept = replacing.current ? '' : value;
+    change(key === BACKSPACE ? value.slice(0, -1) : kept + key);
+  });
+
+  useEffect(
+    () =>
+      focus.register(id, {
+        focus: () => box.current?.focus(),
+        blur: () => box.current?.blur(),
+        view: () => view.current,
+        press: (key) => press(key),
+      }),
+    [focus, id],
+  );
+
+  const tone = error ? 'danger' : warning ? 'warning' : 'muted';
+  const message = error ?? warning ?? hint;
+  return (
+    <View ref={view} collapsable={false} style={styles.field}>
+      {!bare && (
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+      )}
+      <View style={styles.box}>
+        <TextInput
+          ref={box}
+          testID={`input-${id}`}
+          aria-label={unit ? `${label}, ${unit}` : label}
+          aria-invalid={error !== undefined}
+          aria-describedby={bare ? undefined : `message-${id}`}
+          accessibilityHint={message}
+          value={value}
+          onChangeText={change}
+          onFocus={() => {
+            replacing.current = true;
+            setFocused(true);
+            focus.activate(id, keypad);
+          }}
+          onBlur={() => setFocused(false)}
+          autoComplete="off"
+          autoCorrect={input.multiline ?? false}
+          placeholderTextColor={colours.muted}
+          style={[
+            keypad ? type.title : type.body,
+            faint ? type.muted : type.text,
+            styles.input,
+            input.multiline && styles.multiline,
+            unit ? { paddingRight: space.l + 8 * unit.length * textScale } : null,
+            (keypad ? active : focused) && styles.active,
+            error !== undefined && styles.invalid,
+          ]}
+          {...(keypad && {
+            inputMode: 'none',
+            selectTextOnFocus: true,
+            blurOnSubmit: false,
+            onSubmitEditing: () => focus.next(keypadFields),
+          })}
+          {...input}
+        />
+        <View aria-hidden style={styles.unit}>
+          <Text variant="note" tone="muted">
+            {unit}
+          </Text>
+        </View>
+      </View>
+      {!bare && (
+        <Row gap="xs" aria-live={error ? 'polite' : undefined}>
+          {tone !== 'muted' && <Icon shape={CircleAlert} tone={tone} size={13} />}
+          <Text id={`message-${id}`} variant="small" tone={tone}>
+            {message ?? ' '}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  field: { gap: 2 },
+  box: { justifyContent: 'center' },
+  input: {
+    minHeight: TOUCH,
+    width: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    backgroundColor: colours.well,
+    borderColor: colours.edge,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+  multiline: { minHeight: 160, paddingVertical: space.m, verticalAlign: 'top' },
+  active: {
+    borderColor: colours.accent,
+    outlineColor: colours.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colours.danger, outlineColor: colours.danger },
+  unit: { position: 'absolute', right: space.m, pointerEvents: 'none' },
+}));

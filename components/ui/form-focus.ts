@@ -1,0 +1,69 @@
+import { createContext, use } from 'react';
+import type { View } from 'react-native';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+
+export const BACKSPACE = 'backspace';
+
+interface FieldHandle {
+  focus: () => void;
+  blur: () => void;
+  /** A character, or `BACKSPACE`. */
+  press: (key: string) => void;
+  view: () => View | null;
+}
+
+interface FocusState {
+  active: string | null;
+  keypad: boolean;
+}
+
+/** Which field of a screen is being typed in. It outlasts focus, which a tap on a button may take. */
+export function createFormFocus() {
+  const fields = new Map<string, FieldHandle>();
+  const store = createStore<FocusState>(() => ({ active: null, keypad: false }));
+  const activeField = () => fields.get(store.getState().active ?? '');
+  const release = () => store.setState({ active: null, keypad: false });
+
+  function finish() {
+    activeField()?.blur();
+    release();
+  }
+
+  return {
+    store,
+    activeField,
+    finish,
+    activate: (active: string, keypad: boolean) => store.setState({ active, keypad }),
+
+    register(id: string, handle: FieldHandle) {
+      fields.set(id, handle);
+      return () => {
+        fields.delete(id);
+        if (store.getState().active === id) release();
+      };
+    },
+
+    /** Moves to the next of `order` that is on screen, or finishes after the last. */
+    next(order: readonly string[]) {
+      const after = order.slice(order.indexOf(store.getState().active ?? '') + 1);
+      const following = after.map((id) => fields.get(id)).find(Boolean);
+      if (following) following.focus();
+      else finish();
+    },
+  };
+}
+
+export const FormContext = createContext<{
+  focus: ReturnType<typeof createFormFocus>;
+  keypadFields: readonly string[];
+} | null>(null);
+
+export function useForm() {
+  const form = use(FormContext);
+  if (!form) throw new Error('A field must stand inside a Screen');
+  return form;
+}
+
+export const useFocusState = <Slice>(select: (state: FocusState) => Slice) =>
+  useStore(useForm().focus.store, select);

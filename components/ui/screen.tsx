@@ -1,0 +1,92 @@
+import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWords } from '../i18n/use-words';
+import { Button } from './button';
+import { createFormFocus, FormContext, useFocusState } from './form-focus';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { space, themed } from './theme';
+import { useLayout } from './use-layout';
+
+const NONE: readonly string[] = [];
+
+/** Back, or to `parent` on a screen that was opened by its address. */
+export const goBack = (parent: Href) =>
+  router.canGoBack() ? router.back() : router.replace(parent);
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Gives the screen a Back button. */
+  parent?: Href;
+  /** Controls at the end of the title bar. */
+  actions?: ReactNode;
+  /** The fields that take the keypad, in the order that Next visits them. */
+  keypadFields?: readonly string[];
+  children: ReactNode;
+}
+
+export function Screen({ title, subtitle, parent, actions, keypadFields = NONE, children }: Props) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { cramped } = useLayout();
+  const [focus] = useState(createFormFocus);
+  const form = useMemo(() => ({ focus, keypadFields }), [focus, keypadFields]);
+  return (
+    <FormContext value={form}>
+      <View role="main" style={styles.screen}>
+        <Row style={[styles.bar, parent !== undefined && styles.withBack]}>
+          {parent !== undefined && (
+            <Button
+              testID="back"
+              kind="quiet"
+              icon={ArrowLeft}
+              iconOnly
+              label={t('common.back')}
+              onPress={() => goBack(parent)}
+            />
+          )}
+          <Column gap="none" grow>
+            <Text variant={cramped ? 'label' : 'title'} heading={1}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="small" tone="muted">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {actions}
+        </Row>
+        {children}
+      </View>
+    </FormContext>
+  );
+}
+
+/** Pinned under a screen's content. On a short screen it gives way to the keypad. */
+export function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { short } = useLayout();
+  const typing = useFocusState((state) => state.keypad);
+  return <View style={[styles.footer, short && typing && styles.hidden]}>{children}</View>;
+}
+
+const useStyles = themed((colours) => {
+  const strip = {
+    paddingHorizontal: space.m,
+    paddingVertical: 6,
+    backgroundColor: colours.panel,
+    borderColor: colours.line,
+  };
+  return {
+    screen: { flex: 1, backgroundColor: colours.ground },
+    bar: { ...strip, minHeight: 61, paddingLeft: space.l, borderBottomWidth: 1 },
+    withBack: { paddingLeft: space.xs },
+    footer: { ...strip, borderTopWidth: 1 },
+    hidden: { display: 'none' },
+  };
+});

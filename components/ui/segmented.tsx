@@ -1,0 +1,55 @@
+import { Row } from './stack';
+import { Text } from './text';
+import { RADIUS, space, themed } from './theme';
+import { Touchable } from './touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Each option gets this, a hyphen and its value. */
+  testID: string;
+}
+
+export function Segmented<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  testID,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" wrap style={styles.group}>
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          testID={`${testID}-${option}`}
+          onPress={() => onChange(option)}
+          style={[styles.option, option === value && styles.chosen]}
+        >
+          <Text variant="label" tone={option === value ? 'accent' : 'muted'} align="center">
+            {labelOf(option)}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  group: { backgroundColor: colours.raised, borderRadius: RADIUS, maxWidth: '100%' },
+  option: {
+    flexGrow: 1,
+    paddingHorizontal: space.m,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosen: { backgroundColor: colours.accentTint, borderColor: colours.accent },
+}));

@@ -1,0 +1,27 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { TOUCH } from './theme';
+
+export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** Large enough for a glove, and shows that it is pressed. */
+export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+
+import { OWN_TEXT_SCALE } from './text-scale';
+
+/** The breakpoints. Larger text leaves less room, so it counts as a smaller screen. */
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  const textScale = Math.max(1, fontScale * OWN_TEXT_SCALE);
+  const room = width / textScale;
+  return {
+    textScale,
+    /** A rail, and a form beside its results. */
+    tablet: room >= 700,
+    /** Panels side by side. */
+    wide: room >= 960,
+    /** Three fields to a line. */
+    roomy: room >= 1200,
+    /** No room for columns at all. */
+    cramped: room < 320,
+    /** No room to pin anything but the keypad. */
+    short: height / textScale < 520,
+  };
+}

@@ -1,0 +1,2 @@
+/** An installed app holds all its files already. */
+export function keepOffline(): void {}
