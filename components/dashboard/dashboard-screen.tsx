@@ -1,0 +1,45 @@
+import { useWords } from '../i18n/use-words';
+import { BiasPanel } from '../shared/bias-panel';
+import { CalibrationLink } from '../shared/calibration-link';
+import { HitRatePanel } from '../shared/hit-rate-panel';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Grid, Split } from '../ui/stack';
+import { useLayout } from '../ui/use-layout';
+import { AdvisoryBanner } from './advisory-banner';
+import { Attention, ExportReminder } from './attention';
+import { LatestHeats } from './latest-heats';
+import { MainActions } from './main-actions';
+
+export function DashboardScreen() {
+  const { t } = useWords();
+  const { wide } = useLayout();
+  return (
+    <Screen title={t('common.appName')}>
+      <AdvisoryBanner />
+      <Scroller>
+        <Split
+          ratio={1.6}
+          first={
+            <>
+              <MainActions />
+              {!wide && <Attention />}
+              <LatestHeats />
+            </>
+          }
+          second={
+            <>
+              {wide && <Attention />}
+              <Grid cell={300}>
+                <BiasPanel />
+                <HitRatePanel />
+              </Grid>
+              <CalibrationLink />
+              <ExportReminder />
+            </>
+          }
+        />
+      </Scroller>
+    </Screen>
+  );
+}

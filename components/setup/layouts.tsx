@@ -1,0 +1,131 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Keypad, KeypadDock } from '../ui/keypad';
+import { Panel } from '../ui/panel';
+import { Footer } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Column, Row } from '../ui/stack';
+import { Steady } from '../ui/steady';
+import { space } from '../ui/theme';
+import { useLayout } from '../ui/use-layout';
+import { AnswerStrip } from './answer-strip';
+import { ChargeForm } from './charge-form';
+import { DraftLog } from './draft-log';
+import { GradePicker, ModeSwitch, PlantNumberField } from './heat-choices';
+import { Results } from './results';
+import { SaveHeat } from './save-heat';
+import { SuggestionCards } from './suggestion-cards';
+
+/** With the cards pinned to its foot, they hold still however many warnings come and go. */
+function ResultsPanel() {
+  const { short } = useLayout();
+  return (
+    <Panel flush style={styles.results}>
+      <Scroller style={!short && styles.noFoot}>
+        <Results />
+        {short && <SuggestionCards />}
+      </Scroller>
+      {!short && (
+        <View style={styles.cards}>
+          <SuggestionCards />
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+function StackedForm() {
+  return (
+    <Column gap="s">
+      <GradePicker />
+      <ModeSwitch />
+      <ChargeForm />
+      <PlantNumberField />
+    </Column>
+  );
+}
+
+export function WideActions() {
+  return (
+    <>
+      <View style={styles.grade}>
+        <GradePicker />
+      </View>
+      <ModeSwitch />
+      <SaveHeat />
+    </>
+  );
+}
+
+export function WideLayout() {
+  return (
+    <Row grow gap="none" align="stretch" style={styles.columns}>
+      <Panel flush grow>
+        <Scroller style={styles.noFoot}>
+          <ChargeForm autoFocus />
+        </Scroller>
+      </Panel>
+      <View style={styles.middle}>
+        <Scroller style={styles.middleContent}>
+          <PlantNumberField />
+          <Keypad />
+          <DraftLog />
+        </Scroller>
+      </View>
+      <ResultsPanel />
+    </Row>
+  );
+}
+
+export function TabletLayout() {
+  return (
+    <Row grow gap="m" align="stretch" style={styles.columns}>
+      <Panel flush style={styles.half}>
+        <Scroller>
+          <StackedForm />
+          <DraftLog />
+        </Scroller>
+        <KeypadDock />
+      </Panel>
+      <ResultsPanel />
+    </Row>
+  );
+}
+
+export function PhoneLayout() {
+  return (
+    <>
+      <AnswerStrip />
+      <Scroller>
+        <Panel style={styles.phonePanel}>
+          <StackedForm />
+        </Panel>
+        <Panel style={styles.phonePanel}>
+          <Steady>
+            <Results />
+          </Steady>
+          <SuggestionCards />
+        </Panel>
+        <Panel style={styles.phonePanel}>
+          <DraftLog />
+        </Panel>
+      </Scroller>
+      <Footer>
+        <SaveHeat />
+      </Footer>
+      <KeypadDock />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { padding: space.m },
+  grade: { flex: 1.6, maxWidth: 380 },
+  noFoot: { paddingBottom: 0 },
+  middle: { width: '20%', minWidth: 200 },
+  middleContent: { paddingVertical: 0 },
+  half: { flex: 1.12 },
+  results: { flex: 1.12 },
+  cards: { padding: space.m, paddingTop: space.xs },
+  phonePanel: { padding: space.m },
+});

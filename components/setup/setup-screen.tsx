@@ -1,0 +1,31 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { CHARGE_FIELDS } from '@/store/model/charge';
+import { MODE_FIELDS } from '@/store/model/heat-plan';
+import { useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { Screen } from '../ui/screen';
+import { useLayout } from '../ui/use-layout';
+import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
+import { SaveHeat } from './save-heat';
+
+const KEYPAD_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.recipe, ...MODE_FIELDS.forecast];
+
+export function SetupScreen() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { t } = useWords();
+  const { wide, tablet, short } = useLayout();
+  const number = useApp((state) => state.cover.lastNumber + 1);
+  return (
+    <Screen
+      title={t('heat.title', { number })}
+      subtitle={short ? undefined : t('setup.title')}
+      parent="/"
+      keypadFields={KEYPAD_FIELDS}
+      actions={wide ? <WideActions /> : tablet && <SaveHeat />}
+    >
+      {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+
+import type { Assessment } from '@/store/logbook/new-heat';
+import { TERMS, type Terms } from '@/store/model/blow';
+
+import { useWords } from '../i18n/use-words';
+import { modelName } from '../shared/model-name';
+import { Hint } from '../ui/hint';
+import { Sheet } from '../ui/sheet';
+import { Column, Grid, Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { space, themed } from '../ui/theme';
+
+interface BarsProps {
+  quantity: 't' | 'o2Volume';
+  total: number;
+  /** What the terms are added to. */
+  start?: { label: string; value: number };
+  terms: Terms['heat'] & { bias?: number };
+}
+
+function Bars({ quantity, total, start, terms }: BarsProps) {
+  const styles = useStyles();
+  const { t, f } = useWords();
+  const bars = [...TERMS, 'bias' as const]
+    .map((term) => ({ term, value: terms[term] ?? 0 }))
+    .filter(({ value }) => Math.abs(value) >= 0.5);
+  const least = Math.min(0, ...bars.map(({ value }) => value));
+  const reach = Math.max(1, ...bars.map(({ value }) => value)) - least;
+
+  const line = (label: string, figure: string, variant: 'note' | 'strong' = 'note') => (
+    <Row spread wrap style={{ rowGap: 0 }}>
+      <Text variant={variant}>{label}</Text>
+      <Text variant={variant}>{figure}</Text>
+    </Row>
+  );
+
+  return (
+    <Column gap="s">
+      <View style={styles.total}>
+        {line(t(`quantity.${quantity}`), f.amount(quantity, total), 'strong')}
+      </View>
+      {start && line(start.label, f.amount(quantity, start.value))}
+      {bars.map(({ term, value }) => (
+        <View key={term}>
+          {line(t(`why.term.${term}`), f.change(quantity, value))}
+          <View
+            style={[
+              value > 0 ? styles.gain : styles.loss,
+              {
+                left: `${(100 * (Math.min(0, value) - least)) / reach}%`,
+                width: `${(100 * Math.abs(value)) / reach}%`,
+              },
+            ]}
+          />
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+export function WhySheet({ assessment, onClose }: { assessment: Assessment; onClose: () => void }) {
+  const words = useWords();
+  const { t } = words;
+  const { plan, advice, conditions } = assessment;
+  return (
+    <Sheet title={t('why.title')} width={860} onClose={onClose}>
+      <Hint>{modelName(words, conditions)}</Hint>
+      <Grid cell={300} gap="xl">
+        <Bars
+          quantity="t"
+          total={advice.predT}
+          start={{ label: t('setup.hotMetal'), value: plan.hmTemp }}
+          terms={{ ...advice.terms.heat, bias: conditions.bias.t }}
+        />
+        <Bars quantity="o2Volume" total={advice.o2Volume} terms={advice.terms.oxygen} />
+      </Grid>
+    </Sheet>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  total: { paddingBottom: space.s, borderBottomWidth: 1, borderColor: colours.line },
+  gain: { height: 8, minWidth: 2, backgroundColor: colours.accent },
+  loss: { height: 8, minWidth: 2, backgroundColor: colours.edge },
+}));

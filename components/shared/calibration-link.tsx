@@ -1,0 +1,22 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+
+import { choiceOf } from '@/store/logbook/cover';
+import { useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { LinkRow } from '../ui/link-row';
+import { modelName } from './model-name';
+
+export function CalibrationLink() {
+  const words = useWords();
+  const name = useApp((state) => modelName(words, choiceOf(state.cover)));
+  return (
+    <LinkRow
+      testID="open-calibration"
+      href="/calibration"
+      icon={Crosshair}
+      title={words.t('nav.calibration')}
+      text={name}
+    />
+  );
+}

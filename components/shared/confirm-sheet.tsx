@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+
+import { useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { Button } from '../ui/button';
+import type { IconShape } from '../ui/icon';
+import { Sheet } from '../ui/sheet';
+import { Grid } from '../ui/stack';
+import { Text } from '../ui/text';
+import { LongTask } from './long-task';
+import { TaskButton, type Task } from './task-button';
+
+interface Question extends Task<unknown> {
+  title: string;
+  text: string;
+  confirm: string;
+  icon: IconShape;
+  /** Nothing is lost by saying yes. */
+  harmless?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  title,
+  text,
+  confirm,
+  icon,
+  harmless,
+  action,
+  onDone,
+  onClose,
+  children,
+}: Question & { onClose: () => void }) {
+  const { t } = useWords();
+  const working = useApp((state) => state.progress !== null);
+  return (
+    <Sheet title={title} onClose={() => !working && onClose()}>
+      <Text>{text}</Text>
+      {children}
+      <LongTask />
+      <Grid cell={200}>
+        <Button testID="cancel" label={t('common.cancel')} disabled={working} onPress={onClose} />
+        <TaskButton
+          testID="confirm"
+          kind={harmless ? 'primary' : 'danger'}
+          once
+          icon={icon}
+          label={confirm}
+          action={action}
+          onDone={(value) => {
+            onClose();
+            onDone?.(value);
+          }}
+        />
+      </Grid>
+    </Sheet>
+  );
+}
+
+/** A button that asks before it acts. */
+export function ConfirmButton({
+  label,
+  testID,
+  disabled,
+  ...question
+}: Question & { label: string; testID: string; disabled?: boolean }) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        testID={testID}
+        icon={question.icon}
+        label={label}
+        disabled={disabled}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <ConfirmSheet {...question} onClose={() => setAsking(false)} />}
+    </>
+  );
+}

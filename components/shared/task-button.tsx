@@ -1,0 +1,39 @@
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+
+import type { Outcome } from '@/store/logbook/outcome';
+
+import type { en } from '../i18n/en';
+import { useWords } from '../i18n/use-words';
+import { Button, type ButtonProps } from '../ui/button';
+import { useTask } from './use-task';
+
+export interface Task<Value> {
+  action: () => Promise<Outcome<Value, keyof typeof en.refusal> | null>;
+  onDone?: (value: Value) => void;
+}
+
+interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
+  /** Its screen leaves on success, and a second tap meanwhile must not act again. */
+  once?: boolean;
+}
+
+/** A button for something that can fail. It then says so in its own place, ready for another try. */
+export function TaskButton<Value>({ action, onDone, once, ...button }: Props<Value>) {
+  const { t } = useWords();
+  const { run, busy, done, refusal } = useTask(action, onDone);
+  return (
+    <Button
+      {...button}
+      {...(refusal && {
+        kind: 'danger',
+        icon: OctagonAlert,
+        iconOnly: false,
+        label: t(`refusal.${refusal}`),
+      })}
+      aria-live="assertive"
+      aria-busy={busy}
+      style={[button.style, busy && { opacity: 0.6 }]}
+      onPress={() => !(busy || (once && done)) && run()}
+    />
+  );
+}

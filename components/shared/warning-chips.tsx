@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { chargeTonnes, type Plant } from '@/store/model/charge';
+import { GRADES } from '@/store/model/grades';
+import type { HeatPlan } from '@/store/model/heat-plan';
+import { BASICITY_RANGE, endSulphurPct, type Warning } from '@/store/model/warnings';
+import { gradeWindow } from '@/store/model/window';
+
+import { useWords } from '../i18n/use-words';
+import { Icon } from '../ui/icon';
+import { Notice, TONE_ICONS } from '../ui/notice';
+import { Sheet } from '../ui/sheet';
+import { Column, Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { RADIUS, space, themed } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+export const warningTone = (warning: Warning) => (warning === 'overload' ? 'danger' : 'warning');
+
+interface Props {
+  warnings: Warning[];
+  plan: HeatPlan;
+  plant: Plant;
+}
+
+/** Each chip says in a few words what is wrong. A tap opens what to do about it. */
+export function WarningChips({ warnings, plan, plant }: Props) {
+  const styles = useStyles();
+  const { t, f } = useWords();
+  const [explaining, setExplaining] = useState(false);
+  const grade = GRADES[plan.gradeCode];
+  const figures = {
+    excess: f.amount('scrap', chargeTonnes(plan) - plant.capacity),
+    tMin: f.amount('t', grade.tMin),
+    tMax: f.amount('t', grade.tMax),
+    window: f.range('c', gradeWindow(plan.gradeCode).c),
+    basicity: f.range('basicity', BASICITY_RANGE),
+    sulphur: f.amount('hmS', endSulphurPct(plan)),
+    sMax: f.amount('c', grade.sMax),
+  };
+
+  return (
+    <Row wrap gap="xs" align="stretch">
+      {warnings.map((warning) => {
+        const tone = warningTone(warning);
+        return (
+          <Touchable
+            key={warning}
+            testID={`warning-${warning}`}
+            onPress={() => setExplaining(true)}
+            style={[styles.chip, styles[tone]]}
+          >
+            <Icon shape={TONE_ICONS[tone]} tone={tone} size={18} />
+            <Column gap="none" style={styles.words}>
+              <Text variant="label" tone={tone}>
+                {t(`warning.${warning}.name`)}
+              </Text>
+              <Text variant="small">{t(`warning.${warning}.short`, figures)}</Text>
+            </Column>
+          </Touchable>
+        );
+      })}
+      {explaining && (
+        <Sheet title={t('results.warnings')} onClose={() => setExplaining(false)}>
+          {warnings.map((warning) => (
+            <Notice
+              key={warning}
+              tone={warningTone(warning)}
+              title={t(`warning.${warning}.name`)}
+              text={t(`warning.${warning}.long`, figures)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  chip: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.s,
+    paddingHorizontal: space.s,
+    borderRadius: RADIUS,
+  },
+  words: { flexShrink: 1 },
+  warning: { backgroundColor: colours.warningTint },
+  danger: { backgroundColor: colours.dangerTint },
+}));
