@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+
+import { sampleToFinish } from '@/store/logbook/blow-log';
+import type { Heat } from '@/store/logbook/heat';
+import { isClosed } from '@/store/logbook/measurement';
+import { useActions } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { Button } from '../ui/button';
+import { Panel } from '../ui/panel';
+import { Row } from '../ui/stack';
+import { FinishAdvice } from './finish-advice';
+
+export function FinishPanel({ heat }: { heat: Heat }) {
+  const { t } = useWords();
+  const { now } = useActions();
+  const sample = sampleToFinish(heat);
+  if (!sample || isClosed(heat, now())) return null;
+  return (
+    <Panel title={t('finish.title')} testID="finish">
+      <FinishAdvice heat={heat} sample={sample} />
+      <Row>
+        <Button
+          testID="log-reblow"
+          kind="tinted"
+          label={t('finish.logReblow')}
+          onPress={() => router.navigate(`/heats/${heat.number}/reblow`)}
+        />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,77 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo } from 'react';
+
+import { useActions } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { ConfirmButton } from '../shared/confirm-sheet';
+import { StandingLabel } from '../shared/standing-label';
+import { Loading } from '../ui/empty-state';
+import { Scroller } from '../ui/scroller';
+import { Column, Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { confirmDone } from '../ui/toast';
+import { FinishPanel } from './finish-panel';
+import { HeatActions } from './heat-actions';
+import { LogPanel } from './log-panel';
+import { NoSuchHeat } from './no-such-heat';
+import { OutcomePanel } from './outcome-panel';
+import { SnapshotPanel } from './snapshot-panel';
+import { useHeat } from './use-heat';
+
+interface Props {
+  number: number;
+  /** Where the screen's own title does not name the heat. */
+  titled?: boolean;
+  onDeleted: () => void;
+}
+
+export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }: Props) {
+  const { t, f } = useWords();
+  const { deleteHeat } = useActions();
+  const stored = useHeat(number);
+  const heat = stored?.value;
+  if (!heat) return stored ? <NoSuchHeat /> : <Loading />;
+
+  const facts = [
+    heat.plantNumber,
+    heat.gradeCode,
+    t(`mode.${heat.mode}`),
+    f.dateTime(heat.createdAt),
+  ];
+  return (
+    <Scroller>
+      <Column gap="xs" testID="detail">
+        {titled && (
+          <Text variant="title" heading={2}>
+            {t('heat.title', { number })}
+          </Text>
+        )}
+        <Row wrap spread>
+          <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
+          <StandingLabel heat={heat} />
+        </Row>
+      </Column>
+      <HeatActions heat={heat} />
+      <FinishPanel heat={heat} />
+      <OutcomePanel heat={heat} />
+      <SnapshotPanel heat={heat} />
+      <LogPanel heat={heat} />
+      <Row>
+        <ConfirmButton
+          testID="delete-heat"
+          icon={Trash2}
+          label={t('heat.delete')}
+          title={t('heat.deleteTitle', { number })}
+          text={t('heat.deleteText')}
+          confirm={t('common.delete')}
+          action={() => deleteHeat(number)}
+          onDone={() => {
+            confirmDone(t('heat.deleted', { number }));
+            onDeleted();
+          }}
+        />
+      </Row>
+    </Scroller>
+  );
+});

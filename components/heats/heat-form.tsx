@@ -1,0 +1,79 @@
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Heat } from '@/store/logbook/heat';
+
+import { useWords } from '../i18n/use-words';
+import { Loading } from '../ui/empty-state';
+import { Keypad, KeypadDock } from '../ui/keypad';
+import { Footer, goBack, Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Row } from '../ui/stack';
+import { space } from '../ui/theme';
+import { confirmDone } from '../ui/toast';
+import { useLayout } from '../ui/use-layout';
+import { NoSuchHeat } from './no-such-heat';
+import { useHeat, useHeatNumber } from './use-heat';
+
+interface ScreenProps {
+  title: string;
+  keypadFields: readonly string[];
+  form: ComponentType<{ heat: Heat }>;
+}
+
+/** A screen that adds something to the heat in its route. */
+export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps) {
+  const { t } = useWords();
+  const { cramped } = useLayout();
+  const stored = useHeat(useHeatNumber());
+  const heat = stored?.value;
+  const names = heat && [
+    t('heat.title', { number: heat.number }),
+    ...(cramped ? [] : [heat.plantNumber, heat.gradeCode]),
+  ];
+  return (
+    <Screen
+      title={title}
+      subtitle={names?.filter(Boolean).join(' · ')}
+      parent="/heats"
+      keypadFields={keypadFields}
+    >
+      {heat ? <Form key={heat.id} heat={heat} /> : stored ? <NoSuchHeat /> : <Loading />}
+    </Screen>
+  );
+}
+
+export function leaveForm(heat: Heat, confirmation: string) {
+  confirmDone(confirmation);
+  goBack(`/heats/${heat.number}`);
+}
+
+/** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */
+export function HeatFormLayout({ save, children }: { save: ReactNode; children: ReactNode }) {
+  const { tablet } = useLayout();
+  if (!tablet) {
+    return (
+      <>
+        <Scroller>{children}</Scroller>
+        <Footer>{save}</Footer>
+        <KeypadDock />
+      </>
+    );
+  }
+  return (
+    <Row grow gap="none" align="stretch">
+      <Scroller>{children}</Scroller>
+      <View style={styles.side}>
+        <Scroller style={styles.sideContent}>
+          <Keypad />
+          {save}
+        </Scroller>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { width: '32%' },
+  sideContent: { paddingLeft: 0, gap: space.xl },
+});

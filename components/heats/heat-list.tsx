@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import { NO_FILTER } from '@/store/state/app-state';
+import { useActions } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { HeatRow } from '../shared/heat-row';
+import { Button } from '../ui/button';
+import { EmptyState, Loading } from '../ui/empty-state';
+import { Scroller } from '../ui/scroller';
+import { scrolledTo, type useHeatList } from './use-heat-list';
+
+/** A new heat should come into view at the top, not be scrolled out of it. */
+const KEEP_TOP = { disabled: true };
+
+interface Props extends ReturnType<typeof useHeatList> {
+  selected?: number;
+  onOpen?: (number: number) => void;
+}
+
+export function HeatList({ listed, readMore, selected, onOpen }: Props) {
+  const { t } = useWords();
+  const { filterList } = useActions();
+  if (!listed) return <Loading />;
+
+  const { heats, filter } = listed;
+  if (heats.length === 0) {
+    return (
+      <Scroller>
+        <EmptyState icon={SearchX} title={t('list.noMatch')} text={t('list.noMatchText')}>
+          <Button
+            testID="clear-filters"
+            label={t('list.clear')}
+            onPress={() => filterList(NO_FILTER)}
+          />
+        </EmptyState>
+      </Scroller>
+    );
+  }
+  return (
+    <FlashList
+      key={JSON.stringify(filter)}
+      data={heats}
+      extraData={selected}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <HeatRow heat={item} selected={item.number === selected} onOpen={onOpen} />
+      )}
+      initialScrollIndex={Math.min(scrolledTo.get(filter) ?? 0, heats.length - 1) || undefined}
+      onViewableItemsChanged={({ viewableItems: [first] }) =>
+        first && scrolledTo.set(filter, first.index ?? 0)
+      }
+      onEndReached={readMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={KEEP_TOP}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

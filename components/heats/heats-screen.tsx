@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { View } from 'react-native';
+
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { NoHeats } from '../shared/no-heats';
+import { TaskButton } from '../shared/task-button';
+import { goBack, Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Row } from '../ui/stack';
+import { themed } from '../ui/theme';
+import { useLayout } from '../ui/use-layout';
+import { HeatDetail } from './heat-detail';
+import { HeatList } from './heat-list';
+import { ListFilters } from './list-filters';
+import { useHeatNumber } from './use-heat';
+import { useHeatList } from './use-heat-list';
+
+const select = (number: number) => router.setParams({ number });
+const unselect = () => router.replace('/heats');
+
+/** On a tablet the detail stands beside the list, showing the first row until another is chosen. */
+function ListScreen({ number }: { number: number | undefined }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { tablet, roomy, textScale } = useLayout();
+  const { exportList } = useActions();
+  const filter = useApp((state) => state.listFilter);
+  const total = useApp((state) => state.overview.heats);
+  const list = useHeatList();
+  const selected = number ?? list.listed?.heats.at(0)?.number;
+
+  if (total === 0) {
+    return (
+      <Screen title={t('nav.heats')}>
+        <Scroller>
+          <NoHeats />
+        </Scroller>
+      </Screen>
+    );
+  }
+
+  const exportButton = (
+    <TaskButton
+      testID="export-list"
+      icon={FileSpreadsheet}
+      iconOnly={!tablet}
+      label={t('list.export')}
+      disabled={list.listed?.heats.length === 0}
+      action={() => exportList(filter)}
+    />
+  );
+  return (
+    <Screen
+      title={t('nav.heats')}
+      subtitle={t('common.heats', { count: total })}
+      actions={exportButton}
+    >
+      <Row grow gap="none" align="stretch">
+        <View
+          style={tablet ? [styles.side, { width: (roomy ? 420 : 340) * textScale }] : styles.whole}
+        >
+          <ListFilters />
+          <HeatList
+            {...list}
+            selected={tablet ? selected : undefined}
+            onOpen={tablet ? select : undefined}
+          />
+        </View>
+        {tablet && selected !== undefined && (
+          <HeatDetail key={selected} number={selected} titled onDeleted={unselect} />
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+export function HeatsScreen() {
+  const { t } = useWords();
+  const { tablet } = useLayout();
+  const number = useHeatNumber();
+  if (tablet || number === undefined) return <ListScreen number={number} />;
+  return (
+    <Screen
+      title={Number.isNaN(number) ? t('nav.heats') : t('heat.title', { number })}
+      parent="/heats"
+    >
+      <HeatDetail number={number} onDeleted={() => goBack('/heats')} />
+    </Screen>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  whole: { flex: 1, backgroundColor: colours.panel },
+  side: { backgroundColor: colours.panel, borderRightWidth: 1, borderColor: colours.line },
+}));

@@ -1,0 +1,120 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+
+import {
+  measurementFormFor,
+  readMeasurementForm,
+  type MeasurementForm,
+} from '@/store/formats/measurement-form';
+import { isOutlier } from '@/store/learning/bias';
+import { BLOWN_FIELDS, type Heat } from '@/store/logbook/heat';
+import { correctableUntil, isClosed, modelErrorOf } from '@/store/logbook/measurement';
+import { refused } from '@/store/logbook/outcome';
+import { inWindow } from '@/store/model/window';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { ConfirmSheet } from '../shared/confirm-sheet';
+import { TaskButton } from '../shared/task-button';
+import { Notice } from '../ui/notice';
+import { Panel } from '../ui/panel';
+import { Scroller } from '../ui/scroller';
+import { FinishAdvice } from './finish-advice';
+import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { AsBlownFields, SampleFields } from './measurement-fields';
+import { outlierCause } from './outlier-cause';
+
+const KEYPAD_FIELDS = ['c', 't', 'time', 'date', ...BLOWN_FIELDS];
+
+function MeasureForm(props: { heat: Heat }) {
+  const words = useWords();
+  const { t, f } = words;
+  const { now, measure, keepMeasurementForm } = useActions();
+  // As it was opened, so that the form does not turn into a correction while it leaves.
+  const [heat] = useState(props.heat);
+  const kept = useApp((state) => state.measurementForms[heat.id]);
+  const [form, setForm] = useState(() => kept ?? measurementFormFor(heat, words.language));
+  const [asking, setAsking] = useState(false);
+
+  if (isClosed(heat, now())) {
+    return (
+      <Scroller narrow>
+        <Notice text={t('measure.closed')} />
+      </Scroller>
+    );
+  }
+
+  const reading = readMeasurementForm(form, heat, now());
+  const { entry } = reading;
+  const sample =
+    entry?.c !== undefined && entry.t !== undefined ? { ...entry, c: entry.c, t: entry.t } : null;
+  const error = sample && modelErrorOf(heat, sample);
+
+  function edit(changes: Partial<MeasurementForm>) {
+    setForm({ ...form, ...changes });
+    keepMeasurementForm(heat.id, { ...form, ...changes });
+  }
+
+  async function save() {
+    const atTheTap = readMeasurementForm(form, heat, now()).entry;
+    return atTheTap ? measure(heat.number, atTheTap) : refused('invalid');
+  }
+
+  async function ask() {
+    setAsking(true);
+    return null;
+  }
+
+  function leave() {
+    keepMeasurementForm(heat.id, undefined);
+    leaveForm(heat, t(sample ? 'measure.saved' : 'measure.savedHalf'));
+  }
+
+  const button = (
+    <TaskButton
+      testID="save-measurement"
+      kind="primary"
+      once
+      label={t(entry && !sample ? 'measure.saveHalf' : 'measure.save')}
+      disabled={!entry}
+      action={error && isOutlier(error) ? ask : save}
+      onDone={leave}
+    />
+  );
+  const fields = { heat, form, reading, onEdit: edit };
+  return (
+    <HeatFormLayout save={button}>
+      <SampleFields {...fields} />
+      {heat.measurement && (
+        <Notice
+          text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat.measurement)) })}
+        />
+      )}
+      {sample && !heat.measurement && !inWindow(heat.gradeCode, sample) && (
+        <Panel title={t('finish.outside')}>
+          <FinishAdvice heat={{ ...heat, pending: sample }} sample={sample} />
+        </Panel>
+      )}
+      <AsBlownFields {...fields} />
+      {asking && error && (
+        <ConfirmSheet
+          harmless
+          icon={Check}
+          title={t('outlier.ask')}
+          text={`${outlierCause(words, error)} ${t('outlier.willBe')}`}
+          confirm={t('outlier.confirm')}
+          action={save}
+          onDone={leave}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </HeatFormLayout>
+  );
+}
+
+export function MeasureScreen() {
+  const { t } = useWords();
+  return (
+    <HeatFormScreen title={t('measure.title')} keypadFields={KEYPAD_FIELDS} form={MeasureForm} />
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Heat } from '@/store/logbook/heat';
+import type { ListFilter } from '@/store/state/app-state';
+import { useActions, useApp } from '@/store/state/hooks';
+
+/** The first rows are few, so that they come at once even from scattered pages. */
+const ROWS = { first: 10, more: 30 };
+
+interface Listed {
+  filter: ListFilter;
+  heats: Heat[];
+  complete: boolean;
+}
+
+/** The row that each filter's list was scrolled to, which outlasts the screen. */
+export const scrolledTo = new WeakMap<ListFilter, number>();
+
+/** The filtered heats, read a screenful at a time, and again after every change. */
+export function useHeatList() {
+  const { readList } = useActions();
+  const filter = useApp((state) => state.listFilter);
+  const overview = useApp((state) => state.overview);
+  const [listed, setListed] = useState<Listed | null>(null);
+  const extending = useRef<Listed | null>(null);
+
+  useEffect(() => {
+    let current = true;
+    const count = (scrolledTo.get(filter) ?? 0) + ROWS.first;
+    void readList(filter, [], count).then(
+      (heats) => current && setListed({ filter, heats, complete: heats.length < count }),
+    );
+    return () => {
+      current = false;
+    };
+  }, [readList, filter, overview]);
+
+  async function readMore() {
+    if (!listed || listed.complete || extending.current === listed) return;
+    extending.current = listed;
+    const more = await readList(listed.filter, listed.heats, ROWS.more);
+    const extended = {
+      ...listed,
+      heats: [...listed.heats, ...more],
+      complete: more.length < ROWS.more,
+    };
+    setListed((now) => (now === listed ? extended : now));
+  }
+
+  return { listed, readMore };
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { numberProblem, parseNumber } from '@/store/formats/numbers';
+import { byField } from '@/store/model/charge';
+import type { Range } from '@/store/model/limits';
+
+/** A small form of numbers. `values` is null until all are valid; an untouched field shows no error. */
+export function useNumbers<Name extends string>(
+  limits: Record<Name, Range>,
+  initial: Partial<Record<Name, string>> = {},
+) {
+  const [texts, setTexts] = useState(initial);
+  const names = Object.keys(limits) as Name[];
+  const textOf = (name: Name) => texts[name] ?? '';
+  const problemOf = (name: Name) => numberProblem(textOf(name), limits[name]);
+  return {
+    values: names.some(problemOf) ? null : byField(names, (name) => parseNumber(textOf(name))),
+    field: (name: Name) => ({
+      quantity: name,
+      value: textOf(name),
+      problem: name in texts ? problemOf(name) : null,
+      onChange: (text: string) => setTexts((typed) => ({ ...typed, [name]: text })),
+    }),
+  };
+}

@@ -1,0 +1,3 @@
+export { default as LazyChart } from './chart';
+
+export const canDrawCharts = (): boolean => true;

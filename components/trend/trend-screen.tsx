@@ -1,0 +1,114 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Table2 from 'lucide-react-native/icons/table-2';
+import { useMemo, useState } from 'react';
+
+import { trendOf, type TrendPoint } from '@/store/logbook/trend';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { BiasPanel } from '../shared/bias-panel';
+import { ConfirmButton } from '../shared/confirm-sheet';
+import { HeatRow } from '../shared/heat-row';
+import { HitRatePanel } from '../shared/hit-rate-panel';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Notice } from '../ui/notice';
+import { Panel } from '../ui/panel';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Grid, Split } from '../ui/stack';
+import { confirmDone } from '../ui/toast';
+import { useLayout } from '../ui/use-layout';
+import { ChartPanel } from './chart-panel';
+import { canDrawCharts } from './lazy-chart';
+import { TrackRecordPanel } from './track-record-panel';
+import { TrendTable } from './trend-table';
+
+/** The tapped heat is named where both charts can see it: under them, or between them. */
+function Charts({ points }: { points: TrendPoint[] }) {
+  const { wide } = useLayout();
+  const [tapped, setTapped] = useState(Infinity);
+  const selected = Math.min(tapped, points.length - 1);
+  const chart = { points, selected, onSelect: setTapped };
+  const named = (
+    <Panel flush testID="trend-selected" aria-live="polite" style={{ borderTopWidth: 0 }}>
+      <HeatRow heat={points[selected].heat} />
+    </Panel>
+  );
+  return (
+    <>
+      <Split
+        first={
+          <>
+            <ChartPanel quantity="c" {...chart} />
+            {!wide && named}
+          </>
+        }
+        second={<ChartPanel quantity="t" {...chart} />}
+      />
+      {wide && named}
+    </>
+  );
+}
+
+function ResetMemory() {
+  const { t } = useWords();
+  const { resetMemory } = useActions();
+  return (
+    <ConfirmButton
+      testID="reset-memory"
+      icon={RotateCcw}
+      label={t('trend.reset')}
+      title={t('trend.resetTitle')}
+      text={t('trend.resetText')}
+      confirm={t('trend.resetConfirm')}
+      action={resetMemory}
+      onDone={() => confirmDone(t('trend.wasReset'))}
+    />
+  );
+}
+
+export function TrendScreen() {
+  const { t } = useWords();
+  const { tablet } = useLayout();
+  const measured = useApp((state) => state.overview.measured);
+  const resets = useApp((state) => state.cover.resets);
+  const points = useMemo(() => trendOf(measured, resets), [measured, resets]);
+  const [tableChosen, setTableChosen] = useState(false);
+  const any = points.length > 0;
+  const drawable = any && canDrawCharts();
+
+  const toggle = (
+    <Button
+      testID="trend-view"
+      icon={tableChosen ? ChartLine : Table2}
+      iconOnly={!tablet}
+      label={t(tableChosen ? 'trend.showCharts' : 'trend.showTable')}
+      onPress={() => setTableChosen(!tableChosen)}
+    />
+  );
+  return (
+    <Screen
+      title={t('nav.trend')}
+      subtitle={any ? t('trend.basis', { count: points.length }) : undefined}
+      actions={drawable && toggle}
+    >
+      <Scroller>
+        {!any && (
+          <Panel>
+            <EmptyState icon={ChartLine} title={t('trend.empty')} text={t('trend.emptyText')} />
+          </Panel>
+        )}
+        {any && !drawable && <Notice text={t('trend.noCharts')} />}
+        {any &&
+          (drawable && !tableChosen ? <Charts points={points} /> : <TrendTable points={points} />)}
+        <Grid cell={320}>
+          <TrackRecordPanel />
+          <HitRatePanel />
+          <BiasPanel>{any && <ResetMemory />}</BiasPanel>
+        </Grid>
+      </Scroller>
+    </Screen>
+  );
+}
