@@ -1,0 +1,70 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { choiceOf } from '@/store/logbook/cover';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { ConfirmButton } from '../shared/confirm-sheet';
+import { modelName } from '../shared/model-name';
+import { Hint } from '../ui/hint';
+import { Panel } from '../ui/panel';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Grid, Split } from '../ui/stack';
+import { Text } from '../ui/text';
+import { useLayout } from '../ui/use-layout';
+import { ImportsPanel } from './imports-panel';
+import { LearnedPanel } from './learned-panel';
+
+function RestartPanel() {
+  const { t, f } = useWords();
+  const { restartCalibration } = useActions();
+  const restart = useApp((state) => state.cover.restart);
+  const nothingLearned = useApp((state) => !state.learned?.heats);
+  return (
+    <Panel title={t('calibration.processChange')} fill>
+      <Hint>{t('calibration.processChangeText')}</Hint>
+      {restart && (
+        <Text variant="label">
+          {t('calibration.restartedAt', { date: f.dateTime(restart.at) })}
+        </Text>
+      )}
+      <ConfirmButton
+        testID="restart-calibration"
+        icon={RotateCcw}
+        disabled={nothingLearned}
+        label={t('calibration.restart')}
+        title={t('calibration.restartTitle')}
+        text={t('calibration.restartText')}
+        confirm={t('calibration.restartConfirm')}
+        action={restartCalibration}
+      />
+    </Panel>
+  );
+}
+
+export function CalibrationScreen() {
+  const words = useWords();
+  const { tablet } = useLayout();
+  const name = useApp((state) => modelName(words, choiceOf(state.cover)));
+  return (
+    <Screen
+      title={words.t('nav.calibration')}
+      subtitle={name}
+      parent={tablet ? undefined : '/settings'}
+    >
+      <Scroller>
+        <Split
+          ratio={1.3}
+          first={<LearnedPanel />}
+          second={
+            <Grid cell={330}>
+              <ImportsPanel />
+              <RestartPanel />
+            </Grid>
+          }
+        />
+      </Scroller>
+    </Screen>
+  );
+}

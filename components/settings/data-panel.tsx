@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import type { Backup } from '@/store/formats/backup/read-backup';
+import { BACKUP_LIMIT_MEGABYTES } from '@/store/formats/backup/schema';
+import { CAPACITY } from '@/store/logbook/cover';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { ConfirmButton } from '../shared/confirm-sheet';
+import { DamageNotice } from '../shared/damage-notice';
+import { ExportButton } from '../shared/export-button';
+import { LongTask } from '../shared/long-task';
+import { useTask } from '../shared/use-task';
+import { Button } from '../ui/button';
+import { Hint } from '../ui/hint';
+import { Notice } from '../ui/notice';
+import { Panel } from '../ui/panel';
+import { Grid } from '../ui/stack';
+import { Text } from '../ui/text';
+import { RestoreSheet } from './restore-sheet';
+
+const LIMITS = { megabytes: BACKUP_LIMIT_MEGABYTES, heats: CAPACITY.heats };
+
+export function DataPanel() {
+  const { t, f } = useWords();
+  const { openBackup, deleteAllData } = useActions();
+  const lastExportAt = useApp((state) => state.cover.lastExportAt);
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const { run, refusal } = useTask(openBackup, setBackup);
+
+  return (
+    <Panel title={t('data.title')} fill>
+      <Hint>{t('data.text')}</Hint>
+      <Text variant="label" testID="last-export">
+        {lastExportAt
+          ? t('data.lastExport', { date: f.dateTime(lastExportAt) })
+          : t('data.neverExported')}
+      </Text>
+      <DamageNotice />
+      <Grid cell={220} gap="s">
+        <ExportButton />
+        <Button testID="import-backup" icon={Download} label={t('data.import')} onPress={run} />
+      </Grid>
+      {!backup && <LongTask />}
+      {refusal && (
+        <Notice
+          tone="danger"
+          title={t('common.nothingChanged')}
+          text={t(`restore.refusal.${refusal.cause}`, { where: '', ...LIMITS, ...refusal })}
+        />
+      )}
+      <ConfirmButton
+        testID="delete-all"
+        icon={Trash2}
+        label={t('data.deleteAll')}
+        title={t('data.deleteTitle')}
+        text={t('data.deleteText')}
+        confirm={t('data.deleteConfirm')}
+        action={deleteAllData}
+        onDone={() => router.dismissTo('/')}
+      />
+      {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { numberProblem, parseNumber } from '@/store/formats/numbers';
+import { SETTING_LIMITS, type NumberSetting } from '@/store/logbook/settings';
+import { within } from '@/store/model/limits';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { RetryButton, useAutosave } from '../shared/autosave';
+import { allowedText, NumberField } from '../shared/number-field';
+import { Hint } from '../ui/hint';
+import { Panel } from '../ui/panel';
+import { Columns } from '../ui/stack';
+import { useLayout } from '../ui/use-layout';
+
+function SettingField({ setting }: { setting: NumberSetting }) {
+  const words = useWords();
+  const { changeSettings } = useActions();
+  const stored = useApp((state) => state.cover.settings[setting]);
+  const [edit, setEdit] = useState<{ text: string; before: number } | null>(null);
+  const autosave = useAutosave((value: number) => changeSettings({ [setting]: value }));
+  const range = SETTING_LIMITS[setting];
+
+  /** 6000 passes through a valid 600 as it is typed, so an invalid text puts the old value back. */
+  function type(text: string) {
+    const before = edit?.before ?? stored;
+    const value = parseNumber(text);
+    setEdit({ text, before });
+    autosave.save(within(value, range) ? value : before);
+  }
+
+  return (
+    <>
+      <NumberField
+        quantity={setting}
+        inputMode="decimal"
+        value={edit?.text ?? words.f.number(stored)}
+        hint={allowedText(words, setting, range)}
+        problem={edit && numberProblem(edit.text, range)}
+        onChange={type}
+      />
+      <RetryButton {...autosave} />
+    </>
+  );
+}
+
+export function PlantPanel() {
+  const { t } = useWords();
+  const { cramped } = useLayout();
+  return (
+    <Panel title={t('settings.plant')} fill>
+      <Columns count={cramped ? 1 : 2} gap="s">
+        {(Object.keys(SETTING_LIMITS) as NumberSetting[]).map((setting) => (
+          <SettingField key={setting} setting={setting} />
+        ))}
+      </Columns>
+      <Hint>{t('settings.alphaText')}</Hint>
+    </Panel>
+  );
+}

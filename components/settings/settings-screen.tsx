@@ -1,0 +1,54 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+
+import { useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { CalibrationLink } from '../shared/calibration-link';
+import { LinkRow } from '../ui/link-row';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Grid, Split } from '../ui/stack';
+import { DataPanel } from './data-panel';
+import { LanguagePanel } from './language-panel';
+import { ModelPanel } from './model-panel';
+import { PlantPanel } from './plant-panel';
+import { ShiftsPanel } from './shifts-panel';
+
+export function SettingsScreen() {
+  const { t } = useWords();
+  // Fields keep their own text, which must not outlive the logbook that it was typed for.
+  const replacements = useApp((state) => state.replacements);
+  return (
+    <Screen title={t('nav.settings')} subtitle={t('settings.atOnce')}>
+      <Scroller>
+        <Split
+          first={
+            <Grid cell={330}>
+              <PlantPanel key={replacements} />
+              <ModelPanel />
+            </Grid>
+          }
+          second={
+            <>
+              <Grid cell={330}>
+                <LanguagePanel />
+                <ShiftsPanel key={replacements} />
+              </Grid>
+              <DataPanel />
+            </>
+          }
+        />
+        <Grid cell={300}>
+          <CalibrationLink />
+          <LinkRow
+            testID="open-help"
+            href="/help"
+            icon={CircleQuestionMark}
+            title={t('nav.help')}
+            text={t('help.summary')}
+          />
+        </Grid>
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import escape from 'lodash/escape';
+import truncate from 'lodash/truncate';
+
+import type { Shift } from '@/store/logbook/shift';
+import type { ShiftReport } from '@/store/logbook/shift-report';
+
+import type { Words } from '../i18n/words';
+import { reportText, shiftName } from './report-text';
+
+interface Markup {
+  text: string;
+}
+
+/** Escapes all that is put into it, except what it has made itself. */
+function markup(parts: TemplateStringsArray, ...values: (string | Markup | Markup[])[]): Markup {
+  const filled = values.map((value) =>
+    typeof value === 'string'
+      ? escape(value)
+      : [value]
+          .flat()
+          .map(({ text }) => text)
+          .join(''),
+  );
+  return { text: parts.map((part, i) => part + (filled[i] ?? '')).join('') };
+}
+
+// The margin is padding, since iOS ignores that of a page.
+const STYLE = markup`
+  @page { size: A4; margin: 0 }
+  body { margin: 0; padding: 14mm; color: #14191e; overflow-wrap: anywhere;
+    font: 10pt/1.35 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif }
+  header { display: flex; justify-content: space-between; align-items: baseline;
+    border-bottom: 1.5pt solid; padding-bottom: 2mm }
+  h1 { font-size: 16pt; margin: 0 }
+  h2 { font-size: 10.5pt; margin: 5mm 0 1mm }
+  p { margin: 0; white-space: pre-line }
+  small, footer { font-size: 9pt; color: #4a5561 }
+  footer { margin-top: 5mm }
+  .figures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3mm; margin-top: 4mm }
+  .figures b { font-size: 17pt }
+  .sections { display: grid; grid-template-columns: 1fr 1fr; column-gap: 10mm }
+  table { width: 100%; border-collapse: collapse; overflow-wrap: normal }
+  td { border-top: 0.5pt solid #b9c0c8; padding: 0.6mm 0 }
+  td + td { text-align: right; font-variant-numeric: tabular-nums }`;
+
+/** Further lines of the note run on, and a longer list is cut, so that the report stays one page. */
+const MOST = { noteLines: 8, waitingCharacters: 300 };
+
+function fitted(note: string): string {
+  const lines = note.split('\n').filter((line) => line.trim() !== '');
+  return [...lines.slice(0, MOST.noteLines), lines.slice(MOST.noteLines).join(' / ')]
+    .join('\n')
+    .trim();
+}
+
+function body(words: Words, report: ShiftReport): Markup {
+  const { figures, sections } = reportText(words, report);
+  const [accuracy, grades, bias, warnings] = sections.map(({ title, rows }) => {
+    const lines = rows.map(
+      (cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`,
+    );
+    return markup`<h2>${title}</h2><table>${lines}</table>`;
+  });
+  const tiles = figures.map(
+    ({ label, value, unit }) =>
+      markup`<div><small>${label}</small><br><b>${value}</b> ${unit}</div>`,
+  );
+  const waiting = report.waiting.map(({ number, plantNumber }) =>
+    plantNumber ? `#${number} (${plantNumber})` : `#${number}`,
+  );
+  return markup`
+    <div class="figures">${tiles}</div>
+    <div class="sections"><div>${accuracy}${warnings}</div><div>${bias}${grades}</div></div>
+    <h2>${words.t('start.awaiting', { waiting: waiting.length })}</h2>
+    <p>${truncate(waiting.join(', '), { length: MOST.waitingCharacters, separator: ', ' })}</p>`;
+}
+
+/** One A4 page that needs nothing from outside itself. */
+export function reportPage(
+  words: Words,
+  shift: Shift,
+  report: ShiftReport | null,
+  note: string,
+): string {
+  const { t, language } = words;
+  const name = shiftName(words, shift);
+  return markup`<!doctype html>
+    <html lang="${language}">
+    <meta charset="utf-8">
+    <title>${t('shift.title')} ${name}</title>
+    <style>${STYLE}</style>
+    <header><h1>${t('shift.title')}</h1><b>${name}</b></header>
+    ${report ? body(words, report) : markup`<h2>${t('shift.empty')}</h2>`}
+    <h2>${t('shift.note')}</h2>
+    <p>${fitted(note) || t('common.none')}</p>
+    <footer>${t('common.appName')} · ${t('common.advisory')}</footer>
+    </html>`.text;
+}

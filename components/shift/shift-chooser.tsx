@@ -1,0 +1,87 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { parseDate, writeDate } from '@/store/formats/times';
+import { firstShiftOn, type Shift } from '@/store/logbook/shift';
+import { useActions, useApp } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { Button } from '../ui/button';
+import { Field } from '../ui/field';
+import { Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { useLayout } from '../ui/use-layout';
+
+/** Steps through shifts, or jumps to a typed day. `onChoose` gets a time within the shift. */
+export function ShiftChooser({
+  shift,
+  onChoose,
+}: {
+  shift: Shift;
+  onChoose: (time: number) => void;
+}) {
+  const { t } = useWords();
+  const { now } = useActions();
+  const { textScale } = useLayout();
+  const starts = useApp((state) => state.cover.settings.shiftStarts);
+  const [typed, setTyped] = useState<string | null>(null);
+  const current = shift.end > now().getTime();
+  const error = typed !== null && !parseDate(typed) ? t('measure.timeProblem.notADate') : undefined;
+
+  function step(time: number) {
+    setTyped(null);
+    onChoose(time);
+  }
+
+  function type(text: string) {
+    setTyped(text);
+    const date = parseDate(text);
+    if (date) onChoose(Math.min(now().getTime(), firstShiftOn(date, starts)));
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        testID="shift-earlier"
+        icon={ChevronLeft}
+        iconOnly
+        label={t('shift.earlier')}
+        onPress={() => step(shift.start - 1)}
+      />
+      <View style={{ width: 28 + 96 * textScale }}>
+        <Field
+          bare
+          id="day"
+          label={t('shift.day')}
+          maxLength={10}
+          value={typed ?? writeDate(shift.start)}
+          error={error}
+          onChange={type}
+        />
+      </View>
+      <Button
+        testID="shift-later"
+        icon={ChevronRight}
+        iconOnly
+        label={t('shift.later')}
+        disabled={current}
+        onPress={() => step(shift.end)}
+      />
+      {!current && (
+        <Button
+          testID="shift-now"
+          kind="quiet"
+          label={t('shift.now')}
+          onPress={() => step(now().getTime())}
+        />
+      )}
+      {(error || current) && (
+        <Text variant="note" tone={error ? 'danger' : 'muted'}>
+          {error ?? t('shift.running')}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,88 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { useCallback, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { blankNote, shiftAt } from '@/store/logbook/shift';
+import { useActions, useApp, useStored } from '@/store/state/hooks';
+
+import { useWords } from '../i18n/use-words';
+import { HeatRow } from '../shared/heat-row';
+import { TaskButton } from '../shared/task-button';
+import { EmptyState, Loading } from '../ui/empty-state';
+import { Panel } from '../ui/panel';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Split } from '../ui/stack';
+import { useLayout } from '../ui/use-layout';
+import { HandoverNote } from './handover-note';
+import { reportPage } from './report-page';
+import { shiftName } from './report-text';
+import { ReportView } from './report-view';
+import { ShiftChooser } from './shift-chooser';
+
+const PRINTS = Platform.OS === 'web';
+
+export function ShiftScreen() {
+  const words = useWords();
+  const { t } = words;
+  const { tablet } = useLayout();
+  const { now, readShift, shareReport } = useActions();
+  const starts = useApp((state) => state.cover.settings.shiftStarts);
+  const [time, setTime] = useState(() => now().getTime());
+  const shift = useMemo(() => shiftAt(time, starts), [time, starts]);
+  const stored = useStored(useCallback(() => readShift(shift), [readShift, shift]))?.value;
+  const [note = blankNote(shift), ...others] = stored?.notes ?? [];
+  const waiting = stored?.report?.waiting ?? [];
+
+  async function share() {
+    const { report, notes } = await readShift(shift);
+    return shareReport(
+      shift,
+      reportPage(words, shift, report, notes.map(({ text }) => text).join('\n')),
+    );
+  }
+
+  const shareButton = (
+    <TaskButton
+      testID="share-report"
+      kind="primary"
+      icon={PRINTS ? Printer : Share}
+      iconOnly={!tablet}
+      label={t(PRINTS ? 'shift.print' : 'shift.share')}
+      action={share}
+    />
+  );
+  const figures = stored?.report ? (
+    <ReportView report={stored.report} />
+  ) : (
+    <Panel fill>
+      <EmptyState icon={ClipboardList} title={t('shift.empty')} text={t('shift.emptyText')} />
+    </Panel>
+  );
+  const handover = (
+    <>
+      <HandoverNote key={shift.start} note={note} others={others} />
+      {waiting.length > 0 && (
+        <Panel
+          flush
+          testID="shift-waiting"
+          title={t('start.awaiting', { waiting: waiting.length })}
+        >
+          {waiting.map((heat) => (
+            <HeatRow key={heat.id} heat={heat} />
+          ))}
+        </Panel>
+      )}
+    </>
+  );
+  return (
+    <Screen title={t('shift.title')} subtitle={shiftName(words, shift)} actions={shareButton}>
+      <Scroller>
+        <ShiftChooser shift={shift} onChoose={setTime} />
+        {stored ? <Split ratio={1.5} first={figures} second={handover} /> : <Loading />}
+      </Scroller>
+    </Screen>
+  );
+}
