@@ -47,11 +47,9 @@ export function Preview({ heats, leftOut, alreadyHeld }: ImportPreview) {
             t('heat.grade'),
             ...COLUMNS.map((column) => (column === 'c' ? '% C' : UNITS[column])),
           ]}
-          rows={heats
-            .slice(0, SHOWN.heats)
-            .map((heat) => ({
-              cells: [heat.grade, ...COLUMNS.map((column) => f.figure(column, heat[column]))],
-            }))}
+          rows={heats.slice(0, SHOWN.heats).map((heat) => ({
+            cells: [heat.grade, ...COLUMNS.map((column) => f.figure(column, heat[column]))],
+          }))}
         />
       )}
       {faults.map(([key, rows]) => {

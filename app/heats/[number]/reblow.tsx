@@ -1,0 +1,1 @@
+export { ReblowScreen as default } from '@/components/heats/reblow-screen';

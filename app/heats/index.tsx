@@ -1,0 +1,1 @@
+export { HeatsScreen as default } from '@/components/heats/heats-screen';

@@ -1,0 +1,1 @@
+export { TrendScreen as default } from '@/components/trend/trend-screen';

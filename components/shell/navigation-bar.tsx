@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Gauge from 'lucide-react-native/icons/gauge';
+import List from 'lucide-react-native/icons/list';
+import Settings from 'lucide-react-native/icons/settings';
+import { ScrollView, View } from 'react-native';
+
+import { useWords } from '../i18n/use-words';
+import { VesselMark } from '../shared/vessel-mark';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { space, themed } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+/** `tab` is the route's name. A phone has room for five, and reaches the others through Settings. */
+export const DESTINATIONS = [
+  { name: 'start', tab: 'index', href: '/', icon: Gauge },
+  { name: 'heats', tab: 'heats/index', href: '/heats', icon: List },
+  { name: 'trend', tab: 'trend', href: '/trend', icon: ChartLine },
+  { name: 'shift', tab: 'shift', href: '/shift', icon: ClipboardList },
+  { name: 'calibration', tab: null, href: '/calibration', icon: Crosshair },
+  { name: 'settings', tab: 'settings', href: '/settings', icon: Settings },
+  { name: 'help', tab: null, href: '/help', icon: CircleQuestionMark },
+] as const;
+
+/** Start stays at the bottom of the stack, so Back always ends there. */
+function go(from: string, to: (typeof DESTINATIONS)[number]['href']) {
+  if (from === to) return;
+  if (from === '/') router.navigate(to);
+  else router.dismissTo(to);
+}
+
+export function NavigationBar({ rail, pathname }: { rail?: boolean; pathname: string }) {
+  const styles = useStyles();
+  const { t } = useWords();
+  const section =
+    DESTINATIONS.find(({ href }) => href !== '/' && pathname.startsWith(href)) ?? DESTINATIONS[0];
+  const current = rail || section.tab ? section.name : 'settings';
+
+  const items = DESTINATIONS.filter(({ tab }) => rail || tab).map(({ name, href, icon }) => {
+    const tone = name === current ? 'accent' : 'muted';
+    return (
+      <Touchable
+        key={name}
+        testID={`nav-${name}`}
+        aria-current={name === current && 'page'}
+        accessibilityState={{ selected: name === current }}
+        onPress={() => go(pathname, href)}
+        style={[rail ? styles.railItem : styles.tab, name === current && styles.current]}
+      >
+        <Icon shape={icon} tone={tone} size={24} />
+        <Text variant="tab" tone={tone}>
+          {t(`nav.${name}`)}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  return (
+    <View role="navigation" style={rail ? styles.rail : styles.tabs}>
+      {rail ? (
+        <ScrollView>
+          <View style={styles.mark}>
+            <VesselMark size={40} />
+          </View>
+          {items}
+        </ScrollView>
+      ) : (
+        items
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => {
+  const bar = { backgroundColor: colours.panel, borderColor: colours.line };
+  const item = { alignItems: 'center', gap: space.xs, borderColor: 'transparent' } as const;
+  return {
+    rail: { ...bar, width: 96, borderRightWidth: 1 },
+    tabs: { ...bar, flexDirection: 'row', borderTopWidth: 1 },
+    mark: { height: 61, alignItems: 'center', justifyContent: 'center' },
+    railItem: { ...item, height: 72, borderLeftWidth: 3, paddingRight: 3 },
+    tab: { ...item, flex: 1, height: 60, borderTopWidth: 3 },
+    current: { borderColor: colours.accent },
+  };
+});

@@ -1,0 +1,52 @@
+import { Stack, useIsFocused, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { themed } from '../ui/theme';
+import { Toast } from '../ui/toast';
+import { useLayout } from '../ui/use-layout';
+import { CrashBoundary } from './crash-boundary';
+import { DESTINATIONS, NavigationBar } from './navigation-bar';
+
+/** On a phone these need the room of the tabs for their keypad. */
+const FORM = /\/(setup|measure|reading|reblow)$/;
+
+/** A browser only hides the screens underneath, and a hidden FlashList freezes the page. */
+function ScreenFrame({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  return (focused || Platform.OS !== 'web') && <CrashBoundary>{children}</CrashBoundary>;
+}
+
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <ScreenFrame>{children}</ScreenFrame>
+);
+
+export function Navigator() {
+  const styles = useStyles();
+  const { tablet } = useLayout();
+  const pathname = usePathname();
+  return (
+    <View style={[styles.fill, tablet && styles.beside]}>
+      {tablet && <NavigationBar rail pathname={pathname} />}
+      <View style={styles.fill}>
+        <Stack
+          screenLayout={screenLayout}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            freezeOnBlur: true,
+            contentStyle: styles.fill,
+            animation:
+              tablet || DESTINATIONS.some(({ tab }) => tab === route.name) ? 'none' : 'default',
+          })}
+        />
+        <Toast />
+      </View>
+      {!tablet && !FORM.test(pathname) && <NavigationBar pathname={pathname} />}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  fill: { flex: 1, backgroundColor: colours.ground },
+  beside: { flexDirection: 'row' },
+}));

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import Signpost from 'lucide-react-native/icons/signpost';
+
+import { useWords } from '../i18n/use-words';
+import { TroubleScreen } from './trouble-screen';
+
+export function NotFoundScreen() {
+  const { t } = useWords();
+  return (
+    <TroubleScreen
+      icon={Signpost}
+      title={t('recovery.notFound.title')}
+      text={t('recovery.notFound.text')}
+      way={{ label: t('recovery.notFound.way'), onPress: () => router.replace('/') }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { createApp } from '@/store/state/app';
+import type { Device } from '@/store/state/device';
+import { AppContext, useApp } from '@/store/state/hooks';
+
+import { WordsContext } from '../i18n/use-words';
+import { WORDS } from '../i18n/words';
+import { Loading } from '../ui/empty-state';
+import { DarkContext, FONT_FILES, themed } from '../ui/theme';
+import { ClosedScreen } from './closed-screen';
+import { CrashBoundary } from './crash-boundary';
+import { Navigator } from './navigator';
+import { declareLanguage } from './page-language';
+
+function Frame() {
+  const styles = useStyles();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const phase = useApp((state) => state.phase);
+  const language = useApp((state) => state.cover.settings.language);
+  useEffect(() => declareLanguage(language), [language]);
+
+  function content() {
+    if (phase === 'opening' || !(fontsLoaded || fontError)) return <Loading />;
+    return phase === 'ready' ? <Navigator /> : <ClosedScreen reason={phase} />;
+  }
+
+  return (
+    <WordsContext value={WORDS[language]}>
+      <GestureHandlerRootView>
+        <StatusBar style="auto" />
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          <SafeAreaView style={styles.frame}>
+            <CrashBoundary>{content()}</CrashBoundary>
+          </SafeAreaView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </WordsContext>
+  );
+}
+
+export function Root({ device }: { device: Device }) {
+  const [app] = useState(() => createApp(device));
+  const dark = useColorScheme() === 'dark';
+  useEffect(() => void app.actions.open(), [app]);
+  return (
+    <AppContext value={app}>
+      <DarkContext value={dark}>
+        <Frame />
+      </DarkContext>
+    </AppContext>
+  );
+}
+
+const useStyles = themed((colours) => ({ frame: { flex: 1, backgroundColor: colours.panel } }));
