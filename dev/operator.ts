@@ -1,0 +1,57 @@
+// Works the web build as a user would, for the browser tests, the screenshots and the benchmark.
+
+import type { Page } from '@playwright/test';
+
+import type { Contents } from '@/store/logbook/contents';
+
+import { asBackup, textOf } from './sample-plant';
+
+export function operatorAt(page: Page) {
+  const control = (id: string) => page.getByTestId(id);
+
+  async function tap(...ids: string[]) {
+    for (const id of ids) await control(id).click();
+  }
+
+  /** Answers the file picker that a control opens: with a path, or with a name and content. */
+  async function pick(id: string, name: string, content?: string | Buffer) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(id)]);
+    await chooser.setFiles(
+      content === undefined ? name : { name, mimeType: 'text/plain', buffer: Buffer.from(content) },
+    );
+  }
+
+  async function confirm() {
+    await control('confirm').click({ timeout: 600_000 });
+    await control('confirm').waitFor({ state: 'detached', timeout: 600_000 });
+  }
+
+  /** Waits until no result is out of date and nothing is loading. */
+  const settle = () =>
+    page.locator('[aria-busy=true], [role=progressbar]').first().waitFor({ state: 'detached' });
+
+  return {
+    control,
+    tap,
+    pick,
+    confirm,
+    settle,
+
+    async type(values: Record<string, string | number>) {
+      for (const [field, value] of Object.entries(values))
+        await control(`input-${field}`).fill(String(value));
+    },
+
+    async read(id: string) {
+      await settle();
+      return control(id).innerText();
+    },
+
+    async restore(contents: Contents) {
+      await tap('nav-settings');
+      await pick('import-backup', 'backup.json', await textOf(asBackup(contents)));
+      await confirm();
+      await tap('nav-start');
+    },
+  };
+}
