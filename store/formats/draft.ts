@@ -51,7 +51,7 @@ export function newDraft(id: string, last: Heat | undefined, settings: Settings)
     plantNumber: nextPlantNumber(last?.plantNumber ?? ''),
     scrapCharged: false,
     origin: last ? 'lastHeat' : 'typical',
-    carried: CARRIED_FIELDS.filter((field) => field !== 'ore'),
+    carried: CARRIED_FIELDS.filter((field) => start[field] !== 0),
     changeLog: [],
   };
 }

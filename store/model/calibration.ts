@@ -52,10 +52,13 @@ export interface Calibration extends Span {
   heat: Plane;
 }
 
+/** A point of carbon keeps this share of its physical oxygen, whatever a log says. */
+const OXYGEN_FACTOR_RANGE = [0.5, 1.5] as const;
+
 export function correctionFor(calibration: Calibration, charge: Charge) {
   const traits = heldWithin(calibration, traitsOf(charge));
   return {
-    oxygenFactor: Math.exp(heightAt(calibration.oxygen, traits)),
+    oxygenFactor: clamp(Math.exp(heightAt(calibration.oxygen, traits)), ...OXYGEN_FACTOR_RANGE),
     shiftC: heightAt(calibration.heat, traits),
   };
 }

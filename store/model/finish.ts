@@ -19,13 +19,13 @@ export interface Finish {
   seconds: number;
   predC: number;
   predT: number;
-  /** Set if the temperature stays off target: at the lowest carbon, or with the most ore. */
+  /** Set if the temperature stays off target: carbon or ore is at its limit. */
   shortfall: 'stillCold' | 'stillHot' | null;
 }
 
 type Step = Omit<Finish, 'seconds' | 'shortfall'>;
 
-/** [%] How far a cold heat may be blown for the sake of its temperature. */
+/** [%] How far carbon may be brought down for the sake of the temperature. */
 export const lowestFinishCarbon = (plan: HeatPlan): number =>
   Math.max(GRADES[plan.gradeCode].cMin, OVER_OXIDISED_PCT.always);
 
@@ -61,8 +61,15 @@ export function finishBlow(
 
   function cooled(): Step {
     const room = roundDown(oreCeiling(plan) - plan.ore, COOLANT_DECIMALS.ore);
-    const ore = solve((tonnes) => blowTo(target.c, tonnes).predT - target.t, 0, room, 0.01);
-    return blowTo(target.c, round(ore, COOLANT_DECIMALS.ore));
+    // Ore brings oxygen, so with the lance off it goes on lowering the carbon.
+    const lowest = Math.min(target.c, lowestFinishCarbon(plan));
+    const spareNm3 = (tonnes: number) => oxygenTo(lowest, tonnes) - blownNm3;
+    const most = spareNm3(room) >= 0 ? room : solve(spareNm3, 0, room, 1e-3);
+    const ore = solve((tonnes) => blowTo(target.c, tonnes).predT - target.t, 0, most, 0.01);
+    return blowTo(
+      target.c,
+      Math.min(round(ore, COOLANT_DECIMALS.ore), roundDown(most, COOLANT_DECIMALS.ore)),
+    );
   }
 
   function heated(leastNm3: number): Step {

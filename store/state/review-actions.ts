@@ -52,7 +52,6 @@ export function reviewActions(core: Core) {
       const next = await book.heats().firstSince(shift.end);
       const bias = next ? { c: next.biasC, t: next.biasT } : store.getState().overview.memory.bias;
       return {
-        heats,
         report: heats.length > 0 ? shiftReport(heats, bias) : null,
         notes: await book.notes().during(shift),
       };

@@ -32,8 +32,18 @@ export const pagesIn = (block: number): number[] =>
 
 /** One generation's pages of heats and their index, as they stand with a journal laid over them. */
 export function createHeatPages(vault: Vault, generation: number) {
-  const pages = createShelf(vault, sectionKey(generation, 'heats'), pageSchema, KEPT.pages);
-  const blocks = createShelf(vault, sectionKey(generation, 'index'), blockSchema, KEPT.blocks);
+  const blocks = createShelf(vault, sectionKey(generation, 'index'), blockSchema, {
+    keep: KEPT.blocks,
+  });
+  const pages = createShelf(vault, sectionKey(generation, 'heats'), pageSchema, {
+    keep: KEPT.pages,
+    mustExist: isIndexed,
+  });
+
+  async function isIndexed(page: number): Promise<boolean> {
+    const index = await blocks.read(blockOf(page));
+    return index !== UNREADABLE && Boolean(index?.[page % BLOCK_PAGES]);
+  }
 
   async function heatsOn(page: number, journal: Journal): Promise<Heat[]> {
     const stored = await pages.read(page);
@@ -56,24 +66,27 @@ export function createHeatPages(vault: Vault, generation: number) {
     heatsOn,
     indexOf,
 
-    /** Writes the journal into its pages. Returns the entries whose page cannot be read. */
+    /** Writes the journal into its pages, then into the index. Returns the entries still needed. */
     async settle(journal: Journal): Promise<Journal> {
-      const stranded: Journal = [];
+      const kept: Journal = [];
+      /** One entry for each page written. */
+      const changed: Journal = [];
       for (const page of new Set(journal.map(({ number }) => pageOf(number)))) {
         const entries = entriesOn(page, journal);
         const stored = await pages.read(page);
-        if (stored === UNREADABLE) {
-          stranded.push(...entries);
-          continue;
+        if (stored === UNREADABLE) kept.push(...entries);
+        else {
+          await pages.write(page, replay(stored ?? [], entries));
+          changed.push(entries[0]);
         }
-        await pages.write(page, replay(stored ?? [], entries));
-        const block = blockOf(page);
-        const index = await indexOf(block, journal);
-        // An unreadable index may come back stale, so one entry stays to mark the page as changed.
-        if ((await blocks.read(block)) === UNREADABLE) stranded.push(...entries.slice(-1));
-        else await blocks.write(block, index);
       }
-      return stranded;
+      for (const block of new Set(changed.map(({ number }) => blockOf(pageOf(number))))) {
+        const index = await indexOf(block, changed);
+        // An unreadable index may come back stale, so its entries stay to mark their pages as changed.
+        if ((await blocks.read(block)) !== UNREADABLE) await blocks.write(block, index);
+        else kept.push(...pagesIn(block).flatMap((page) => entriesOn(page, changed)));
+      }
+      return kept;
     },
 
     /** Fills an empty generation. */

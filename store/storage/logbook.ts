@@ -9,7 +9,7 @@ import { notePages } from './note-pages';
 import { countHeat, totalOf } from './page-index';
 import { pastPages } from './past-pages';
 import { recoverRoot } from './recover';
-import { blankRoot, readRoots, type Root } from './root';
+import { blankRoot, COPIES, readRoots, type Root } from './root';
 import { sweep } from './sweep';
 import { NotStored, type Vault } from './vault';
 
@@ -66,7 +66,11 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
     past: () => sections.past,
     notes: () => sections.notes,
     draft: () => sections.draft,
-    tidy,
+
+    /** A root that was rebuilt only guesses at what is live, so nothing is cleared up under it. */
+    tidy: async (progress: Progress) => {
+      if (copies.retiredKeys.length < COPIES) await tidy(progress);
+    },
 
     writeCover: (cover: Cover) => commit({ ...root, cover }),
 
@@ -96,7 +100,7 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
       } finally {
         await tidy((done) => progress(0.8 + 0.2 * done));
       }
-      await Promise.all(copies.retiredKeys.map(vault.discard)).catch(leaveForLater);
+      await Promise.all(copies.retiredKeys.splice(0).map(vault.discard)).catch(leaveForLater);
     },
   };
 }

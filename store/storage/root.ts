@@ -13,7 +13,7 @@ import { rootKey } from './layout';
 import { talliesSchema } from './page-index';
 import { UNREADABLE, type Vault } from './vault';
 
-const COPIES = 2;
+export const COPIES = 2;
 const SLOTS = 6;
 
 const rootSchema = z.object({

@@ -7,10 +7,11 @@ export function createShelf<Value>(
   vault: Vault,
   prefix: string,
   schema: z.ZodType<Value>,
-  keep: number,
+  { keep, mustExist }: { keep: number; mustExist?: (place: number) => Promise<boolean> },
 ) {
   const cache = new Map<number, ReturnType<typeof peek>>();
-  const peek = (place: number) => vault.read(`${prefix}/${place}`, schema);
+  const peek = (place: number) =>
+    vault.read(`${prefix}/${place}`, schema, mustExist && (() => mustExist(place)));
 
   function remember(place: number, value: ReturnType<typeof peek>) {
     cache.delete(place);

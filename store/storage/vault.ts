@@ -32,10 +32,11 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
   return {
     keys: store.keys,
 
-    /** Undefined if there is no such key. */
-    async read<Value>(key: string, schema: z.ZodType<Value>) {
+    /** Undefined if there is no such key, unless `mustExist` then says that there has to be. */
+    async read<Value>(key: string, schema: z.ZodType<Value>, mustExist?: () => Promise<boolean>) {
       try {
         const text = await store.load(key);
+        if (text === null && (await mustExist?.())) throw new Error('Missing');
         const value = text === null ? undefined : schema.parse(JSON.parse(text));
         mark(key, false);
         return value;
