@@ -183,7 +183,6 @@ export const en = {
     endCarbon: 'End carbon',
     tapTemperature: 'Tap temperature',
     window: 'Window {{range}}',
-    capacity: 'Capacity {{capacity}}',
     history: 'History {{range}}',
     historyMeans: 'Second opinion: 8 in 10 heats like this ended in the history’s range.',
     unlike: 'No second opinion: the plant’s history has no heat like this one.',
@@ -214,7 +213,7 @@ export const en = {
     },
     carbonOffGrade: {
       name: 'Carbon off grade',
-      short: 'not {{window}}',
+      short: 'outside {{window}}',
       long: 'End carbon is outside the grade’s {{window}}. Change the oxygen or the target.',
     },
     pReversion: {
@@ -223,8 +222,8 @@ export const en = {
       long: 'Above 1670 °C a slag with basicity under 3.0 gives phosphorus back to the steel. Add lime or cool.',
     },
     basicity: {
-      name: 'Basicity out of range',
-      short: 'not {{basicity}}',
+      name: 'Basicity',
+      short: 'outside {{basicity}}',
       long: 'Basicity is outside {{basicity}}. Too low holds phosphorus badly and attacks the lining; too high leaves lime undissolved.',
     },
     sulphur: {
@@ -401,7 +400,8 @@ export const en = {
     nothingHelps: 'No more oxygen or ore.',
     stillCold:
       'Not enough: it stays {{gap}} too cold, since carbon must not be blown under {{lowest}}. Heat it another way.',
-    stillHot: 'Not enough: with the most ore it stays {{gap}} too hot. Cool it another way.',
+    stillHot:
+      'Not enough: it stays {{gap}} too hot. More ore would pass its limit or take out too much carbon, so cool it with scrap or by waiting.',
     overblown: 'Carbon ends under the grade’s window. Recarburise in the ladle.',
   },
   trend: {
@@ -422,7 +422,7 @@ export const en = {
       error: 'Measured − model',
       bias: 'Bias',
       band: '±{{tolerance}}',
-      outlier: 'Outlier',
+      outlier: 'Outlier, at the edge if past it',
       reset: 'Reset',
     },
     column: {

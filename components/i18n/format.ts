@@ -75,24 +75,26 @@ export function formatsFor(language: Language) {
   const signed = (quantity: Quantity, value: number) => signedNumber(value, DECIMALS[quantity]);
   const date = (time: dayjs.ConfigType) => dayjs(time).format(DATE[language]);
 
+  function ends(quantity: Quantity, { min, max }: Range): string {
+    const decimals = DECIMALS[quantity] ?? 3;
+    const spareDigit =
+      decimals > 0 && [min, max].every((end) => number(end, decimals).endsWith('0'));
+    return [min, max].map((end) => number(end, decimals - Number(spareDigit))).join('–');
+  }
+
   return {
     decimalMark: DECIMAL_MARK[language],
     number,
     signedNumber,
     figure,
     signed,
-    /** `figure` and `signed`, with the unit. */
+    ends,
+    /** The three above, with the unit. */
     amount: (quantity: Quantity, value: number | undefined) =>
       value === undefined ? NO_FIGURE : withUnit(figure(quantity, value), UNITS[quantity]),
     change: (quantity: Quantity, value: number) =>
       withUnit(signed(quantity, value), UNITS[quantity]),
-    range(quantity: Quantity, { min, max }: Range) {
-      const decimals = DECIMALS[quantity] ?? 3;
-      const lastDigitsZero =
-        decimals > 0 && [min, max].every((end) => number(end, decimals).endsWith('0'));
-      const [from, to] = [min, max].map((end) => number(end, decimals - Number(lastDigitsZero)));
-      return withUnit(`${from}–${to}`, UNITS[quantity]);
-    },
+    range: (quantity: Quantity, range: Range) => withUnit(ends(quantity, range), UNITS[quantity]),
     percent: (share: number | null) =>
       share === null ? NO_FIGURE : withUnit(number(100 * share, 0), '%'),
     date,

@@ -10,6 +10,7 @@ import { useWords } from '../i18n/use-words';
 import { Gauge } from '../ui/gauge';
 import { Column, Grid } from '../ui/stack';
 import { Text } from '../ui/text';
+import { useLayout } from '../ui/use-layout';
 import { useAssessment } from './use-assessment';
 
 /** The window takes the middle third of its scale. */
@@ -20,6 +21,7 @@ const LOAD_SCALE = { min: 0.7, max: 1.1 };
 
 export function Gauges() {
   const { t, f } = useWords();
+  const { roomy } = useLayout();
   const assessment = useAssessment();
   const window = gradeWindow(useApp((state) => state.draft.gradeCode));
   const recipe = useApp((state) => state.draft.mode === 'recipe');
@@ -34,7 +36,9 @@ export function Gauges() {
     unit: UNITS[quantity],
     scale: scaleAround(range),
     window: range,
-    windowText: t('results.window', { range: f.range(quantity, range) }),
+    windowText: roomy
+      ? t('results.window', { range: f.range(quantity, range) })
+      : f.ends(quantity, range),
     outside: value !== undefined && !within(value, range),
   });
   const secondOpinion = (quantity: Quantity, [min, max]: [number, number]) => ({
@@ -69,7 +73,7 @@ export function Gauges() {
         <Gauge
           {...reading('load', plan && chargeTonnes(plan), { min: 0, max: capacity })}
           scale={{ min: LOAD_SCALE.min * capacity, max: LOAD_SCALE.max * capacity }}
-          windowText={t('results.capacity', { capacity: f.amount('capacity', capacity) })}
+          windowText={`≤ ${f.amount('capacity', capacity)}`}
         />
       </Grid>
     </Column>

@@ -18,9 +18,9 @@ import { SuggestionCards } from './suggestion-cards';
 
 /** With the cards pinned to its foot, they hold still however many warnings come and go. */
 function ResultsPanel() {
-  const { short } = useLayout();
+  const { short, wide } = useLayout();
   return (
-    <Panel flush style={styles.results}>
+    <Panel flush grow style={wide && styles.results}>
       <Scroller style={!short && styles.noFoot}>
         <Results />
         {short && <SuggestionCards />}
@@ -80,7 +80,7 @@ export function WideLayout() {
 export function TabletLayout() {
   return (
     <Row grow gap="m" align="stretch" style={styles.columns}>
-      <Panel flush style={styles.half}>
+      <Panel flush grow>
         <Scroller>
           <StackedForm />
           <DraftLog />
@@ -92,7 +92,9 @@ export function TabletLayout() {
   );
 }
 
+/** Save stands in the title bar, far from Apply and the keypad, unless large text leaves no room. */
 export function PhoneLayout() {
+  const { cramped } = useLayout();
   return (
     <>
       <AnswerStrip />
@@ -110,9 +112,11 @@ export function PhoneLayout() {
           <DraftLog />
         </Panel>
       </Scroller>
-      <Footer>
-        <SaveHeat />
-      </Footer>
+      {cramped && (
+        <Footer>
+          <SaveHeat />
+        </Footer>
+      )}
       <KeypadDock />
     </>
   );
@@ -124,7 +128,7 @@ const styles = StyleSheet.create({
   noFoot: { paddingBottom: 0 },
   middle: { width: '20%', minWidth: 200 },
   middleContent: { paddingVertical: 0 },
-  half: { flex: 1.12 },
+
   results: { flex: 1.12 },
   cards: { padding: space.m, paddingTop: space.xs },
   phonePanel: { padding: space.m },

@@ -5,35 +5,39 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { TaskButton } from '../shared/task-button';
-import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
+
+const useIsValid = () => useApp((state) => readDraft(state.draft).plan !== null);
+
+/** The words beside Save. Unapplied advice never blocks it. */
+export function SaveRemark({ otherwise = '' }: { otherwise?: string }) {
+  const { t } = useWords();
+  const valid = useIsValid();
+  const unapplied = useApp((state) => Boolean(state.results?.assessment?.advice.suggestions.all));
+  if (!valid) return t('setup.fixFirst');
+  return unapplied ? t('setup.unapplied') : otherwise;
+}
 
 export function SaveHeat() {
   const { t } = useWords();
   const { tablet, cramped, textScale } = useLayout();
   const { saveHeat } = useActions();
-  const valid = useApp((state) => readDraft(state.draft).plan !== null);
-  const unapplied = useApp((state) => Boolean(state.results?.assessment?.advice.suggestions.all));
+  const valid = useIsValid();
 
   function leave(number: number) {
     confirmDone(t('setup.saved', { number }));
     router.dismissTo('/');
   }
 
-  const Line = cramped ? Column : Row;
   return (
-    <Line gap={cramped ? 'none' : 's'}>
-      <Text
-        variant="small"
-        tone="muted"
-        align={tablet ? 'right' : undefined}
-        grow={!tablet && !cramped}
-        style={tablet && { width: 104 * textScale }}
-      >
-        {valid ? unapplied && t('setup.unapplied') : t('setup.fixFirst')}
-      </Text>
+    <>
+      {tablet && (
+        <Text variant="small" tone="muted" align="right" style={{ width: 72 * textScale }}>
+          <SaveRemark />
+        </Text>
+      )}
       <TaskButton
         testID="save-heat"
         kind="primary"
@@ -42,8 +46,8 @@ export function SaveHeat() {
         disabled={!valid}
         action={saveHeat}
         onDone={leave}
-        style={{ minWidth: tablet ? 140 : 180 }}
+        style={!cramped && { minWidth: 132, maxWidth: 180 * textScale }}
       />
-    </Line>
+    </>
   );
 }

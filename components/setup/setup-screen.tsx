@@ -8,22 +8,23 @@ import { useWords } from '../i18n/use-words';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
 import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
-import { SaveHeat } from './save-heat';
+import { SaveHeat, SaveRemark } from './save-heat';
 
 const KEYPAD_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.recipe, ...MODE_FIELDS.forecast];
 
 export function SetupScreen() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useWords();
-  const { wide, tablet, short } = useLayout();
+  const { wide, tablet, cramped } = useLayout();
+
   const number = useApp((state) => state.cover.lastNumber + 1);
   return (
     <Screen
       title={t('heat.title', { number })}
-      subtitle={short ? undefined : t('setup.title')}
+      subtitle={tablet ? t('setup.title') : <SaveRemark otherwise={t('setup.title')} />}
       parent="/"
       keypadFields={KEYPAD_FIELDS}
-      actions={wide ? <WideActions /> : tablet && <SaveHeat />}
+      actions={wide ? <WideActions /> : !cramped && <SaveHeat />}
     >
       {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
     </Screen>

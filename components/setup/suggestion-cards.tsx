@@ -9,6 +9,7 @@ import type { Words } from '../i18n/words';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Column, Row } from '../ui/stack';
+import { Steady } from '../ui/steady';
 import { Text } from '../ui/text';
 import { RADIUS, space, themed, TOUCH } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
@@ -101,8 +102,12 @@ export function SuggestionCards() {
   const canUndo = useApp((state) => state.undo !== null);
   return (
     <Fading gap="xs">
-      <Card kind="lime" />
-      <Card kind="coolant" />
+      <Steady>
+        <Card kind="lime" />
+      </Steady>
+      <Steady>
+        <Card kind="coolant" />
+      </Steady>
       <Row wrap style={styles.foot}>
         {canUndo && (
           <Button testID="undo" icon={Undo2} label={t('suggestion.undo')} onPress={undoApply} />
@@ -115,6 +120,7 @@ export function SuggestionCards() {
 
 const useStyles = themed((colours) => ({
   card: {
+    flexGrow: 1,
     minHeight: 66,
     padding: space.xs,
     paddingLeft: space.m,

@@ -59,6 +59,7 @@ export default function Chart({ quantity, points, selected, onSelect }: ChartPro
         yKeys={['error', 'bias']}
         domain={{ x: [-1, last + 1], y: [-1.1 * reach, 1.1 * reach] }}
         padding={{ right: 4, bottom: 2 }}
+        domainPadding={{ left: 6, right: 6 }}
         onScaleChange={(xScale) => (positionAt.current = xScale.invert)}
         xAxis={{
           ...axis,

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BACKSPACE, useFocusState, useForm } from './form-focus';
 import { Icon } from './icon';
+import { SELECT_ON_FOCUS, selectAll } from './select-on-focus';
 import { Row } from './stack';
 import { Text, useTextStyles } from './text';
 import { RADIUS, space, themed, TOUCH, useColours } from './theme';
@@ -97,6 +98,7 @@ export function Field({
           onChangeText={change}
           onFocus={() => {
             replacing.current = true;
+            if (keypad) selectAll(box.current);
             setFocused(true);
             focus.activate(id, keypad);
           }}
@@ -115,7 +117,7 @@ export function Field({
           ]}
           {...(keypad && {
             inputMode: 'none',
-            selectTextOnFocus: true,
+            ...SELECT_ON_FOCUS,
             blurOnSubmit: false,
             onSubmitEditing: () => focus.next(keypadFields),
           })}
@@ -130,7 +132,13 @@ export function Field({
       {!bare && (
         <Row gap="xs" aria-live={error ? 'polite' : undefined}>
           {tone !== 'muted' && <Icon shape={CircleAlert} tone={tone} size={13} />}
-          <Text id={`message-${id}`} variant="small" tone={tone}>
+          <Text
+            id={`message-${id}`}
+            variant="small"
+            tone={tone}
+            grow
+            align={tone === 'muted' ? 'right' : undefined}
+          >
             {message ?? ' '}
           </Text>
         </Row>

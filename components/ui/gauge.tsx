@@ -54,9 +54,16 @@ export function Gauge({
   });
   return (
     <Column gap="none" accessible>
-      <Row spread align="flex-end">
+      <Row spread wrap gap="none">
+        <Text variant="small" tone="muted">
+          {label}
+        </Text>
+        <Text variant="small" tone="muted">
+          {windowText}
+        </Text>
+      </Row>
+      <Row>
         <Figure
-          label={label}
           value={valueText}
           unit={unit}
           size="title"
@@ -81,9 +88,6 @@ export function Gauge({
         )}
         {bracket && <View style={[styles.bracket, across(bracket)]} />}
       </View>
-      <Text variant="small" tone="muted">
-        {windowText}
-      </Text>
       {bracketText !== undefined && (
         <Text variant="small" tone="accent">
           {bracketText}

@@ -41,7 +41,7 @@ export function Notice({ tone = 'muted', title, text, children }: Props) {
 }
 
 const useStyles = themed((colours) => ({
-  notice: { padding: space.m, borderRadius: RADIUS },
+  notice: { paddingHorizontal: space.m, paddingVertical: space.s, borderRadius: RADIUS },
   muted: { backgroundColor: colours.band },
   warning: { backgroundColor: colours.warningTint },
   danger: { backgroundColor: colours.dangerTint },

@@ -19,7 +19,7 @@ export const goBack = (parent: Href) =>
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Gives the screen a Back button. */
   parent?: Href;
   /** Controls at the end of the title bar. */
