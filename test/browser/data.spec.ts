@@ -1,0 +1,137 @@
+import { expect } from '@playwright/test';
+
+import { operatorAt } from '@/dev/operator';
+import { asPlantLog, samplePlant } from '@/dev/sample-plant';
+
+import { storedValues, test } from './fixtures';
+
+const until = new Date('2027-01-07T08:00Z');
+
+test('export, Delete all data and import give everything back', async ({ ui, page }) => {
+  await ui.restore(samplePlant(60, { until }));
+  await ui.tap('nav-settings');
+  await ui.type({ capacity: 175, alpha: '0,2' });
+  const exported = await ui.download('export-backup');
+  await ui.expectText('last-export', /7 Jan 2027 10:0/);
+  await ui.tap('delete-all', 'confirm');
+  await ui.expectWords('No heats yet');
+
+  await ui.tap('nav-settings');
+  await ui.pick('import-backup', 'backup.json', exported);
+  await expect(page.getByText(/from 7 Jan 2027 10:0\d and holds 60 heats/)).toBeVisible();
+  await ui.confirm();
+  await ui.expectValue('capacity', '175');
+  const held = (text) =>
+    JSON.parse(text, (key, value) =>
+      /^(exportedAt|lastExportAt|updatedAt)$/.test(key) ? undefined : value,
+    );
+  expect(held(await ui.download('export-backup'))).toEqual(held(exported));
+});
+
+test('a file that is refused says why, and changes nothing', async ({ ui, page }) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1', 'nav-settings');
+  const good = await ui.download('export-backup');
+  await ui.expectWords('Backup written');
+  const before = await storedValues(page);
+  for (const [cause, text] of [
+    ['newer version', good.replace('"schemaVersion":1', '"schemaVersion":2')],
+    ['damaged', good.slice(0, 900)],
+    ['not a Turndown backup', '{"name":"x"}'],
+  ]) {
+    await ui.pick('import-backup', 'file.json', text);
+    await expect(page.getByRole('alert')).toContainText(cause);
+  }
+  expect(await storedValues(page)).toEqual(before);
+});
+
+test('a plant’s log is mapped, previewed and imported, and calibrates on a tap', async ({ ui }) => {
+  const log = asPlantLog(samplePlant(41, { until, language: 'el' }))
+    .replace('Οξυγόνο', 'Blown')
+    .replace('C χυτοσιδήρου', 'Unknown');
+  await ui.tap('open-calibration', 'open-import');
+  await ui.pick('pick-log', 'log.csv', log);
+  await ui.expectDisabled('confirm-import');
+  await ui.tap('column-o2Volume', 'column-o2Volume-12');
+  await ui.type({ hmC: '4,5' });
+  await ui.expectText('preview-new', '40');
+  await ui.expectWords('The cell is empty. Row 42.');
+  await ui.tap('unit-hmMass-kg');
+  await ui.expectText('preview-left-out', '41');
+  await ui.tap('unit-hmMass-t', 'confirm-import');
+  await ui.expectText('import-row', /log\.csv40 heats/);
+
+  await ui.tap('nav-start', 'calibrate');
+  await ui.expectWords('No heats yet');
+  await ui.expectText('open-calibration', /, calibrated/);
+  await ui.tap('open-calibration');
+  await ui.expectText('learned', /1\st of scrap cools \d+\s°C here/);
+  await ui.tap('nav-start', 'new-heat');
+  await ui.expectText('results', /History 16\d\d–16\d\d\s°C.*Second opinion/);
+});
+
+test('a setting out of range is not used, and a change of language keeps the draft', async ({
+  ui,
+}) => {
+  await ui.tap('new-heat', 'mode-forecast');
+  await ui.type({ o2Volume: 6600 });
+  await ui.tap('nav-settings');
+  await ui.control('input-o2Flow').clear();
+  await ui.control('input-o2Flow').pressSequentially('7000');
+  await ui.tap('language-el');
+  await ui.expectWords('Μόνο 100–2000 Nm³/min');
+  await ui.tap('nav-start', 'new-heat');
+  await ui.expectText('result-blowTimeMin', '11,0');
+});
+
+test('a second tab waits for the first, and then has its heats', async ({ ui, page, context }) => {
+  await ui.expectWords('No heats yet');
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Turndown is open in another tab')).toBeVisible();
+  await ui.tap('new-heat', 'save-heat', 'heat-1');
+  await page.close();
+  await expect(second.getByTestId('heat-1')).toBeVisible();
+});
+
+test('without locks, as on plain http, the tab that is behind cannot write', async ({
+  page,
+  context,
+}) => {
+  await context.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', { value: false }),
+  );
+  const second = await context.newPage();
+  for (const tab of [page, second]) {
+    await tab.goto('/');
+    await operatorAt(tab).tap('new-heat');
+  }
+  await operatorAt(second).tap('save-heat', 'heat-1');
+  const before = await storedValues(second);
+  await operatorAt(page).tap('save-heat');
+  await expect(page.getByText('Not saved — retry')).toBeVisible();
+  expect(await storedValues(second)).toEqual(before);
+});
+
+test('a damaged page is named, and can be exported raw', async ({ ui, page }) => {
+  await ui.restore(samplePlant(60, { until }));
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('turndown');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('values', 'readwrite');
+    writing.objectStore('values').put('[{"broken', '1/heats/0');
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  });
+  await page.reload();
+  await ui.expectText('heat-60', /Awaiting/);
+  await ui.tap('open-recovery');
+  await expect(page.getByText(/^Heats 1 to 50/)).toBeVisible();
+  expect(JSON.parse(await ui.download('export-raw'))['1/heats/0']).toBe('[{"broken');
+});
+
+test('the dashboard reminds of an export after a week', async ({ ui, page }) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1');
+  await page.clock.fastForward(8 * 86_400_000);
+  await ui.tap('nav-start');
+  await ui.download('export-backup');
+  await expect(ui.control('export-reminder')).toBeHidden();
+});

@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+
+import { test } from './fixtures';
+
+const keys = (text) => [...text].map((key) => `key-${key === '.' ? 'point' : key}`);
+
+test.beforeEach(({ ui }) => ui.tap('new-heat', 'save-heat'));
+
+async function expectTheHeat(ui) {
+  await ui.expectText('heat-2', /Measured0\.118\s%1652\s°C/);
+  await ui.tap('heat-2');
+  await ui.expectText('snapshot', /Mass129\.5t.*1362°C.*Si0\.62%/);
+  await ui.expectText('change-log', /Lime.*Scrap 24\.5/);
+}
+
+test('a routine heat takes at most 36 touches, with no scrolling', async ({ ui, page }) => {
+  await page.evaluate(() => {
+    window.touches = 0;
+    addEventListener('pointerdown', () => window.touches++, true);
+  });
+  const setUp = [
+    'new-heat',
+    ...keys('129.5'),
+    'key-next',
+    ...keys('1362'),
+    'input-hmSi',
+    ...keys('0.62'),
+    'input-scrap',
+    ...keys('24.5'),
+    'apply-all',
+    'save-heat',
+  ];
+  const measure = ['measure-2', ...keys('0.118'), 'key-next', ...keys('1652'), 'save-measurement'];
+  for (const id of [...setUp, ...measure]) {
+    await expect(ui.control(id)).toBeInViewport({ ratio: 1 });
+    await ui.tap(id);
+  }
+  expect(await page.evaluate(() => window.touches)).toBe(35);
+  await expectTheHeat(ui);
+});
+
+test('the same heat by hardware keyboard alone', async ({ ui, page }) => {
+  const { keyboard } = page;
+  async function reach(id) {
+    await expect(async () => {
+      await keyboard.press('Tab');
+      expect(await page.evaluate(() => document.activeElement.dataset.testid)).toBe(id);
+    }).toPass({ intervals: [0], timeout: 30_000 });
+    await keyboard.press('Enter');
+  }
+  await reach('new-heat');
+  await expect(ui.control('input-hmMass')).toBeFocused();
+  await keyboard.type('129.5\n1362\n\n0,62\n\n\n\n24.5');
+  for (const id of ['grade', 'grade-S355J2', 'apply-all', 'save-heat', 'measure-2'])
+    await reach(id);
+  await expect(ui.control('input-c')).toBeFocused();
+  await keyboard.type('0.118\n1652');
+  await reach('save-measurement');
+  await ui.expectText('heat-2', /S355J2/);
+  await expectTheHeat(ui);
+});

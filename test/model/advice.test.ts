@@ -1,0 +1,109 @@
+import { advise } from '@/store/model/advice';
+import { CHARGE_FIELDS } from '@/store/model/charge';
+import { invalidFields } from '@/store/model/limits';
+import { typicalHeat } from '@/store/model/typical-heat';
+
+import { BASE, conditions, forecastOn } from '../support/heats';
+
+const on = (change, under, scrapCharged) =>
+  advise({ ...BASE, ...change }, conditions(under), scrapCharged);
+const moves = ({ changes }) =>
+  changes.map(({ field, from, to }) => `${field} ${to > from ? 'up' : 'down'}`);
+
+describe('warnings, on each side of their thresholds', () => {
+  const endingAt = (t, change = {}) => on(change, { bias: { c: 0, t: t - on(change).predT } });
+  const limeFor = (basicity) => ({ dolomite: 0, lime: (basicity * 2.14 * 0.66) / 0.92 });
+
+  test.each([
+    ['overheating', endingAt(1685), endingAt(1686)],
+    ['coldCharge', endingAt(1645), endingAt(1644)],
+    ['overOxidation', on({ targetC: 0.03 }), on({ targetC: 0.029 })],
+    [
+      'overOxidation',
+      on({ gradeCode: 'DD11', targetC: 0.04 }),
+      on({ gradeCode: 'DD11', targetC: 0.039 }),
+    ],
+    ['carbonOffGrade', on({ targetC: 0.08 }), on({ targetC: 0.081 })],
+    ['basicity', on(limeFor(2.8)), on(limeFor(2.79))],
+    ['basicity', on(limeFor(4)), on(limeFor(4.01))],
+    ['pReversion', endingAt(1670, limeFor(2.9)), endingAt(1671, limeFor(2.9))],
+    ['pReversion', endingAt(1671, limeFor(3)), endingAt(1671, limeFor(2.99))],
+    ['sulphur', on({ hmS: 0.0235 }), on({ hmS: 0.0236 })],
+    ['sulphur', on({ gradeCode: 'DC04', hmS: 0.017 }), on({ gradeCode: 'DC04', hmS: 0.018 })],
+    ['overload', on({ hmMass: 131.7, scrap: 28.3 }), on({ hmMass: 131.7, scrap: 28.4 })],
+  ])('%s', (warning, quiet, raised) => {
+    expect(quiet.warnings).not.toContain(warning);
+    expect(raised.warnings).toContain(warning);
+  });
+
+  test('an overblow is over-oxidised whatever the bias, and the worst comes first', () => {
+    const advice = advise(
+      forecastOn({ ...BASE, scrap: 30, hmS: 0.05 }, 12000),
+      conditions({ bias: { c: 0.03, t: 0 } }),
+    );
+    expect(advice.predC).toBe(0.05);
+    expect(advice.warnings).toEqual([
+      'overload',
+      'overheating',
+      'overOxidation',
+      'basicity',
+      'sulphur',
+    ]);
+  });
+});
+
+describe('coolant', () => {
+  test.each([
+    ['scrap comes first', { scrap: 20 }, { capacity: 200 }, false, ['scrap up']],
+    ['ore follows once the vessel is full', { scrap: 20 }, {}, false, ['scrap up', 'ore up']],
+    ['a hot, overloaded heat keeps its scrap', { scrap: 30 }, {}, false, ['ore up']],
+    ['a cold heat loses ore first', { ore: 4 }, {}, false, ['ore down']],
+    ['and then scrap', { ore: 1, scrap: 45 }, {}, false, ['scrap down', 'ore down']],
+    ['charged scrap is left alone', { scrap: 20 }, {}, true, ['ore up']],
+  ])('%s', (_, change, under, scrapCharged, expected) => {
+    expect(moves(on(change, under, scrapCharged).suggestions.coolant)).toEqual(expected);
+  });
+
+  test('a forecast is cooled only if it overheats', () => {
+    const forecast = (change) =>
+      advise(forecastOn({ ...BASE, ...change }, 7400), conditions()).suggestions.coolant;
+    expect(moves(forecast({ scrap: 20 }))[0]).toBe('scrap up');
+    expect(forecast({ scrap: 50 })).toBeNull();
+  });
+});
+
+test('lime rounds up to 0.1 t', () => {
+  // 3.2 × 1.4124 t SiO₂ / 0.92 is 4.913 t.
+  expect(on({ lime: 3, dolomite: 0 }).suggestions.lime.changes).toEqual([
+    { field: 'lime', from: 3, to: 5 },
+  ]);
+});
+
+test.each([
+  ['carbonFloor', { targetC: 0.035 }, { bias: { c: 0.03, t: 0 } }, false],
+  ['mostOxygen', { hmMass: 400, scrap: 90, lime: 16 }, { capacity: 600 }, false],
+  ['coolantFull', { hmMass: 160, scrap: 0, hmSi: 1.2, hmTemp: 1450 }, {}, false],
+  ['noCoolantLeft', { lime: 40 }, {}, false],
+  ['noOreLeft', { scrap: 50 }, {}, true],
+])('an unreachable target names its limit: %s', (limit, change, under, scrapCharged) => {
+  expect(on(change, under, scrapCharged).shortfalls.map((each) => each.limit)).toEqual([limit]);
+});
+
+test.each([
+  [1000, 'tooShort'],
+  [20000, 'tooLong'],
+])('%d Nm³ is noticed as %s, with what the grade needs', (o2Volume, kind) => {
+  const neededNm3 = on({ targetC: 0.055 }).o2Volume;
+  expect(advise(forecastOn(BASE, o2Volume), conditions()).oddBlow).toEqual({ kind, neededNm3 });
+});
+
+test('scrap may be exactly 35 % of the charge', () => {
+  expect(invalidFields({ hmMass: 117, scrap: 63 }, ['scrap'])).toEqual([]);
+  expect(invalidFields({ hmMass: 117, scrap: 63.01 }, ['scrap'])).toEqual(['scrap']);
+});
+
+test.each([50, 60, 160, 650])('the first heat is valid and fits a vessel of %d t', (capacity) => {
+  const heat = typicalHeat(conditions({ capacity }).plant);
+  expect(invalidFields(heat, [...CHARGE_FIELDS, 'o2Volume'])).toEqual([]);
+  expect(heat.hmMass + heat.scrap).toBeLessThanOrEqual(capacity);
+});

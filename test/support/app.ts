@@ -1,0 +1,80 @@
+import { fileOf } from '@/dev/file-of';
+import { asBackup, textOf } from '@/dev/sample-plant';
+import { matchColumns } from '@/store/formats/csv/mapping';
+import { createApp } from '@/store/state/app';
+import { NO_FILTER } from '@/store/state/app-state';
+
+import { faultyStore } from './faulty-store';
+import { offBy } from './heats';
+
+let ids = 0;
+
+/** The app without its screens, on a device that the test controls. */
+export async function startApp(
+  storage = faultyStore(),
+  clock = { time: Date.parse('2027-01-07T10:00:00Z') },
+) {
+  const shared = [];
+  let picked = null;
+  const app = createApp({
+    storage,
+    claimStorage: async () => {},
+    now: () => new Date(clock.time),
+    newId: () => `id-${++ids}`,
+    language: () => 'en',
+    pause: async () => {},
+    idle: async () => {},
+    pickFile: async () => picked,
+    shareFile: async (name, kind, content) => void shared.push(await textOf(content)),
+    sharePdf: async () => {},
+    forgetFiles: () => {},
+  });
+  await app.actions.open();
+  await app.settled();
+
+  const { actions } = app;
+  const driver = {
+    ...actions,
+    storage,
+    clock,
+    settled: app.settled,
+    state: app.store.getState,
+    subscribe: app.store.subscribe,
+    bias: () => app.store.getState().overview.memory.bias,
+    allHeats: async () => (await actions.readList(NO_FILTER, [], Infinity)).reverse(),
+    lastShared: () => shared.at(-1),
+    pick: (content, name = 'file') => (picked = fileOf(name, content)),
+
+    /** On a copy of the storage, so that nothing left running in the old app reaches the new one. */
+    restart: () => startApp(faultyStore(storage.data), clock),
+
+    async addHeat(c, t) {
+      clock.time += 60_000;
+      const { value: number } = await actions.saveHeat();
+      if (c !== undefined)
+        await actions.measure(number, offBy(await actions.readHeat(number), c, t));
+      return number;
+    },
+
+    async exported() {
+      await actions.exportBackup();
+      return shared.at(-1);
+    },
+
+    async restoreFrom(backup) {
+      driver.pick(typeof backup === 'string' ? backup : await textOf(asBackup(backup)));
+      return actions.restore((await actions.openBackup()).value);
+    },
+
+    async importLog(text) {
+      driver.pick(text, 'log.csv');
+      const log = (await actions.openLog()).value;
+      const preview = await actions.previewImport(log, matchColumns(log.table.headings), () => {});
+      return {
+        ...preview,
+        ...(preview.heats.length > 0 && (await actions.importHistory(log, preview.heats))),
+      };
+    },
+  };
+  return driver;
+}

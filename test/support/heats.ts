@@ -1,0 +1,101 @@
+import * as fc from 'fast-check';
+
+import { measure } from '@/store/logbook/measurement';
+import { newHeat } from '@/store/logbook/new-heat';
+import { advise } from '@/store/model/advice';
+import { GRADE_CODES } from '@/store/model/grades';
+import { windowMiddle } from '@/store/model/window';
+
+export const BASE = {
+  ...{ gradeCode: 'DC01', mode: 'recipe', targetC: 0.06, targetT: 1660 },
+  ...{ hmMass: 132, hmTemp: 1340, hmC: 4.5, hmSi: 0.5, hmMn: 0.3, hmP: 0.08, hmS: 0.02 },
+  ...{ scrap: 28, lime: 5.5, dolomite: 1.5, ore: 0, limestone: 0, rawDolomite: 0, coal: 0 },
+};
+
+export const conditions = ({
+  model = 'balance',
+  calibration = null,
+  bias = { c: 0, t: 0 },
+  capacity = 160,
+} = {}) => ({
+  model,
+  calibration,
+  bias,
+  plant: { capacity, o2Flow: 600, limeCaO: 0.92 },
+});
+
+export const forecastOn = (plan, o2Volume) => ({ ...plan, mode: 'forecast', o2Volume });
+
+export const applied = (plan, suggestion) => ({
+  ...plan,
+  ...Object.fromEntries((suggestion?.changes ?? []).map(({ field, to }) => [field, to])),
+});
+
+export function savedHeat({
+  number = 1,
+  createdAt = '2027-01-07T10:00:30.000Z',
+  plan = BASE,
+  under = conditions(),
+  plantNumber = '',
+} = {}) {
+  const identity = { id: `id-${number}`, number, createdAt, plantNumber, changeLog: [] };
+  return newHeat(identity, { plan, conditions: under, advice: advise(plan, under), opinion: null });
+}
+
+/** An entry that is off the heat's model value by so much. */
+export const offBy = (heat, c, t, takenAt = heat.createdAt) => ({
+  source: 'lab',
+  c: Number((heat.modelC + c).toFixed(6)),
+  t: heat.modelT + t,
+  takenAt,
+});
+
+export const measuredHeat = (heat, c, t) =>
+  measure(heat, offBy(heat, c, t), new Date(heat.createdAt)).value;
+
+export const between = (min, max, decimals) =>
+  fc
+    .integer({ min: Math.round(min * 10 ** decimals), max: Math.round(max * 10 ** decimals) })
+    .map((n) => n / 10 ** decimals);
+
+const plansWith = (hmMass, additionShare) =>
+  fc
+    .record({
+      gradeCode: fc.constantFrom(...GRADE_CODES),
+      hmMass,
+      hmTemp: between(1250, 1450, 0),
+      hmC: between(3.5, 5, 2),
+      hmSi: between(0.1, 1.5, 2),
+      hmMn: between(0, 1.5, 2),
+      hmP: between(0, 0.2, 3),
+      hmS: between(0, 0.1, 3),
+      scrapShare: between(0, 0.538, 3),
+      shares: fc.array(additionShare, { minLength: 6, maxLength: 6 }),
+    })
+    .map(({ scrapShare, shares, ...heat }) => {
+      const tonnes = (share) => Math.floor(share * heat.hmMass * 10) / 10;
+      const [lime, dolomite, ore, limestone, rawDolomite, coal] = shares.map(tonnes);
+      const { c: targetC, t: targetT } = windowMiddle(heat.gradeCode);
+      return {
+        ...heat,
+        scrap: tonnes(scrapShare),
+        lime,
+        dolomite,
+        ore,
+        limestone,
+        rawDolomite,
+        coal,
+        mode: 'recipe',
+        targetC,
+        targetT,
+      };
+    });
+
+/** Recipes whose oxygen lies within its limits. */
+export const workablePlans = plansWith(between(50, 200, 1), between(0, 0.02, 3));
+
+/** Anything that the form accepts, however absurd. */
+export const validPlans = plansWith(
+  between(50, 400, 1),
+  fc.oneof(between(0, 0.05, 3), between(0, 100, 1)),
+);
