@@ -33,14 +33,10 @@ run(async () => {
   });
   const [width, height] = values.size.split('x').map(Number);
   const language = values.greek ? 'el' : 'en';
-  const build = await openBuild(
+  const { page, close } = await openBuild(
+    { viewport: { width, height }, locale: language, colorScheme: values.light ? 'light' : 'dark' },
     values['large-text'] ? ['--blink-settings=defaultFontSize=32'] : [],
   );
-  const page = await build.newPage({
-    viewport: { width, height },
-    locale: language,
-    colorScheme: values.light ? 'light' : 'dark',
-  });
   await tour(page, language, async (name) => {
     if (!values.all && !GUIDE.includes(name)) return;
     await page.clock.fastForward(WAIT_MS.toast);
@@ -49,5 +45,5 @@ run(async () => {
       path: `${values.all ? typedPath(values.all) : 'docs/images'}/${name}.png`,
     });
   });
-  await build.close();
+  await close();
 });

@@ -6,16 +6,19 @@ import sirv from 'sirv';
 
 import { launchOptions } from './chromium';
 
-/** Serves `dist/` on a free loopback port, and starts a browser for it. */
-export async function openBuild(args: string[] = []) {
+/** Serves `dist/` on a free loopback port, to a browser whose new profile is on disk like a user's. */
+export async function openBuild(context: BrowserContextOptions, flags: string[] = []) {
   const server = createServer(sirv('dist', { single: true }));
   await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
-  const baseURL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const options = launchOptions();
-  const browser = await chromium.launch({ ...options, args: [...options.args, ...args] });
+  const { args, ...launch } = launchOptions();
+  const browser = await chromium.launchPersistentContext('', {
+    ...launch,
+    ...context,
+    args: [...args, ...flags],
+    baseURL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+  });
   return {
-    baseURL,
-    newPage: (context: BrowserContextOptions) => browser.newPage({ baseURL, ...context }),
+    page: await browser.newPage(),
     async close() {
       await browser.close();
       server.close();

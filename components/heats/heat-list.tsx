@@ -14,6 +14,8 @@ import { scrolledTo, type useHeatList } from './use-heat-list';
 /** A new heat should come into view at the top, not be scrolled out of it. */
 const KEEP_TOP = { disabled: true };
 
+const MOSTLY_IN_VIEW = { minimumViewTime: 0, itemVisiblePercentThreshold: 90 };
+
 interface Props extends ReturnType<typeof useHeatList> {
   selected?: number;
   onOpen?: (number: number) => void;
@@ -51,6 +53,7 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && scrolledTo.set(filter, first.index ?? 0)
       }
+      viewabilityConfig={MOSTLY_IN_VIEW}
       onEndReached={readMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={KEEP_TOP}

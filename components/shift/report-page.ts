@@ -33,14 +33,14 @@ const STYLE = markup`
     border-bottom: 1.5pt solid; padding-bottom: 2mm }
   h1 { font-size: 16pt; margin: 0 }
   h2 { font-size: 10.5pt; margin: 5mm 0 1mm }
-  p { margin: 0; white-space: pre-line }
+  p { margin: 0; font-size: 9pt; line-height: 1.25; white-space: pre-line }
   small, footer { font-size: 9pt; color: #4a5561 }
   footer { margin-top: 5mm }
   .figures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3mm; margin-top: 4mm }
   .figures b { font-size: 17pt }
   .sections { display: grid; grid-template-columns: 1fr 1fr; column-gap: 10mm }
   table { width: 100%; border-collapse: collapse; overflow-wrap: normal }
-  td { border-top: 0.5pt solid #b9c0c8; padding: 0.6mm 0 }
+  td { border-top: 0.5pt solid #b9c0c8; padding: 0.4mm 0 }
   td + td { text-align: right; font-variant-numeric: tabular-nums }`;
 
 /** Further lines of the note run on, and a longer list is cut, so that the report stays one page. */

@@ -96,9 +96,9 @@ export function Field({
           accessibilityHint={message}
           value={value}
           onChangeText={change}
-          onFocus={() => {
+          onFocus={({ target }) => {
             replacing.current = true;
-            if (keypad) selectAll(box.current);
+            if (keypad) selectAll(target);
             setFocused(true);
             focus.activate(id, keypad);
           }}

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { Icon } from './icon';
+import { nameDialog } from './name-dialog';
 import { Row } from './stack';
 import { Text } from './text';
 import { RADIUS, space, themed, TOUCH, useColours } from './theme';
@@ -66,7 +67,11 @@ export function Picker<Value extends string>({
       containerStyle={styles.list}
       selectedTextStyle={styles.hidden}
       placeholderStyle={styles.hidden}
-      flatListProps={{ role: 'group', accessibilityLabel: label }}
+      flatListProps={{
+        role: 'group',
+        accessibilityLabel: label,
+        onLayout: () => nameDialog(label),
+      }}
       renderRightIcon={() => null}
       renderLeftIcon={(open) => (
         <Row

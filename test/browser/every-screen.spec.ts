@@ -27,7 +27,8 @@ function flaws() {
   }
   for (const control of document.querySelectorAll('button, input, [role=radio], [role=switch]')) {
     const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < 47.5) found.push(`small: ${control.dataset.testid}`);
+    if (control.checkVisibility() && Math.min(width, height) < 47.5)
+      found.push(`small: ${control.dataset.testid}`);
     if (control.value && control.scrollWidth > control.clientWidth + 1)
       found.push(`cut: ${control.value}`);
   }

@@ -21,9 +21,11 @@ test.beforeEach(async ({ ui }) => {
 
 test('points, band, bias and outlier are drawn where their figures say', async ({ ui }) => {
   const [points, bias, outlier, band] = await pixelsOf(ui.control('chart-t'), Object.values(INK));
-  const bandRows = [...new Set(band.map(({ y }) => y))].filter(
+  const greyRows = [...new Set(band.map(({ y }) => y))].filter(
     (y) => band.filter((pixel) => pixel.y === y).length > 300,
   );
+  // A grid line has the same grey, but no neighbour two rows away.
+  const bandRows = greyRows.filter((y) => greyRows.includes(y - 2) || greyRows.includes(y + 2));
   const [top, bottom] = [bandRows[0], bandRows.at(-1)];
   const degreesAt = (y) => 12 - (24 * (y - top)) / (bottom - top);
 

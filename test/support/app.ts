@@ -1,4 +1,5 @@
 import { fileOf } from '@/dev/file-of';
+import { headlessDevice } from '@/dev/headless-device';
 import { asBackup, textOf } from '@/dev/sample-plant';
 import { matchColumns } from '@/store/formats/csv/mapping';
 import { createApp } from '@/store/state/app';
@@ -17,17 +18,12 @@ export async function startApp(
   const shared = [];
   let picked = null;
   const app = createApp({
-    storage,
-    claimStorage: async () => {},
+    ...headlessDevice(storage),
     now: () => new Date(clock.time),
     newId: () => `id-${++ids}`,
-    language: () => 'en',
-    pause: async () => {},
-    idle: async () => {},
+
     pickFile: async () => picked,
     shareFile: async (name, kind, content) => void shared.push(await textOf(content)),
-    sharePdf: async () => {},
-    forgetFiles: () => {},
   });
   await app.actions.open();
   await app.settled();
