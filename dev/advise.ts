@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+
 import { z } from 'zod';
 
 import { FEWEST_CALIBRATION_HEATS, fitCalibration } from '@/store/learning/fit-calibration';

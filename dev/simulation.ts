@@ -1,11 +1,11 @@
 // A made-up converter whose operator follows the app's advice.
 
+import { loggedChanges } from '@/store/formats/draft';
 import { secondOpinion } from '@/store/learning/plant-history';
 import { blankCover, type Cover } from '@/store/logbook/cover';
 import type { Heat } from '@/store/logbook/heat';
 import { measure, observe } from '@/store/logbook/measurement';
 import { newHeat } from '@/store/logbook/new-heat';
-import { loggedChanges } from '@/store/formats/draft';
 import { advise } from '@/store/model/advice';
 import { balance } from '@/store/model/balance/balance';
 import { bathAfter } from '@/store/model/blow';

@@ -1,5 +1,6 @@
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
+
 const { withDangerousMod } = require('expo/config-plugins');
 
 const MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"

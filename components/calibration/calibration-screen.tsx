@@ -3,6 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { choiceOf } from '@/store/logbook/cover';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { ImportsPanel } from './imports-panel';
+import { LearnedPanel } from './learned-panel';
 import { useWords } from '../i18n/use-words';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { modelName } from '../shared/model-name';
@@ -13,8 +15,6 @@ import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { Text } from '../ui/text';
 import { useLayout } from '../ui/use-layout';
-import { ImportsPanel } from './imports-panel';
-import { LearnedPanel } from './learned-panel';
 
 function RestartPanel() {
   const { t, f } = useWords();

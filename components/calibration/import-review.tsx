@@ -5,6 +5,9 @@ import { matchColumns, unmappedFields, type FieldSource } from '@/store/formats/
 import type { OpenLog } from '@/store/state/history-actions';
 import { useActions } from '@/store/state/hooks';
 
+import { ColumnsPanel, logFieldName } from './columns-panel';
+import { Preview } from './preview';
+import { usePreview } from './use-preview';
 import { useWords } from '../i18n/use-words';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
@@ -16,9 +19,6 @@ import { goBack } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
-import { ColumnsPanel, logFieldName } from './columns-panel';
-import { Preview } from './preview';
-import { usePreview } from './use-preview';
 
 export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => void }) {
   const words = useWords();

@@ -5,6 +5,7 @@ import { TABLE_LIMIT } from '@/store/formats/csv/table';
 import type { OpenLog } from '@/store/state/history-actions';
 import { useActions } from '@/store/state/hooks';
 
+import { ImportReview } from './import-review';
 import { useWords } from '../i18n/use-words';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
@@ -15,7 +16,6 @@ import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
-import { ImportReview } from './import-review';
 
 function FileChoice({ onOpen }: { onOpen: (log: OpenLog) => void }) {
   const { t } = useWords();

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 
 import type { ImportPreview } from '@/store/state/history-actions';
 
+import { logFieldName } from './columns-panel';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { allowedText } from '../shared/number-field';
@@ -9,7 +10,6 @@ import { Figure } from '../ui/figure';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
 import { Table } from '../ui/table';
-import { logFieldName } from './columns-panel';
 
 const SHOWN = { heats: 5, rowNumbers: 8, characters: 20 };
 const COLUMNS = ['hmMass', 'o2Volume', 'c', 't'] as const;

@@ -1,3 +1,7 @@
+import { AdvisoryBanner } from './advisory-banner';
+import { Attention, ExportReminder } from './attention';
+import { LatestHeats } from './latest-heats';
+import { MainActions } from './main-actions';
 import { useWords } from '../i18n/use-words';
 import { BiasPanel } from '../shared/bias-panel';
 import { CalibrationLink } from '../shared/calibration-link';
@@ -6,10 +10,6 @@ import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
-import { AdvisoryBanner } from './advisory-banner';
-import { Attention, ExportReminder } from './attention';
-import { LatestHeats } from './latest-heats';
-import { MainActions } from './main-actions';
 
 export function DashboardScreen() {
   const { t } = useWords();

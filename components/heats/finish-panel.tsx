@@ -5,11 +5,11 @@ import type { Heat } from '@/store/logbook/heat';
 import { isClosed } from '@/store/logbook/measurement';
 import { useActions } from '@/store/state/hooks';
 
+import { FinishAdvice } from './finish-advice';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Panel } from '../ui/panel';
 import { Row } from '../ui/stack';
-import { FinishAdvice } from './finish-advice';
 
 export function FinishPanel({ heat }: { heat: Heat }) {
   const { t } = useWords();

@@ -3,14 +3,6 @@ import { memo } from 'react';
 
 import { useActions } from '@/store/state/hooks';
 
-import { useWords } from '../i18n/use-words';
-import { ConfirmButton } from '../shared/confirm-sheet';
-import { StandingLabel } from '../shared/standing-label';
-import { Loading } from '../ui/empty-state';
-import { Scroller } from '../ui/scroller';
-import { Column, Row } from '../ui/stack';
-import { Text } from '../ui/text';
-import { confirmDone } from '../ui/toast';
 import { FinishPanel } from './finish-panel';
 import { HeatActions } from './heat-actions';
 import { LogPanel } from './log-panel';
@@ -18,6 +10,15 @@ import { NoSuchHeat } from './no-such-heat';
 import { OutcomePanel } from './outcome-panel';
 import { SnapshotPanel } from './snapshot-panel';
 import { useHeat } from './use-heat';
+import { useWords } from '../i18n/use-words';
+import { ConfirmButton } from '../shared/confirm-sheet';
+import { StandingLabel } from '../shared/standing-label';
+import { Loading } from '../ui/empty-state';
+import { Later } from '../ui/later';
+import { Scroller } from '../ui/scroller';
+import { Column, Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { confirmDone } from '../ui/toast';
 
 interface Props {
   number: number;
@@ -53,25 +54,27 @@ export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }
         </Row>
       </Column>
       <HeatActions heat={heat} />
-      <FinishPanel heat={heat} />
-      <OutcomePanel heat={heat} />
-      <SnapshotPanel heat={heat} />
-      <LogPanel heat={heat} />
-      <Row>
-        <ConfirmButton
-          testID="delete-heat"
-          icon={Trash2}
-          label={t('heat.delete')}
-          title={t('heat.deleteTitle', { number })}
-          text={t('heat.deleteText')}
-          confirm={t('common.delete')}
-          action={() => deleteHeat(number)}
-          onDone={() => {
-            confirmDone(t('heat.deleted', { number }));
-            onDeleted();
-          }}
-        />
-      </Row>
+      <Later>
+        <FinishPanel heat={heat} />
+        <OutcomePanel heat={heat} />
+        <SnapshotPanel heat={heat} />
+        <LogPanel heat={heat} />
+        <Row>
+          <ConfirmButton
+            testID="delete-heat"
+            icon={Trash2}
+            label={t('heat.delete')}
+            title={t('heat.deleteTitle', { number })}
+            text={t('heat.deleteText')}
+            confirm={t('common.delete')}
+            action={() => deleteHeat(number)}
+            onDone={() => {
+              confirmDone(t('heat.deleted', { number }));
+              onDeleted();
+            }}
+          />
+        </Row>
+      </Later>
     </Scroller>
   );
 });

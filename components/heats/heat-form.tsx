@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Heat } from '@/store/logbook/heat';
 
+import { NoSuchHeat } from './no-such-heat';
+import { useHeat, useHeatNumber } from './use-heat';
 import { useWords } from '../i18n/use-words';
 import { Loading } from '../ui/empty-state';
 import { Keypad, KeypadDock } from '../ui/keypad';
@@ -12,8 +14,6 @@ import { Row } from '../ui/stack';
 import { space } from '../ui/theme';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
-import { NoSuchHeat } from './no-such-heat';
-import { useHeat, useHeatNumber } from './use-heat';
 
 interface ScreenProps {
   title: string;

@@ -1,18 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useLayoutEffect, useRef } from 'react';
 
+import type { Heat } from '@/store/logbook/heat';
 import { NO_FILTER } from '@/store/state/app-state';
 import { useActions } from '@/store/state/hooks';
 
+import { scrolledTo, type useHeatList } from './use-heat-list';
 import { useWords } from '../i18n/use-words';
 import { HeatRow } from '../shared/heat-row';
 import { Button } from '../ui/button';
 import { EmptyState, Loading } from '../ui/empty-state';
 import { Scroller } from '../ui/scroller';
-import { scrolledTo, type useHeatList } from './use-heat-list';
 
 /** A new heat should come into view at the top, not be scrolled out of it. */
 const KEEP_TOP = { disabled: true };
+
+/** [dp] About one row. */
+const DRAW_AHEAD = 100;
 
 const MOSTLY_IN_VIEW = { minimumViewTime: 0, itemVisiblePercentThreshold: 90 };
 
@@ -24,9 +29,14 @@ interface Props extends ReturnType<typeof useHeatList> {
 export function HeatList({ listed, readMore, selected, onOpen }: Props) {
   const { t } = useWords();
   const { filterList } = useActions();
-  if (!listed) return <Loading />;
+  const list = useRef<FlashListRef<Heat>>(null);
+  const filter = listed?.filter;
+  useLayoutEffect(() => {
+    if (filter && !scrolledTo.has(filter)) list.current?.scrollToTop();
+  }, [filter]);
+  if (!filter) return <Loading />;
 
-  const { heats, filter } = listed;
+  const { heats } = listed;
   if (heats.length === 0) {
     return (
       <Scroller>
@@ -42,7 +52,8 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
   }
   return (
     <FlashList
-      key={JSON.stringify(filter)}
+      ref={list}
+      drawDistance={DRAW_AHEAD}
       data={heats}
       extraData={selected}
       keyExtractor={({ id }) => id}

@@ -4,19 +4,20 @@ import { View } from 'react-native';
 
 import { useActions, useApp } from '@/store/state/hooks';
 
-import { useWords } from '../i18n/use-words';
-import { NoHeats } from '../shared/no-heats';
-import { TaskButton } from '../shared/task-button';
-import { goBack, Screen } from '../ui/screen';
-import { Scroller } from '../ui/scroller';
-import { Row } from '../ui/stack';
-import { themed } from '../ui/theme';
-import { useLayout } from '../ui/use-layout';
 import { HeatDetail } from './heat-detail';
 import { HeatList } from './heat-list';
 import { ListFilters } from './list-filters';
 import { useHeatNumber } from './use-heat';
 import { useHeatList } from './use-heat-list';
+import { useWords } from '../i18n/use-words';
+import { NoHeats } from '../shared/no-heats';
+import { TaskButton } from '../shared/task-button';
+import { Later } from '../ui/later';
+import { goBack, Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Row } from '../ui/stack';
+import { themed } from '../ui/theme';
+import { useLayout } from '../ui/use-layout';
 
 const select = (number: number) => router.setParams({ number });
 const unselect = () => router.replace('/heats');
@@ -70,7 +71,9 @@ function ListScreen({ number }: { number: number | undefined }) {
           />
         </View>
         {tablet && selected !== undefined && (
-          <HeatDetail key={selected} number={selected} titled onDeleted={unselect} />
+          <Later>
+            <HeatDetail key={selected} number={selected} titled onDeleted={unselect} />
+          </Later>
         )}
       </Row>
     </Screen>

@@ -9,9 +9,10 @@ import { useWords } from '../i18n/use-words';
 import { DamageNotice } from '../shared/damage-notice';
 import { LongTask } from '../shared/long-task';
 import { Field } from '../ui/field';
+import { Later } from '../ui/later';
 import { Picker } from '../ui/picker';
 import { Column, Grid } from '../ui/stack';
-import { space } from '../ui/theme';
+import { space, TOUCH } from '../ui/theme';
 
 const STATUSES: ListFilter['status'][] = ['all', 'predicted', 'measured', 'outlier'];
 
@@ -31,28 +32,32 @@ export const ListFilters = memo(function ListFilters() {
         value={filter.search}
         onChange={(search) => filterList({ search })}
       />
-      <Grid cell={140} gap="s">
-        <Picker<ListFilter['grade']>
-          testID="filter-grade"
-          label={t('heat.grade')}
-          options={[
-            { value: 'all', label: t('list.allGrades') },
-            ...GRADE_CODES.map((code) => ({ value: code, label: code })),
-          ]}
-          value={filter.grade}
-          onChange={(grade) => filterList({ grade })}
-        />
-        <Picker
-          testID="filter-status"
-          label={t('list.status')}
-          options={STATUSES.map((status) => ({
-            value: status,
-            label: t(`list.statuses.${status}`),
-          }))}
-          value={filter.status}
-          onChange={(status) => filterList({ status })}
-        />
-      </Grid>
+      <Column style={{ minHeight: TOUCH }}>
+        <Later>
+          <Grid cell={140} gap="s">
+            <Picker<ListFilter['grade']>
+              testID="filter-grade"
+              label={t('heat.grade')}
+              options={[
+                { value: 'all', label: t('list.allGrades') },
+                ...GRADE_CODES.map((code) => ({ value: code, label: code })),
+              ]}
+              value={filter.grade}
+              onChange={(grade) => filterList({ grade })}
+            />
+            <Picker
+              testID="filter-status"
+              label={t('list.status')}
+              options={STATUSES.map((status) => ({
+                value: status,
+                label: t(`list.statuses.${status}`),
+              }))}
+              value={filter.status}
+              onChange={(status) => filterList({ status })}
+            />
+          </Grid>
+        </Later>
+      </Column>
       <LongTask />
       <DamageNotice />
     </Column>

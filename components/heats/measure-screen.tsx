@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import {
   measurementFormFor,
@@ -10,19 +10,22 @@ import { isOutlier } from '@/store/learning/bias';
 import { BLOWN_FIELDS, type Heat } from '@/store/logbook/heat';
 import { correctableUntil, isClosed, modelErrorOf } from '@/store/logbook/measurement';
 import { refused } from '@/store/logbook/outcome';
+import { byField } from '@/store/model/charge';
 import { inWindow } from '@/store/model/window';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { AsBlownFields } from './as-blown-fields';
+import { FinishAdvice } from './finish-advice';
+import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { outlierCause } from './outlier-cause';
+import { SampleFields } from './sample-fields';
 import { useWords } from '../i18n/use-words';
 import { ConfirmSheet } from '../shared/confirm-sheet';
 import { TaskButton } from '../shared/task-button';
+import { Later } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Scroller } from '../ui/scroller';
-import { FinishAdvice } from './finish-advice';
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
-import { AsBlownFields, SampleFields } from './measurement-fields';
-import { outlierCause } from './outlier-cause';
 
 const KEYPAD_FIELDS = ['c', 't', 'time', 'date', ...BLOWN_FIELDS];
 
@@ -35,6 +38,12 @@ function MeasureForm(props: { heat: Heat }) {
   const kept = useApp((state) => state.measurementForms[heat.id]);
   const [form, setForm] = useState(() => kept ?? measurementFormFor(heat, words.language));
   const [asking, setAsking] = useState(false);
+
+  const edit = useCallback(
+    (changes: Partial<MeasurementForm>) => setForm((typed) => ({ ...typed, ...changes })),
+    [],
+  );
+  useEffect(() => keepMeasurementForm(heat.id, form), [keepMeasurementForm, heat, form]);
 
   if (isClosed(heat, now())) {
     return (
@@ -49,11 +58,6 @@ function MeasureForm(props: { heat: Heat }) {
   const sample =
     entry?.c !== undefined && entry.t !== undefined ? { ...entry, c: entry.c, t: entry.t } : null;
   const error = sample && modelErrorOf(heat, sample);
-
-  function edit(changes: Partial<MeasurementForm>) {
-    setForm({ ...form, ...changes });
-    keepMeasurementForm(heat.id, { ...form, ...changes });
-  }
 
   async function save() {
     const atTheTap = readMeasurementForm(form, heat, now()).entry;
@@ -81,10 +85,10 @@ function MeasureForm(props: { heat: Heat }) {
       onDone={leave}
     />
   );
-  const fields = { heat, form, reading, onEdit: edit };
+
   return (
     <HeatFormLayout save={button}>
-      <SampleFields {...fields} />
+      <SampleFields heat={heat} form={form} reading={reading} onEdit={edit} />
       {heat.measurement && (
         <Notice
           text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat.measurement)) })}
@@ -95,7 +99,13 @@ function MeasureForm(props: { heat: Heat }) {
           <FinishAdvice heat={{ ...heat, pending: sample }} sample={sample} />
         </Panel>
       )}
-      <AsBlownFields {...fields} />
+      <Later>
+        <AsBlownFields
+          heat={heat}
+          onEdit={edit}
+          {...byField(BLOWN_FIELDS, (field) => form[field])}
+        />
+      </Later>
       {asking && error && (
         <ConfirmSheet
           harmless

@@ -12,12 +12,12 @@ import type { Range } from '@/store/model/limits';
 import { gradeWindow } from '@/store/model/window';
 import { useApp } from '@/store/state/hooks';
 
+import { outlierCause } from './outlier-cause';
 import { useWords } from '../i18n/use-words';
 import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Table } from '../ui/table';
-import { outlierCause } from './outlier-cause';
 
 function MeasurementNotes({ heat }: { heat: MeasuredHeat }) {
   const words = useWords();

@@ -2,15 +2,15 @@ import type { Heat } from '@/store/logbook/heat';
 import { SAMPLE_LIMITS } from '@/store/model/limits';
 import { useActions } from '@/store/state/hooks';
 
+import { FinishAdvice } from './finish-advice';
+import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { useNumbers } from './use-numbers';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
-import { FinishAdvice } from './finish-advice';
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
-import { useNumbers } from './use-numbers';
 
 const KEYPAD_FIELDS = Object.keys(SAMPLE_LIMITS);
 

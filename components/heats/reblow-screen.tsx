@@ -2,14 +2,14 @@ import { finishFrom, sampleToFinish } from '@/store/logbook/blow-log';
 import { REBLOW_LIMITS, type Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
+import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { useNumbers } from './use-numbers';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
-import { useNumbers } from './use-numbers';
 
 const KEYPAD_FIELDS = Object.keys(REBLOW_LIMITS);
 

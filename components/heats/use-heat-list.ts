@@ -5,7 +5,7 @@ import type { ListFilter } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 /** The first rows are few, so that they come at once even from scattered pages. */
-const ROWS = { first: 10, more: 30 };
+const ROWS = { first: 4, more: 12 };
 
 interface Listed {
   filter: ListFilter;
@@ -26,7 +26,8 @@ export function useHeatList() {
 
   useEffect(() => {
     let current = true;
-    const count = (scrolledTo.get(filter) ?? 0) + ROWS.first;
+    const row = scrolledTo.get(filter) ?? 0;
+    const count = row > 0 ? row + ROWS.more : ROWS.first;
     void readList(filter, [], count).then(
       (heats) => current && setListed({ filter, heats, complete: heats.length < count }),
     );
@@ -38,6 +39,7 @@ export function useHeatList() {
   async function readMore() {
     if (!listed || listed.complete || extending.current === listed) return;
     extending.current = listed;
+    await new Promise(requestAnimationFrame);
     const more = await readList(listed.filter, listed.heats, ROWS.more);
     const extended = {
       ...listed,

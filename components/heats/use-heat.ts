@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
 
 import { useActions, useStored } from '@/store/state/hooks';
 
@@ -11,6 +10,5 @@ export function useHeatNumber(): number | undefined {
 
 /** Null while it loads; its `value` is undefined if there is no such heat. */
 export function useHeat(number: number | undefined) {
-  const { readHeat } = useActions();
-  return useStored(useCallback(() => readHeat(number ?? NaN), [readHeat, number]));
+  return useStored(useActions().readHeat, number ?? NaN);
 }

@@ -8,6 +8,7 @@ import { BACKUP_LIMIT_MEGABYTES } from '@/store/formats/backup/schema';
 import { CAPACITY } from '@/store/logbook/cover';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { RestoreSheet } from './restore-sheet';
 import { useWords } from '../i18n/use-words';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { DamageNotice } from '../shared/damage-notice';
@@ -20,7 +21,6 @@ import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
 import { Text } from '../ui/text';
-import { RestoreSheet } from './restore-sheet';
 
 const LIMITS = { megabytes: BACKUP_LIMIT_MEGABYTES, heats: CAPACITY.heats };
 

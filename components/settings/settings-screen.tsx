@@ -2,17 +2,18 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
 import { useApp } from '@/store/state/hooks';
 
-import { useWords } from '../i18n/use-words';
-import { CalibrationLink } from '../shared/calibration-link';
-import { LinkRow } from '../ui/link-row';
-import { Screen } from '../ui/screen';
-import { Scroller } from '../ui/scroller';
-import { Grid, Split } from '../ui/stack';
 import { DataPanel } from './data-panel';
 import { LanguagePanel } from './language-panel';
 import { ModelPanel } from './model-panel';
 import { PlantPanel } from './plant-panel';
 import { ShiftsPanel } from './shifts-panel';
+import { useWords } from '../i18n/use-words';
+import { CalibrationLink } from '../shared/calibration-link';
+import { Later } from '../ui/later';
+import { LinkRow } from '../ui/link-row';
+import { Screen } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Grid, Split } from '../ui/stack';
 
 export function SettingsScreen() {
   const { t } = useWords();
@@ -29,25 +30,27 @@ export function SettingsScreen() {
             </Grid>
           }
           second={
-            <>
+            <Later>
               <Grid cell={330}>
                 <LanguagePanel />
                 <ShiftsPanel key={replacements} />
               </Grid>
               <DataPanel />
-            </>
+            </Later>
           }
         />
-        <Grid cell={300}>
-          <CalibrationLink />
-          <LinkRow
-            testID="open-help"
-            href="/help"
-            icon={CircleQuestionMark}
-            title={t('nav.help')}
-            text={t('help.summary')}
-          />
-        </Grid>
+        <Later>
+          <Grid cell={300}>
+            <CalibrationLink />
+            <LinkRow
+              testID="open-help"
+              href="/help"
+              icon={CircleQuestionMark}
+              title={t('nav.help')}
+              text={t('help.summary')}
+            />
+          </Grid>
+        </Later>
       </Scroller>
     </Screen>
   );

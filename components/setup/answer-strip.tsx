@@ -1,5 +1,7 @@
 import { useApp } from '@/store/state/hooks';
 
+import { Fading } from './fading';
+import { useAssessment } from './use-assessment';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { warningTone } from '../shared/warning-chips';
@@ -10,8 +12,6 @@ import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
-import { Fading } from './fading';
-import { useAssessment } from './use-assessment';
 
 function useWorst(): { tone: keyof typeof TONE_ICONS; text: string } {
   const { t } = useWords();

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { useApp } from '@/store/state/hooks';
 
+import { useAssessment } from './use-assessment';
+import { WhySheet } from './why-sheet';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Figure } from '../ui/figure';
@@ -9,8 +11,6 @@ import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { useLayout } from '../ui/use-layout';
-import { useAssessment } from './use-assessment';
-import { WhySheet } from './why-sheet';
 
 /** What the operator came for, in the largest digits on the screen. */
 export function Answer() {

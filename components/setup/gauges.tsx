@@ -5,13 +5,13 @@ import { BASICITY_RANGE } from '@/store/model/warnings';
 import { gradeWindow } from '@/store/model/window';
 import { useApp } from '@/store/state/hooks';
 
+import { useAssessment } from './use-assessment';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Gauge } from '../ui/gauge';
 import { Column, Grid } from '../ui/stack';
 import { Text } from '../ui/text';
 import { useLayout } from '../ui/use-layout';
-import { useAssessment } from './use-assessment';
 
 /** The window takes the middle third of its scale. */
 const scaleAround = ({ min, max }: Range): Range => ({ min: 2 * min - max, max: 2 * max - min });

@@ -1,13 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Keypad, KeypadDock } from '../ui/keypad';
-import { Panel } from '../ui/panel';
-import { Footer } from '../ui/screen';
-import { Scroller } from '../ui/scroller';
-import { Column, Row } from '../ui/stack';
-import { Steady } from '../ui/steady';
-import { space } from '../ui/theme';
-import { useLayout } from '../ui/use-layout';
 import { AnswerStrip } from './answer-strip';
 import { ChargeForm } from './charge-form';
 import { DraftLog } from './draft-log';
@@ -15,6 +7,15 @@ import { GradePicker, ModeSwitch, PlantNumberField } from './heat-choices';
 import { Results } from './results';
 import { SaveHeat } from './save-heat';
 import { SuggestionCards } from './suggestion-cards';
+import { Keypad, KeypadDock } from '../ui/keypad';
+import { Later } from '../ui/later';
+import { Panel } from '../ui/panel';
+import { Footer } from '../ui/screen';
+import { Scroller } from '../ui/scroller';
+import { Column, Row } from '../ui/stack';
+import { Steady } from '../ui/steady';
+import { space } from '../ui/theme';
+import { useLayout } from '../ui/use-layout';
 
 /** With the cards pinned to its foot, they hold still however many warnings come and go. */
 function ResultsPanel() {
@@ -27,7 +28,9 @@ function ResultsPanel() {
       </Scroller>
       {!short && (
         <View style={styles.cards}>
-          <SuggestionCards />
+          <Later>
+            <SuggestionCards />
+          </Later>
         </View>
       )}
     </Panel>
@@ -49,7 +52,9 @@ export function WideActions() {
   return (
     <>
       <View style={styles.grade}>
-        <GradePicker />
+        <Later>
+          <GradePicker />
+        </Later>
       </View>
       <ModeSwitch />
       <SaveHeat />
@@ -67,9 +72,11 @@ export function WideLayout() {
       </Panel>
       <View style={styles.middle}>
         <Scroller style={styles.middleContent}>
-          <PlantNumberField />
-          <Keypad />
-          <DraftLog />
+          <Later>
+            <PlantNumberField />
+            <Keypad />
+            <DraftLog />
+          </Later>
         </Scroller>
       </View>
       <ResultsPanel />

@@ -4,20 +4,21 @@ import { readDraft } from '@/store/formats/draft';
 import type { Assessment } from '@/store/logbook/new-heat';
 import { useApp } from '@/store/state/hooks';
 
+import { AdviceNotices } from './advice-notices';
+import { Answer } from './answer';
+import { Fading } from './fading';
+import { Gauges } from './gauges';
+import { useAssessment } from './use-assessment';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { WarningChips } from '../shared/warning-chips';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Icon } from '../ui/icon';
+import { Later } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
 import { space, themed } from '../ui/theme';
-import { AdviceNotices } from './advice-notices';
-import { Answer } from './answer';
-import { Fading } from './fading';
-import { Gauges } from './gauges';
-import { useAssessment } from './use-assessment';
 
 function InvalidFields() {
   const { t } = useWords();
@@ -58,15 +59,17 @@ export function Results() {
     <Fading gap="s" testID="results">
       <Answer />
       {assessment && <AdviceNotices {...assessment} />}
-      <Gauges />
-      <Row wrap spread style={styles.facts}>
-        {(['blowTimeMin', 'steelYield', 'slagMass'] as const).map((quantity) =>
-          fact(quantity, f.figure(quantity, assessment?.advice[quantity])),
-        )}
-        {fact('biasC', f.signed('biasC', bias.c))}
-        {fact('biasT', f.signed('biasT', bias.t))}
-      </Row>
-      {assessment ? <Warnings {...assessment} /> : <InvalidFields />}
+      <Later>
+        <Gauges />
+        <Row wrap spread style={styles.facts}>
+          {(['blowTimeMin', 'steelYield', 'slagMass'] as const).map((quantity) =>
+            fact(quantity, f.figure(quantity, assessment?.advice[quantity])),
+          )}
+          {fact('biasC', f.signed('biasC', bias.c))}
+          {fact('biasT', f.signed('biasT', bias.t))}
+        </Row>
+        {assessment ? <Warnings {...assessment} /> : <InvalidFields />}
+      </Later>
     </Fading>
   );
 }

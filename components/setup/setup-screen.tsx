@@ -4,11 +4,11 @@ import { CHARGE_FIELDS } from '@/store/model/charge';
 import { MODE_FIELDS } from '@/store/model/heat-plan';
 import { useApp } from '@/store/state/hooks';
 
+import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
+import { SaveHeat, SaveRemark } from './save-heat';
 import { useWords } from '../i18n/use-words';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
-import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
-import { SaveHeat, SaveRemark } from './save-heat';
 
 const KEYPAD_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.recipe, ...MODE_FIELDS.forecast];
 

@@ -4,6 +4,8 @@ import { round } from '@/store/model/precision';
 import type { Change } from '@/store/model/suggestions';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { Fading } from './fading';
+import { useAssessment } from './use-assessment';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
 import { Button } from '../ui/button';
@@ -13,8 +15,6 @@ import { Steady } from '../ui/steady';
 import { Text } from '../ui/text';
 import { RADIUS, space, themed, TOUCH } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
-import { Fading } from './fading';
-import { useAssessment } from './use-assessment';
 
 const order = ({ t, f }: Words, { field, from, to }: Change) =>
   t(to > from ? 'suggestion.add' : 'suggestion.remove', {

@@ -3,9 +3,9 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { choiceOf } from '@/store/logbook/cover';
 import { useApp } from '@/store/state/hooks';
 
+import { modelName } from './model-name';
 import { useWords } from '../i18n/use-words';
 import { LinkRow } from '../ui/link-row';
-import { modelName } from './model-name';
 
 export function CalibrationLink() {
   const words = useWords();

@@ -1,11 +1,11 @@
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { TaskButton } from './task-button';
 import { useWords } from '../i18n/use-words';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Table } from '../ui/table';
 import { confirmDone } from '../ui/toast';
-import { TaskButton } from './task-button';
 
 export const useOffer = () =>
   useApp((state) => (state.cover.calibration ? null : state.learned?.offer));

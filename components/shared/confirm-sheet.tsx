@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 
 import { useApp } from '@/store/state/hooks';
 
+import { LongTask } from './long-task';
+import { TaskButton, type Task } from './task-button';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import type { IconShape } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
 import { Grid } from '../ui/stack';
 import { Text } from '../ui/text';
-import { LongTask } from './long-task';
-import { TaskButton, type Task } from './task-button';
 
 interface Question extends Task<unknown> {
   title: string;

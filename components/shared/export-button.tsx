@@ -2,9 +2,9 @@ import Upload from 'lucide-react-native/icons/upload';
 
 import { useActions } from '@/store/state/hooks';
 
+import { TaskButton } from './task-button';
 import { useWords } from '../i18n/use-words';
 import { confirmDone } from '../ui/toast';
-import { TaskButton } from './task-button';
 
 export function ExportButton() {
   const { t } = useWords();

@@ -6,13 +6,13 @@ import { isMeasured, type Heat } from '@/store/logbook/heat';
 import { predictionError, predictionOf } from '@/store/logbook/measurement';
 import type { Bath } from '@/store/model/grades';
 
+import { StandingLabel } from './standing-label';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { useLayout } from '../ui/use-layout';
-import { StandingLabel } from './standing-label';
 
 const openHeat = (number: number) => router.navigate(`/heats/${number}`);
 
@@ -30,11 +30,12 @@ export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat
 
   const cell = (label: string, bath: Bath, write: typeof f.change) => (
     <View style={cramped ? styles.line : styles.cell}>
-      <Text variant="small" tone="muted" style={cramped && styles.lineLabel}>
+      <Text variant="small" tone="muted">
         {label}
       </Text>
-      <Text variant="note">{write('c', bath.c)}</Text>
-      <Text variant="note">{write('t', bath.t)}</Text>
+      <Text variant="note" align={cramped ? undefined : 'right'}>
+        {[write('c', bath.c), write('t', bath.t)].join(cramped ? ' · ' : '\n')}
+      </Text>
     </View>
   );
 
@@ -81,6 +82,5 @@ const useStyles = themed((colours) => ({
   name: { flex: 1.4, gap: 2 },
   cell: { flex: 1, alignItems: 'flex-end' },
   action: { flex: 2, alignItems: 'flex-end' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, marginTop: space.xs },
-  lineLabel: { width: '100%' },
+  line: { marginTop: space.xs },
 }));

@@ -2,10 +2,10 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 
 import type { Outcome } from '@/store/logbook/outcome';
 
+import { useTask } from './use-task';
 import type { en } from '../i18n/en';
 import { useWords } from '../i18n/use-words';
 import { Button, type ButtonProps } from '../ui/button';
-import { useTask } from './use-task';
 
 export interface Task<Value> {
   action: () => Promise<Outcome<Value, keyof typeof en.refusal> | null>;

@@ -4,9 +4,9 @@ import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import type { AppState } from '@/store/state/app-state';
 import { useActions } from '@/store/state/hooks';
 
-import { useWords } from '../i18n/use-words';
 import { RescuePanel } from './rescue-panel';
 import { TroubleScreen } from './trouble-screen';
+import { useWords } from '../i18n/use-words';
 
 /** Shown while the logbook cannot be opened. Nothing is written meanwhile. */
 export function ClosedScreen({

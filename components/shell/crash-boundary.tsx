@@ -1,9 +1,9 @@
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { Component, type ReactNode } from 'react';
 
-import { useWords } from '../i18n/use-words';
 import { RescuePanel } from './rescue-panel';
 import { TroubleScreen } from './trouble-screen';
+import { useWords } from '../i18n/use-words';
 
 function CrashScreen({ retry }: { retry: () => void }) {
   const { t } = useWords();

@@ -6,6 +6,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Gauge from 'lucide-react-native/icons/gauge';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useWords } from '../i18n/use-words';
@@ -33,7 +34,13 @@ function go(from: string, to: (typeof DESTINATIONS)[number]['href']) {
   else router.dismissTo(to);
 }
 
-export function NavigationBar({ rail, pathname }: { rail?: boolean; pathname: string }) {
+export const NavigationBar = memo(function NavigationBar({
+  rail,
+  pathname,
+}: {
+  rail?: boolean;
+  pathname: string;
+}) {
   const styles = useStyles();
   const { t } = useWords();
   const section =
@@ -73,7 +80,7 @@ export function NavigationBar({ rail, pathname }: { rail?: boolean; pathname: st
       )}
     </View>
   );
-}
+});
 
 const useStyles = themed((colours) => {
   const bar = { backgroundColor: colours.panel, borderColor: colours.line };

@@ -2,11 +2,11 @@ import { Stack, useIsFocused, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { CrashBoundary } from './crash-boundary';
+import { DESTINATIONS, NavigationBar } from './navigation-bar';
 import { themed } from '../ui/theme';
 import { Toast } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
-import { CrashBoundary } from './crash-boundary';
-import { DESTINATIONS, NavigationBar } from './navigation-bar';
 
 /** On a phone these need the room of the tabs for their keypad. */
 const FORM = /\/(setup|measure|reading|reblow)$/;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Signpost from 'lucide-react-native/icons/signpost';
 
-import { useWords } from '../i18n/use-words';
 import { TroubleScreen } from './trouble-screen';
+import { useWords } from '../i18n/use-words';
 
 export function NotFoundScreen() {
   const { t } = useWords();

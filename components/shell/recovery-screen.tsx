@@ -1,13 +1,13 @@
 import { useApp } from '@/store/state/hooks';
 import { describeKey } from '@/store/storage/layout';
 
+import { RescuePanel } from './rescue-panel';
 import { useWords } from '../i18n/use-words';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Text } from '../ui/text';
-import { RescuePanel } from './rescue-panel';
 
 export function RecoveryScreen() {
   const { t } = useWords();

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { KeyboardAvoidingView, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,14 +9,15 @@ import { createApp } from '@/store/state/app';
 import type { Device } from '@/store/state/device';
 import { AppContext, useApp } from '@/store/state/hooks';
 
-import { WordsContext } from '../i18n/use-words';
-import { WORDS } from '../i18n/words';
-import { Loading } from '../ui/empty-state';
-import { DarkContext, FONT_FILES, themed } from '../ui/theme';
 import { ClosedScreen } from './closed-screen';
 import { CrashBoundary } from './crash-boundary';
 import { Navigator } from './navigator';
 import { declareLanguage } from './page-language';
+import { WordsContext } from '../i18n/use-words';
+import { WORDS } from '../i18n/words';
+import { Loading } from '../ui/empty-state';
+import { DarkContext, FONT_FILES, themed } from '../ui/theme';
+import { LayoutContext, layoutFor } from '../ui/use-layout';
 
 function Frame() {
   const styles = useStyles();
@@ -47,11 +48,15 @@ function Frame() {
 export function Root({ device }: { device: Device }) {
   const [app] = useState(() => createApp(device));
   const dark = useColorScheme() === 'dark';
+  const window = useWindowDimensions();
+  const layout = useMemo(() => layoutFor(window), [window]);
   useEffect(() => void app.actions.open(), [app]);
   return (
     <AppContext value={app}>
       <DarkContext value={dark}>
-        <Frame />
+        <LayoutContext value={layout}>
+          <Frame />
+        </LayoutContext>
       </DarkContext>
     </AppContext>
   );

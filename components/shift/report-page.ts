@@ -4,8 +4,8 @@ import truncate from 'lodash/truncate';
 import type { Shift } from '@/store/logbook/shift';
 import type { ShiftReport } from '@/store/logbook/shift-report';
 
-import type { Words } from '../i18n/words';
 import { reportText, shiftName } from './report-text';
+import type { Words } from '../i18n/words';
 
 interface Markup {
   text: string;

@@ -1,12 +1,12 @@
 import type { ShiftReport } from '@/store/logbook/shift-report';
 
+import { reportText } from './report-text';
 import { useWords } from '../i18n/use-words';
 import { Figure } from '../ui/figure';
 import { Panel } from '../ui/panel';
 import { Columns, Grid } from '../ui/stack';
 import { Table } from '../ui/table';
 import { useLayout } from '../ui/use-layout';
-import { reportText } from './report-text';
 
 export function ReportView({ report }: { report: ShiftReport }) {
   const { cramped, tablet } = useLayout();

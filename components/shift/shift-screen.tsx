@@ -1,12 +1,17 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { blankNote, shiftAt } from '@/store/logbook/shift';
 import { useActions, useApp, useStored } from '@/store/state/hooks';
 
+import { HandoverNote } from './handover-note';
+import { reportPage } from './report-page';
+import { shiftName } from './report-text';
+import { ReportView } from './report-view';
+import { ShiftChooser } from './shift-chooser';
 import { useWords } from '../i18n/use-words';
 import { HeatRow } from '../shared/heat-row';
 import { TaskButton } from '../shared/task-button';
@@ -16,11 +21,6 @@ import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Split } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
-import { HandoverNote } from './handover-note';
-import { reportPage } from './report-page';
-import { shiftName } from './report-text';
-import { ReportView } from './report-view';
-import { ShiftChooser } from './shift-chooser';
 
 const PRINTS = Platform.OS === 'web';
 
@@ -32,7 +32,7 @@ export function ShiftScreen() {
   const starts = useApp((state) => state.cover.settings.shiftStarts);
   const [time, setTime] = useState(() => now().getTime());
   const shift = useMemo(() => shiftAt(time, starts), [time, starts]);
-  const stored = useStored(useCallback(() => readShift(shift), [readShift, shift]))?.value;
+  const stored = useStored(readShift, shift)?.value;
   const [note = blankNote(shift), ...others] = stored?.notes ?? [];
   const waiting = stored?.report?.waiting ?? [];
 

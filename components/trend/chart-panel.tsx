@@ -2,13 +2,14 @@ import { View } from 'react-native';
 
 import { HIT_TOLERANCE } from '@/store/learning/accuracy';
 
+import type { ChartProps } from './chart-props';
+import { LazyChart } from './lazy-chart';
 import { useWords } from '../i18n/use-words';
+import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
-import type { ChartProps } from './chart-props';
-import { LazyChart } from './lazy-chart';
 
 const MARKS = ['error', 'bias', 'band', 'outlier', 'reset'] as const;
 
@@ -27,7 +28,9 @@ export function ChartPanel(props: ChartProps) {
           aria-label={t('trend.chart.spoken', { title })}
           style={styles.chart}
         >
-          <LazyChart {...props} />
+          <Later>
+            <LazyChart {...props} />
+          </Later>
         </View>
         <Text variant="small" tone="muted" align="center">
           {t('trend.chart.axis')}

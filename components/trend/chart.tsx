@@ -14,10 +14,10 @@ import { CartesianChart, Line } from 'victory-native';
 import { HIT_TOLERANCE } from '@/store/learning/accuracy';
 import { clamp } from '@/store/model/precision';
 
-import { useWords } from '../i18n/use-words';
-import { FONT_FILES, useColours } from '../ui/theme';
 import { axisReach } from './axis-reach';
 import type { ChartProps } from './chart-props';
+import { useWords } from '../i18n/use-words';
+import { FONT_FILES, useColours } from '../ui/theme';
 
 const X_LABELS = 5;
 

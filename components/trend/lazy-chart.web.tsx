@@ -1,8 +1,8 @@
 import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import once from 'lodash/once';
 
-import { Loading } from '../ui/empty-state';
 import type { ChartProps } from './chart-props';
+import { Loading } from '../ui/empty-state';
 
 const loadChart = () => import('./chart');
 const SKIA = { locateFile: (file: string) => `/${file}` };

@@ -6,6 +6,10 @@ import { useMemo, useState } from 'react';
 import { trendOf, type TrendPoint } from '@/store/logbook/trend';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { ChartPanel } from './chart-panel';
+import { canDrawCharts } from './lazy-chart';
+import { TrackRecordPanel } from './track-record-panel';
+import { TrendTable } from './trend-table';
 import { useWords } from '../i18n/use-words';
 import { BiasPanel } from '../shared/bias-panel';
 import { ConfirmButton } from '../shared/confirm-sheet';
@@ -13,6 +17,7 @@ import { HeatRow } from '../shared/heat-row';
 import { HitRatePanel } from '../shared/hit-rate-panel';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { Later } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
@@ -20,10 +25,6 @@ import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
-import { ChartPanel } from './chart-panel';
-import { canDrawCharts } from './lazy-chart';
-import { TrackRecordPanel } from './track-record-panel';
-import { TrendTable } from './trend-table';
 
 /** The tapped heat is named where both charts can see it: under them, or between them. */
 function Charts({ points }: { points: TrendPoint[] }) {
@@ -103,11 +104,13 @@ export function TrendScreen() {
         {any && !drawable && <Notice text={t('trend.noCharts')} />}
         {any &&
           (drawable && !tableChosen ? <Charts points={points} /> : <TrendTable points={points} />)}
-        <Grid cell={320}>
-          <TrackRecordPanel />
-          <HitRatePanel />
-          <BiasPanel>{any && <ResetMemory />}</BiasPanel>
-        </Grid>
+        <Later>
+          <Grid cell={320}>
+            <TrackRecordPanel />
+            <HitRatePanel />
+            <BiasPanel>{any && <ResetMemory />}</BiasPanel>
+          </Grid>
+        </Later>
       </Scroller>
     </Screen>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useWords } from '../i18n/use-words';
 import { Icon, type IconShape } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
 import { space, useColours } from './theme';
+import { useWords } from '../i18n/use-words';
 
 interface Props {
   icon: IconShape;

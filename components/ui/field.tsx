@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BACKSPACE, useFocusState, useForm } from './form-focus';
@@ -31,7 +31,13 @@ export interface FieldProps extends InputOptions {
   bare?: boolean;
 }
 
-export function Field({
+function useLatest<Value>(value: Value) {
+  const latest = useRef(value);
+  useLayoutEffect(() => void (latest.current = value));
+  return latest;
+}
+
+const FieldView = memo(function FieldView({
   id,
   label,
   value,
@@ -56,15 +62,15 @@ export function Field({
   const box = useRef<TextInput>(null);
   const replacing = useRef(true);
 
-  function change(text: string) {
-    replacing.current = false;
-    onChange(text);
-  }
+  const text = useLatest(value);
 
-  const press = useEffectEvent((key: string) => {
-    const kept = replacing.current ? '' : value;
-    change(key === BACKSPACE ? value.slice(0, -1) : kept + key);
-  });
+  const change = useCallback(
+    (typed: string) => {
+      replacing.current = false;
+      onChange(typed);
+    },
+    [onChange],
+  );
 
   useEffect(
     () =>
@@ -72,9 +78,12 @@ export function Field({
         focus: () => box.current?.focus(),
         blur: () => box.current?.blur(),
         view: () => view.current,
-        press: (key) => press(key),
+        press(key) {
+          const kept = replacing.current ? '' : text.current;
+          change(key === BACKSPACE ? text.current.slice(0, -1) : kept + key);
+        },
       }),
-    [focus, id],
+    [focus, id, text, change],
   );
 
   const tone = error ? 'danger' : warning ? 'warning' : 'muted';
@@ -123,11 +132,9 @@ export function Field({
           })}
           {...input}
         />
-        <View aria-hidden style={styles.unit}>
-          <Text variant="note" tone="muted">
-            {unit}
-          </Text>
-        </View>
+        <Text aria-hidden variant="note" tone="muted" style={styles.unit}>
+          {unit}
+        </Text>
       </View>
       {!bare && (
         <Row gap="xs" aria-live={error ? 'polite' : undefined}>
@@ -144,6 +151,17 @@ export function Field({
         </Row>
       )}
     </View>
+  );
+});
+
+/** Redraws only when what it shows has changed, so a key press in a long form costs one field. */
+export function Field({ onChange, ...shown }: FieldProps) {
+  const latest = useLatest(onChange);
+  return (
+    <FieldView
+      onChange={useCallback((text: string) => latest.current(text), [latest])}
+      {...shown}
+    />
   );
 }
 

@@ -1,3 +1,6 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { Column, Row } from './stack';
 import { Text } from './text';
 import type { Tone } from './theme';
@@ -23,16 +26,23 @@ interface Props {
 }
 
 /** A figure with its unit, under its name. */
-export function Figure({ value, unit, label, size = 'strong', tone, testID }: Props) {
+export const Figure = memo(function Figure({
+  value,
+  unit,
+  label,
+  size = 'strong',
+  tone,
+  testID,
+}: Props) {
   const [labelSize, unitSize] = COMPANIONS[size];
   return (
-    <Column gap="none" style={{ flexShrink: 1 }}>
+    <Column gap="none" style={styles.figure}>
       {label !== undefined && (
         <Text variant={labelSize} tone="muted">
           {label}
         </Text>
       )}
-      <Row gap="xs" align="baseline" wrap style={{ rowGap: 0 }}>
+      <Row gap="xs" align="baseline" wrap style={styles.line}>
         <Text variant={size} tone={tone} testID={testID}>
           {value}
         </Text>
@@ -44,4 +54,6 @@ export function Figure({ value, unit, label, size = 'strong', tone, testID }: Pr
       </Row>
     </Column>
   );
-}
+});
+
+const styles = StyleSheet.create({ figure: { flexShrink: 1 }, line: { rowGap: 0 } });

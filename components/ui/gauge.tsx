@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
 import { Figure } from './figure';
@@ -28,7 +29,10 @@ interface Props {
   testID?: string;
 }
 
-const TICKS = Array.from({ length: 13 }, (_, i) => i);
+const Ticks = memo(function Ticks() {
+  const styles = useStyles();
+  return Array.from({ length: 7 }, (_, i) => <View key={i} style={styles.tick} />);
+});
 
 /** A pointer against its window. */
 export function Gauge({
@@ -74,9 +78,7 @@ export function Gauge({
       </Row>
       <View style={styles.scale}>
         <View style={[styles.window, across(window)]} />
-        {TICKS.map((tick) => (
-          <View key={tick} style={styles.tick} />
-        ))}
+        <Ticks />
         {value !== undefined && (
           <View
             style={[

@@ -4,13 +4,13 @@ import Delete from 'lucide-react-native/icons/delete';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '../i18n/use-words';
 import { BACKSPACE, useFocusState, useForm } from './form-focus';
 import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { RADIUS, space, themed } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useWords } from '../i18n/use-words';
 
 /** In a browser, pressing a key would otherwise take the focus from the field. */
 const KEEP_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };

@@ -3,13 +3,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '../i18n/use-words';
 import { Button } from './button';
 import { createFormFocus, FormContext, useFocusState } from './form-focus';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { space, themed } from './theme';
 import { useLayout } from './use-layout';
+import { useWords } from '../i18n/use-words';
 
 const NONE: readonly string[] = [];
 

@@ -5,12 +5,12 @@ import { Modal, Pressable, StyleSheet, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '../i18n/use-words';
 import { Button } from './button';
 import { Row } from './stack';
 import { Text } from './text';
 import { space, themed } from './theme';
 import { useLayout } from './use-layout';
+import { useWords } from '../i18n/use-words';
 
 const SLIDE = { duration: 160 };
 

@@ -1,31 +1,42 @@
+import mapValues from 'lodash/mapValues';
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from './theme';
 import { useLayout } from './use-layout';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
-  align?: ViewStyle['alignItems'];
+  align?: 'flex-start' | 'center' | 'baseline' | 'stretch';
   grow?: boolean;
 }
 
 export function Column({ gap = 'm', align, grow, style, ...props }: Props) {
-  const gaps = { rowGap: space[gap], columnGap: space[gap] };
-  return <View style={[gaps, { alignItems: align }, grow && styles.grow, style]} {...props} />;
+  return (
+    <View style={[GAPS[gap], align && styles[align], grow && styles.grow, style]} {...props} />
+  );
 }
 
 export function Row({
+  gap = 's',
+  align = 'center',
+  grow,
   wrap,
   spread,
   style,
   ...props
 }: Props & { wrap?: boolean; spread?: boolean }) {
   return (
-    <Column
-      gap="s"
-      align="center"
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    <View
+      style={[
+        styles.row,
+        GAPS[gap],
+        styles[align],
+        grow && styles.grow,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
       {...props}
     />
   );
@@ -85,7 +96,13 @@ export function Split({
   );
 }
 
+const GAPS = StyleSheet.create(mapValues(space, (size) => ({ rowGap: size, columnGap: size })));
+
 const styles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },

@@ -1,10 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import type { ScaledSize } from 'react-native';
 
 import { OWN_TEXT_SCALE } from './text-scale';
 
 /** The breakpoints. Larger text leaves less room, so it counts as a smaller screen. */
-export function useLayout() {
-  const { width, height, fontScale } = useWindowDimensions();
+export function layoutFor({ width, height, fontScale }: Omit<ScaledSize, 'scale'>) {
   const textScale = Math.max(1, fontScale * OWN_TEXT_SCALE);
   const room = width / textScale;
   return {
@@ -21,3 +21,7 @@ export function useLayout() {
     short: height / textScale < 520,
   };
 }
+
+export const LayoutContext = createContext(layoutFor({ width: 0, height: 0, fontScale: 1 }));
+
+export const useLayout = () => use(LayoutContext);

@@ -3,8 +3,8 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { Device } from '../state/device';
 import { FILE_TYPES } from './file-types';
+import type { Device } from '../state/device';
 
 /** [pt] */
 const A4 = { width: 595, height: 842 };

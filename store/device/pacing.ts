@@ -1,5 +1,5 @@
 /** Work that has run this long lets a frame through. */
-const SLICE_MS = 12;
+const SLICE_MS = 10;
 
 /** Enough for a change of screen to be drawn. */
 const IDLE_MS = 250;

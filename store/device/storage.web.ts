@@ -1,7 +1,7 @@
 import { openDB } from 'idb';
 
-import type { Device } from '../state/device';
 import { newId } from './ids';
+import type { Device } from '../state/device';
 
 const NAME = 'turndown';
 

@@ -1,11 +1,11 @@
 import { getLocales } from 'expo-localization';
 
-import { LANGUAGES } from '../logbook/settings';
-import type { Device } from '../state/device';
 import { forgetFiles, pickFile, shareFile, sharePdf } from './files';
 import { newId } from './ids';
 import { idle, pause } from './pacing';
 import { claimStorage, storage } from './storage';
+import { LANGUAGES } from '../logbook/settings';
+import type { Device } from '../state/device';
 
 /** The first of the user's languages that the app speaks. */
 const language = () =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { numberProblem, parseNumber, writeNumber } from './numbers';
 import { identifier } from '../logbook/fields';
 import { changeSchema, LOG_LENGTH, type ChangeLogEntry, type Heat } from '../logbook/heat';
 import { nextPlantNumber } from '../logbook/plant-number';
@@ -11,7 +12,6 @@ import { invalidFields, limitOf, type InputField } from '../model/limits';
 import type { Change } from '../model/suggestions';
 import { typicalHeat } from '../model/typical-heat';
 import { windowMiddle } from '../model/window';
-import { numberProblem, parseNumber, writeNumber } from './numbers';
 
 const CARRIED_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.forecast] as const;
 const FIELDS = [...CARRIED_FIELDS, ...MODE_FIELDS.recipe] as const;

@@ -1,3 +1,5 @@
+import { numberProblem, parseNumber, writeNumber } from './numbers';
+import { instantsAt, parseDate, parseTimeOfDay, writeDate, writeTime } from './times';
 import {
   BLOWN_FIELDS,
   type BlownField,
@@ -11,8 +13,6 @@ import type { Language } from '../logbook/settings';
 import { byField } from '../model/charge';
 import type { Bath } from '../model/grades';
 import { limitOf, SAMPLE_LIMITS } from '../model/limits';
-import { numberProblem, parseNumber, writeNumber } from './numbers';
-import { instantsAt, parseDate, parseTimeOfDay, writeDate, writeTime } from './times';
 
 interface TypedTime {
   date: string;
@@ -68,6 +68,9 @@ function readTime({ taken }: MeasurementForm, heat: Heat, now: Date): Outcome<Da
   return refusal ? refused(refusal) : accepted(time);
 }
 
+export const blownProblem = (field: BlownField, text: string, heat: Heat) =>
+  numberProblem(text, limitOf(field, heat.hmMass));
+
 /** The entry that the form describes, or null, with each field's problem. */
 export function readMeasurementForm(form: MeasurementForm, heat: Heat, now: Date) {
   // A first entry may leave one value for later; a correction may not.
@@ -76,7 +79,7 @@ export function readMeasurementForm(form: MeasurementForm, heat: Heat, now: Date
     ...byField(['c', 't'], (field) =>
       left(field) ? null : numberProblem(form[field], SAMPLE_LIMITS[field]),
     ),
-    ...byField(BLOWN_FIELDS, (field) => numberProblem(form[field], limitOf(field, heat.hmMass))),
+    ...byField(BLOWN_FIELDS, (field) => blownProblem(field, form[field], heat)),
   };
   const time = readTime(form, heat, now);
   const timeProblem = time.ok ? null : time.refusal;

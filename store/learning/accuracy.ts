@@ -1,8 +1,8 @@
 import meanBy from 'lodash/meanBy';
 
-import type { Bath } from '../model/grades';
 import { beyond } from './bias';
 import { median } from './statistics';
+import type { Bath } from '../model/grades';
 
 export const HIT_TOLERANCE: Bath = { c: 0.015, t: 12 };
 

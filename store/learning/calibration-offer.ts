@@ -1,13 +1,13 @@
 import mean from 'lodash/mean';
 
-import type { Bath } from '../model/grades';
-import type { ModelId } from '../model/models';
 import { HIT_TOLERANCE, medianBath, sizeOf } from './accuracy';
 import { biasFrom, remembered } from './bias';
 import { FEWEST_CALIBRATION_HEATS, fitCalibration } from './fit-calibration';
 import { errorOf, modelError, type Observation } from './observation';
 import { standardDeviation } from './statistics';
 import { mapInSteps, type Steps } from './steps';
+import type { Bath } from '../model/grades';
+import type { ModelId } from '../model/models';
 
 /** The typical (median) error on recent heats, as the app stands and as calibrated. */
 export interface CalibrationOffer {

@@ -1,7 +1,7 @@
+import { effectsIn } from './effects';
 import { correctionFor, type Calibration, type Trait } from '../model/calibration';
 import { MORE_ADDITIONS, type Charge } from '../model/charge';
 import { modelOf, type ModelId } from '../model/models';
-import { effectsIn } from './effects';
 
 /** The step of each input that an operator thinks in. */
 const STEPS = [

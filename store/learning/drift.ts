@@ -1,5 +1,5 @@
-import { clamp } from '../model/precision';
 import { robustSpread } from './statistics';
+import { clamp } from '../model/precision';
 
 // All fitted, as one set for both plants.
 

@@ -1,7 +1,7 @@
+import { median } from './statistics';
 import { oxygenFor, type Model } from '../model/blow';
 import type { Trait } from '../model/calibration';
 import { byField, CHARGE_FIELDS, type Charge } from '../model/charge';
-import { median } from './statistics';
 
 /** The charge around which a plant's slopes are judged. */
 export const typicalCharge = (charges: Charge[]): Charge =>

@@ -1,13 +1,13 @@
-import { CARBON_FLOOR_PCT, oxygenFor } from '../model/blow';
-import { heightAt, traitsOf, type Calibration, type Plane } from '../model/calibration';
-import { modelOf, type ModelId } from '../model/models';
-import { clamp } from '../model/precision';
 import { typicalCharge } from './effects';
 import type { Observation } from './observation';
 import { fitPlane } from './regression';
 import { slopeBounds } from './slope-bounds';
 import { recencyWeights, spanOf } from './statistics';
 import { mapInSteps, type Steps } from './steps';
+import { CARBON_FLOOR_PCT, oxygenFor } from '../model/blow';
+import { heightAt, traitsOf, type Calibration, type Plane } from '../model/calibration';
+import { modelOf, type ModelId } from '../model/models';
+import { clamp } from '../model/precision';
 
 export const FEWEST_CALIBRATION_HEATS = 5;
 

@@ -1,17 +1,17 @@
 // "Where did heats run like this one end?" Its slopes are free, and as flat as the operators'
 // corrections make them, so it predicts a log well and must never drive advice.
 
-import { balance } from '../model/balance/balance';
-import { bathAfter } from '../model/blow';
-import { heightAt, heldWithin, traitsOf, type Plane, type Span } from '../model/calibration';
-import { ADDITIONS } from '../model/charge';
-import type { Bath } from '../model/grades';
 import { followDrift, type Drift } from './drift';
 import { refitInterval } from './fit-calibration';
 import type { Observation } from './observation';
 import { fitPlane } from './regression';
 import { columnsOf, quantile, recencyWeights, spanOf, standardDeviation } from './statistics';
 import { mapInSteps, type Steps } from './steps';
+import { balance } from '../model/balance/balance';
+import { bathAfter } from '../model/blow';
+import { heightAt, heldWithin, traitsOf, type Plane, type Span } from '../model/calibration';
+import { ADDITIONS } from '../model/charge';
+import type { Bath } from '../model/grades';
 
 export const FEWEST_HISTORY_HEATS = 30;
 export const HISTORY_WINDOW = 600;

@@ -1,10 +1,10 @@
 import { Matrix, solve } from 'ml-matrix';
 
+import { median, robustSpread } from './statistics';
+import type { Steps } from './steps';
 import { heightAt, type Plane } from '../model/calibration';
 import type { Range } from '../model/limits';
 import { clamp } from '../model/precision';
-import { median, robustSpread } from './statistics';
-import type { Steps } from './steps';
 
 /** What is believed of a slope before any heat is seen: near zero, and never outside the range. */
 export interface Prior extends Range {

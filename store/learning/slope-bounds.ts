@@ -1,12 +1,12 @@
 // Operators correct as they blow, so a plant's log shows far flatter slopes than its converter has.
 // These bounds keep a fit to that log physical. They are set around the uncalibrated model.
 
+import { effectsIn, type Effect } from './effects';
+import type { Prior } from './regression';
 import type { Model } from '../model/blow';
 import { TRAITS, type Trait } from '../model/calibration';
 import { ADDITIONS, chargeTonnes, type Charge } from '../model/charge';
 import type { Range } from '../model/limits';
-import { effectsIn, type Effect } from './effects';
-import type { Prior } from './regression';
 
 /** How far an effect may stray from physics: just inside ±50 %, to hold on other charges too. */
 const LEEWAY = 0.45;

@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import { LOG_LENGTH, type BlowEvent, type Heat } from './heat';
+import { blownOf } from './measurement';
 import { finishBlow, type Finish } from '../model/finish';
 import type { Bath } from '../model/grades';
 import { inWindow } from '../model/window';
-import { LOG_LENGTH, type BlowEvent, type Heat } from './heat';
-import { blownOf } from './measurement';
 
 export const withBlowEvent = (heat: Heat, event: BlowEvent): Heat => ({
   ...heat,

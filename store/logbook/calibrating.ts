@@ -1,3 +1,4 @@
+import { markerAt, type Cover } from './cover';
 import { typicalCharge } from '../learning/effects';
 import {
   CALIBRATION_WINDOW,
@@ -7,7 +8,6 @@ import {
 } from '../learning/fit-calibration';
 import type { Observation } from '../learning/observation';
 import type { Steps } from '../learning/steps';
-import { markerAt, type Cover } from './cover';
 
 /** The cover with a fresh fit to its model, or with none if there are too few heats. */
 export function* withFreshFit(cover: Cover, observations: Observation[], now: Date): Steps<Cover> {

@@ -1,7 +1,7 @@
-import type { Observation } from '../learning/observation';
 import type { Cover } from './cover';
 import type { Heat } from './heat';
 import type { Note } from './shift';
+import type { Observation } from '../learning/observation';
 
 /** A whole logbook, as a backup holds it. */
 export interface Contents {

@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
-import type { ModelChoice } from '../model/models';
 import { calibrationSchema, chargeFields, count, identifier, instant } from './fields';
 import { defaultSettings, settingsSchema, type Language } from './settings';
+import type { ModelChoice } from '../model/models';
 
 /** The most that one logbook holds: twenty years of one converter. */
 export const CAPACITY = { heats: 200_000, pastHeats: 200_000, imports: 500, resets: 500 };

@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-import { isOutlier } from '../learning/bias';
-import { ADDITIONS } from '../model/charge';
-import { GRADE_CODES, type Bath } from '../model/grades';
-import { MODE_FIELDS } from '../model/heat-plan';
-import { MODEL_IDS } from '../model/models';
-import { WARNINGS } from '../model/warnings';
 import {
   bathFields,
   calibrationSchema,
@@ -17,6 +11,12 @@ import {
 } from './fields';
 import { PLANT_NUMBER_LENGTH } from './plant-number';
 import { plantSchema } from './settings';
+import { isOutlier } from '../learning/bias';
+import { ADDITIONS } from '../model/charge';
+import { GRADE_CODES, type Bath } from '../model/grades';
+import { MODE_FIELDS } from '../model/heat-plan';
+import { MODEL_IDS } from '../model/models';
+import { WARNINGS } from '../model/warnings';
 
 export const HIGHEST_HEAT_NUMBER = 99_999_999;
 
@@ -127,10 +127,15 @@ export const heatSchemaWith = <Fields extends z.ZodRawShape>(fields: Fields) =>
     z.object({ ...heatFields, ...fields, mode: z.literal('forecast') }),
   ]);
 
-export const heatSchema = heatSchemaWith({
-  calibration: calibrationSchema.nullable(),
+/** A page keeps these inside their heat, and a backup in lists of their own. */
+export const OWN_RECORDS = {
   measurement: measurementSchema.optional(),
   changeLog: z.array(changeSchema).max(LOG_LENGTH.changes),
+};
+
+export const heatSchema = heatSchemaWith({
+  ...OWN_RECORDS,
+  calibration: calibrationSchema.nullable(),
 });
 
 export type Heat = z.infer<typeof heatSchema>;

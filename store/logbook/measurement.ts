@@ -1,8 +1,5 @@
 import dayjs from 'dayjs';
 
-import { errorOf, modelError, type Observation } from '../learning/observation';
-import { byField, HOT_METAL_FIELDS } from '../model/charge';
-import type { Bath } from '../model/grades';
 import {
   BLOWN_FIELDS,
   CORRECTABLE_FIELDS,
@@ -14,6 +11,9 @@ import {
   type MeasurementEntry,
 } from './heat';
 import { accepted, refused, type Outcome } from './outcome';
+import { errorOf, modelError, type Observation } from '../learning/observation';
+import { byField, HOT_METAL_FIELDS } from '../model/charge';
+import type { Bath } from '../model/grades';
 
 const CORRECTION_HOURS = 24;
 

@@ -1,13 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
-import { hitRate } from '../learning/accuracy';
-import { biasFrom, isOutlier, remembered } from '../learning/bias';
-import { modelError } from '../learning/observation';
-import type { Bath } from '../model/grades';
-import type { ModelChoice } from '../model/models';
 import { choiceOf, type Cover } from './cover';
 import { savedError, type MeasuredHeat } from './heat';
 import { observe, predictionError } from './measurement';
+import { hitRate } from '../learning/accuracy';
+import { biasFrom, isOutlier, MEMORY_SIZE, remembered } from '../learning/bias';
+import { modelError } from '../learning/observation';
+import type { Bath } from '../model/grades';
+import type { ModelChoice } from '../model/models';
 
 /** How many of the latest measured heats another model or calibration may clear of being outliers. */
 export const RETRIED_HEATS = 50;
@@ -30,9 +30,11 @@ function errorUnder(choice: ModelChoice, heat: MeasuredHeat): Bath {
 export function memoryOf(heats: MeasuredHeat[], cover: Cover): Memory {
   const resetAfter = cover.resets.at(-1)?.afterNumber ?? 0;
   const choice = choiceOf(cover);
-  const lessons = heats
-    .filter(({ number }) => number > resetAfter)
-    .map((heat) => ({ id: heat.id, error: errorUnder(choice, heat) }));
+  const lessons: { id: string; error: Bath }[] = [];
+  for (const heat of [...heats].reverse()) {
+    if (heat.number <= resetAfter || remembered(lessons).length === MEMORY_SIZE) break;
+    lessons.unshift({ id: heat.id, error: errorUnder(choice, heat) });
+  }
   const memory = remembered(lessons);
   const latestOutliers = lessons.slice(-OUTLIERS_IN_A_ROW).filter(({ error }) => isOutlier(error));
   return {

@@ -1,9 +1,9 @@
+import type { Heat } from './heat';
 import type { SecondOpinion } from '../learning/plant-history';
 import type { Advice } from '../model/advice';
 import type { HeatPlan } from '../model/heat-plan';
 import type { Conditions } from '../model/models';
 import { round, roundCarbon, roundTemperature } from '../model/precision';
-import type { Heat } from './heat';
 
 /** A plan with all that was said about it. */
 export interface Assessment {

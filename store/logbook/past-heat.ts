@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { bathFields, chargeFields, inputFields } from './fields';
 import type { Observation } from '../learning/observation';
 import { CHARGE_FIELDS } from '../model/charge';
 import { MODE_FIELDS } from '../model/heat-plan';
-import { bathFields, chargeFields, inputFields } from './fields';
 
 export const GRADE_NAME_LENGTH = 60;
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { numberIn } from './fields';
 import { DEFAULT_ALPHA } from '../learning/bias';
 import { DEFAULT_PLANT, type Plant } from '../model/charge';
 import { MODEL_IDS } from '../model/models';
-import { numberIn } from './fields';
 
 export const LANGUAGES = ['en', 'el'] as const;
 

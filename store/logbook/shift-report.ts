@@ -1,13 +1,13 @@
 import sumBy from 'lodash/sumBy';
 
-import { steelYield } from '../model/charge';
-import { GRADE_CODES, type Bath } from '../model/grades';
-import { WARNINGS } from '../model/warnings';
-import { inWindow } from '../model/window';
 import { reblowsOf } from './blow-log';
 import { isMeasured, standingOf, type Heat } from './heat';
 import { blownOf } from './measurement';
 import { hitRatesOf } from './memory';
+import { steelYield } from '../model/charge';
+import { GRADE_CODES, type Bath } from '../model/grades';
+import { WARNINGS } from '../model/warnings';
+import { inWindow } from '../model/window';
 
 function tally<Key>(keys: readonly Key[], heats: Heat[], has: (heat: Heat, key: Key) => boolean) {
   return keys

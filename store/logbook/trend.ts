@@ -1,8 +1,8 @@
-import { BASELINE_HEATS, trackRecord } from '../learning/track-record';
-import type { Bath } from '../model/grades';
 import type { Marker } from './cover';
 import { savedError, standingOf, type MeasuredHeat } from './heat';
 import { predictionOf } from './measurement';
+import { BASELINE_HEATS, trackRecord } from '../learning/track-record';
+import type { Bath } from '../model/grades';
 
 const TREND_HEATS = 50;
 

@@ -1,3 +1,4 @@
+import type { Overview } from './overview';
 import type { Draft } from '../formats/draft';
 import type { MeasurementForm } from '../formats/measurement-form';
 import type { CalibrationOffer } from '../learning/calibration-offer';
@@ -5,7 +6,6 @@ import type { PlantHistory } from '../learning/plant-history';
 import type { Cover } from '../logbook/cover';
 import type { Assessment } from '../logbook/new-heat';
 import type { GradeCode } from '../model/grades';
-import type { Overview } from './overview';
 
 export const LIST_STATUSES = {
   predicted: ['predicted'],
@@ -53,4 +53,6 @@ export interface AppState {
   progress: { task: LongTask; share: number } | null;
   /** How often a restore or Delete all data has replaced the logbook since the app started. */
   replacements: number;
+  /** Likewise, how often a measurement was entered, corrected or deleted. */
+  lessons: number;
 }

@@ -1,10 +1,10 @@
+import type { AppState } from './app-state';
 import { readDraft } from '../formats/draft';
 import { isUnlike, secondOpinion } from '../learning/plant-history';
 import { choiceOf } from '../logbook/cover';
 import type { Assessment } from '../logbook/new-heat';
 import { plantOf } from '../logbook/settings';
 import { advise } from '../model/advice';
-import type { AppState } from './app-state';
 
 /** The advice on the draft as it stands this instant, or null while a field is invalid. */
 export function assess({ draft, cover, overview, learned }: AppState): Assessment | null {

@@ -1,11 +1,29 @@
+import { shallow } from 'zustand/shallow';
+
+import type { AppState } from './app-state';
+import { withResults } from './assess';
+import type { Core } from './core';
+import { readObservations } from './observations';
 import { weighCalibration } from '../learning/calibration-offer';
 import { learnHistory } from '../learning/plant-history';
 import { runPaced } from '../learning/steps';
 import { isRefitDue, withFreshFit } from '../logbook/calibrating';
 import { accepted, refused } from '../logbook/outcome';
-import { withResults } from './assess';
-import type { Core } from './core';
-import { readObservations } from './observations';
+
+/** All that learning depends on. Saving a heat changes none of it. */
+const basisOf = ({
+  phase,
+  lessons,
+  cover: { settings, calibration, restart, imports },
+}: AppState) => ({
+  phase,
+  lessons,
+  calibration,
+  restart,
+  imports,
+  model: settings.model,
+  alpha: settings.alpha,
+});
 
 /** Keeps calibration, its offer and plant history current, without making any action wait. */
 export function learnInBackground({ store, device, logbook, change }: Core) {
@@ -17,10 +35,15 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
     const heats = await readObservations(logbook());
 
     if (isRefitDue(cover, heats.length)) {
-      const fitted = await runPaced(withFreshFit(cover, heats, device.now()), device.pause);
-      // Every commit makes a new cover, so an unchanged one means that the fit is still current.
+      const { calibration } = await runPaced(
+        withFreshFit(cover, heats, device.now()),
+        device.pause,
+      );
+
       await change(async (book) =>
-        book.cover() === cover ? accepted(await book.writeCover(fitted)) : refused('outdated'),
+        wanted
+          ? refused('outdated')
+          : accepted(await book.writeCover({ ...book.cover(), calibration })),
       );
     }
     if (wanted) return;
@@ -46,8 +69,7 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
   }
 
   store.subscribe((state, previous) => {
-    if (state.cover === previous.cover && state.phase === previous.phase) return;
-    if (state.phase !== 'ready') return;
+    if (state.phase !== 'ready' || shallow(basisOf(state), basisOf(previous))) return;
     wanted = true;
     running ??= catchUp();
   });

@@ -1,12 +1,12 @@
+import { NO_FILTER, type LongTask } from './app-state';
+import type { Core } from './core';
+import { exportFile, openFile } from './files';
 import { readBackup, type Backup } from '../formats/backup/read-backup';
 import { backupOf } from '../formats/backup/write-backup';
 import { emptyContents, type Contents } from '../logbook/contents';
 import { blankCover } from '../logbook/cover';
 import { accepted, type Progress } from '../logbook/outcome';
 import { rawDump } from '../storage/raw-dump';
-import { NO_FILTER, type LongTask } from './app-state';
-import type { Core } from './core';
-import { exportFile, openFile } from './files';
 
 export function backupActions(core: Core) {
   const { store, device, logbook, inTurn, change, withProgress } = core;

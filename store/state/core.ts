@@ -1,15 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
+import { NO_FILTER, type AppState, type LongTask } from './app-state';
+import { withResults } from './assess';
+import type { Device } from './device';
+import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { newDraft } from '../formats/draft';
 import { blankCover } from '../logbook/cover';
 import { refused, type Outcome, type Progress } from '../logbook/outcome';
 import { openLogbook, type Logbook } from '../storage/logbook';
 import { createQueue } from '../storage/queue';
 import { createVault, NotStored } from '../storage/vault';
-import { NO_FILTER, type AppState, type LongTask } from './app-state';
-import { withResults } from './assess';
-import type { Device } from './device';
-import { EMPTY_OVERVIEW, readOverview } from './overview';
 
 type Write<Value, Refusal> = (logbook: Logbook) => Promise<Outcome<Value, Refusal>>;
 
@@ -30,6 +30,7 @@ export function createCore(device: Device) {
     listFilter: NO_FILTER,
     progress: null,
     replacements: 0,
+    lessons: 0,
   }));
   const vault = createVault(device.storage, (unreadableKeys) => store.setState({ unreadableKeys }));
   const inTurn = createQueue();

@@ -1,10 +1,10 @@
+import type { Core } from './core';
+import { readObservations } from './observations';
 import { runPaced } from '../learning/steps';
 import { withFreshFit, withRestart } from '../logbook/calibrating';
 import { withMemoryReset, type Cover } from '../logbook/cover';
 import { accepted } from '../logbook/outcome';
 import { settingsSchema, type Settings } from '../logbook/settings';
-import type { Core } from './core';
-import { readObservations } from './observations';
 
 export function coverActions({ device, logbook, change }: Core) {
   const amend = (make: (cover: Cover) => Cover | Promise<Cover>) =>

@@ -1,5 +1,7 @@
 import debounce from 'lodash/debounce';
 
+import { assess, withResults } from './assess';
+import type { Core } from './core';
 import { withChanges, withGrade, withText, type Draft } from '../formats/draft';
 import { writeNumber } from '../formats/numbers';
 import { CAPACITY, withUnexported } from '../logbook/cover';
@@ -10,8 +12,6 @@ import type { GradeCode } from '../model/grades';
 import type { Mode } from '../model/heat-plan';
 import type { InputField } from '../model/limits';
 import type { SuggestionKind } from '../model/suggestions';
-import { assess, withResults } from './assess';
-import type { Core } from './core';
 
 const RESULTS_DELAY_MS = 300;
 const UNDO_MS = 5000;
@@ -85,7 +85,7 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
 
     /** Gives the heat's number. Saving the same draft again gives that number again. */
     saveHeat() {
-      const { draft } = store.getState();
+      const { draft, draftEdited } = store.getState();
       const assessment = assess(store.getState());
       return change<number, 'invalid' | 'logbookFull'>(async (book) => {
         const saved = store.getState().overview.latest.find(({ id }) => id === draft.id);
@@ -104,7 +104,7 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
         };
         const cover = withUnexported({ ...book.cover(), lastNumber: number }, now);
         await book.writeHeat(number, newHeat(identity, assessment), cover);
-        keepDraft();
+        if (draftEdited) keepDraft();
         return accepted(number);
       });
     },

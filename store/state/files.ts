@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
-import type { FileContent, SourceFile } from '../formats/file';
-import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
 import type { Core } from './core';
 import type { FileKind } from './device';
+import type { FileContent, SourceFile } from '../formats/file';
+import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
 
 /** Writes a dated file and hands it to the user. */
 export function exportFile(

@@ -1,3 +1,4 @@
+import type { Core } from './core';
 import type { MeasurementForm } from '../formats/measurement-form';
 import { withBlowEvent, withoutLastBlowEvent } from '../logbook/blow-log';
 import { afterMeasurement, withRefitDue } from '../logbook/calibrating';
@@ -6,13 +7,10 @@ import type { Heat, MeasurementEntry } from '../logbook/heat';
 import { measure } from '../logbook/measurement';
 import { accepted, refused, type Outcome } from '../logbook/outcome';
 import type { Bath } from '../model/grades';
-import type { Core } from './core';
 
 /** A new measurement brings the next fit nearer; a changed or deleted one calls for it at once. */
-function withLesson(cover: Cover, before: Heat, after: Heat | null): Cover {
-  if (before.measurement === after?.measurement) return cover;
-  return before.measurement ? withRefitDue(cover) : afterMeasurement(cover);
-}
+const withLesson = (cover: Cover, before: Heat): Cover =>
+  before.measurement ? withRefitDue(cover) : afterMeasurement(cover);
 
 export function heatActions({ store, device, change }: Core) {
   /** Changes the heat as it is stored when its turn comes; null deletes it. */
@@ -26,8 +24,10 @@ export function heatActions({ store, device, change }: Core) {
       const now = device.now();
       const after = make(before, now);
       if (!after.ok) return after;
-      const cover = withLesson(withUnexported(book.cover(), now), before, after.value);
-      await book.writeHeat(number, after.value, cover);
+      const cover = withUnexported(book.cover(), now);
+      const teaches = before.measurement !== after.value?.measurement;
+      await book.writeHeat(number, after.value, teaches ? withLesson(cover, before) : cover);
+      if (teaches) store.setState(({ lessons }) => ({ lessons: lessons + 1 }));
       return accepted(null);
     });
 

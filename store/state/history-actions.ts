@@ -1,3 +1,6 @@
+import { LIST_STATUSES } from './app-state';
+import type { Core } from './core';
+import { exportFile, openFile } from './files';
 import type { Mapping } from '../formats/csv/mapping';
 import { readHeats, type LogReading } from '../formats/csv/read-heats';
 import { readTable, type Table } from '../formats/csv/table';
@@ -10,9 +13,6 @@ import { isMeasured } from '../logbook/heat';
 import { observe } from '../logbook/measurement';
 import { accepted, refused, type Progress } from '../logbook/outcome';
 import { fingerprint } from '../logbook/past-heat';
-import { LIST_STATUSES } from './app-state';
-import type { Core } from './core';
-import { exportFile, openFile } from './files';
 
 /** A plant's log, opened for import. */
 export interface OpenLog {

@@ -18,20 +18,22 @@ export const useApp = <Slice>(select: (state: AppState) => Slice): Slice =>
 export const useActions = (): App['actions'] => useAppContext().actions;
 
 /**
- * What `read` finds in the logbook, read again after every change. Null until the first answer,
- * and again whenever `read` itself changes, so it must be memoised.
+ * What `read` finds for the query, read again after every change. Null until it is known.
  */
-export function useStored<Value>(read: () => Promise<Value>): { value: Value } | null {
+export function useStored<Query, Value>(
+  read: (query: Query) => Promise<Value>,
+  query: Query,
+): { value: Value } | null {
   const overview = useApp((state) => state.overview);
-  const [answer, setAnswer] = useState<{ read: unknown; value: Value } | null>(null);
+  const [answer, setAnswer] = useState<{ query: Query; value: Value } | null>(null);
 
   useEffect(() => {
     let current = true;
-    void read().then((value) => current && setAnswer({ read, value }));
+    void read(query).then((value) => current && setAnswer({ query, value }));
     return () => {
       current = false;
     };
-  }, [read, overview]);
+  }, [read, query, overview]);
 
-  return answer?.read === read ? answer : null;
+  return Object.is(answer?.query, query) ? answer : null;
 }

@@ -1,9 +1,9 @@
+import { LIST_STATUSES } from './app-state';
 import type { Observation } from '../learning/observation';
 import { HISTORY_WINDOW } from '../learning/plant-history';
 import { isMeasured } from '../logbook/heat';
 import { observe } from '../logbook/measurement';
 import type { Logbook } from '../storage/logbook';
-import { LIST_STATUSES } from './app-state';
 
 /** What calibration and plant history learn from, oldest first: imported heats, then the device's. */
 export async function readObservations(logbook: Logbook): Promise<Observation[]> {

@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 
+import { LIST_STATUSES, type ListFilter } from './app-state';
+import type { Core } from './core';
+import { exportFile } from './files';
 import { heatHeadings, heatLines } from '../formats/csv/write-heats';
 import type { Heat } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
 import type { Note, Shift } from '../logbook/shift';
 import { shiftReport } from '../logbook/shift-report';
 import type { HeatFilter } from '../storage/page-index';
-import { LIST_STATUSES, type ListFilter } from './app-state';
-import type { Core } from './core';
-import { exportFile } from './files';
 
 const heatFilterOf = ({ grade, status, search }: ListFilter): HeatFilter => ({
   grade: grade === 'all' ? undefined : grade,

@@ -1,6 +1,6 @@
-import { draftSchema, type Draft } from '../formats/draft';
 import { sectionKey } from './layout';
 import { UNREADABLE, type Vault } from './vault';
+import { draftSchema, type Draft } from '../formats/draft';
 
 const SLOTS = 4;
 

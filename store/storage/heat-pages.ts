@@ -1,15 +1,13 @@
 import groupBy from 'lodash/groupBy';
-import { z } from 'zod';
 
-import { heatSchema, type Heat } from '../logbook/heat';
-import type { Progress } from '../logbook/outcome';
 import { BLOCK_PAGES, blockOf, pageOf, sectionKey } from './layout';
+import { packPage, pageSchema } from './page-format';
 import { blockSchema, countHeat, summarise, type Block, type Tallies } from './page-index';
 import type { Root } from './root';
 import { createShelf } from './shelf';
 import { UNREADABLE, type Vault } from './vault';
-
-const pageSchema = z.array(heatSchema);
+import type { Heat } from '../logbook/heat';
+import type { Progress } from '../logbook/outcome';
 
 /** Pages enough for plant history and a screen of scattered rows; blocks for the whole index. */
 const KEPT = { pages: 48, blocks: 256 };
@@ -38,6 +36,7 @@ export function createHeatPages(vault: Vault, generation: number) {
   const pages = createShelf(vault, sectionKey(generation, 'heats'), pageSchema, {
     keep: KEPT.pages,
     mustExist: isIndexed,
+    pack: packPage,
   });
 
   async function isIndexed(page: number): Promise<boolean> {

@@ -1,31 +1,25 @@
-import type { Heat } from '../logbook/heat';
-import type { Progress } from '../logbook/outcome';
 import { pagesIn, type HeatPages } from './heat-pages';
 import { blockOf, BLOCK_PAGES, firstNumberOn, pageOf } from './layout';
 import { matcherFor, totalOf, type HeatFilter } from './page-index';
 import type { Root } from './root';
+import type { Heat } from '../logbook/heat';
+import type { Progress } from '../logbook/outcome';
 
 /** Reads heats as of one root. */
 export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
-  const blocksFor = (filter: HeatFilter) => {
-    const wants = matcherFor(filter);
-    return Object.keys(tallies)
+  const blocksFor = (wants: ReturnType<typeof matcherFor>) =>
+    Object.keys(tallies)
       .map(Number)
       .filter((block) => wants.block(block, tallies[block]));
-  };
-
-  async function pagesFor(filter: HeatFilter, block: number): Promise<number[]> {
-    const wants = matcherFor(filter);
-    const index = await pages.indexOf(block, journal);
-    return pagesIn(block).filter((page, i) => wants.page(page, index[i]));
-  }
 
   /** The newest `limit` heats that match, newest first. */
   async function find(filter: HeatFilter, limit: number): Promise<Heat[]> {
     const wants = matcherFor(filter);
     const found: Heat[] = [];
-    for (const block of blocksFor(filter).reverse()) {
-      for (const page of (await pagesFor(filter, block)).reverse()) {
+    for (const block of blocksFor(wants).reverse()) {
+      const index = await pages.indexOf(block, journal);
+      for (const page of pagesIn(block).reverse()) {
+        if (!wants.page(page, index)) continue;
         found.push(...(await pages.heatsOn(page, journal)).filter(wants.heat).reverse());
         if (found.length >= limit) return found.slice(0, limit);
       }
@@ -36,9 +30,10 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
   /** Hands over what matches, oldest first, a page at a time, until `take` returns false. */
   async function scan(filter: HeatFilter, take: (heats: Heat[]) => unknown, progress: Progress) {
     const wants = matcherFor(filter);
-    const blocks = blocksFor(filter);
+    const blocks = blocksFor(wants);
     for (const [i, block] of blocks.entries()) {
-      for (const page of await pagesFor(filter, block)) {
+      const index = await pages.indexOf(block, journal);
+      for (const page of pagesIn(block).filter((each) => wants.page(each, index))) {
         if (take((await pages.heatsOn(page, journal)).filter(wants.heat)) === false) return;
         await progress((i + (page % BLOCK_PAGES) / BLOCK_PAGES) / blocks.length);
       }
@@ -76,7 +71,7 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
 
     /** Brings the index into memory, so that the first search need not wait for it. */
     async warmIndex(pause: () => Promise<void>): Promise<void> {
-      for (const block of blocksFor({}).reverse()) {
+      for (const block of blocksFor(matcherFor({})).reverse()) {
         await pages.indexOf(block, journal);
         await pause();
       }

@@ -1,7 +1,3 @@
-import type { Contents } from '../logbook/contents';
-import type { Cover } from '../logbook/cover';
-import { STANDINGS, type Heat, type Standing } from '../logbook/heat';
-import { accepted, type Progress } from '../logbook/outcome';
 import { createDraftSlot } from './draft-slot';
 import { createHeatPages } from './heat-pages';
 import { heatQueries } from './heat-queries';
@@ -12,6 +8,10 @@ import { recoverRoot } from './recover';
 import { blankRoot, COPIES, readRoots, type Root } from './root';
 import { sweep } from './sweep';
 import { NotStored, type Vault } from './vault';
+import type { Contents } from '../logbook/contents';
+import type { Cover } from '../logbook/cover';
+import { STANDINGS, type Heat, type Standing } from '../logbook/heat';
+import { accepted, type Progress } from '../logbook/outcome';
 
 const sectionsOf = (vault: Vault, generation: number) => ({
   pages: createHeatPages(vault, generation),

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 
-import { isDuring, noteSchema, type Note, type Shift } from '../logbook/shift';
 import { sectionKey } from './layout';
 import { UNREADABLE, type Vault } from './vault';
+import { isDuring, noteSchema, type Note, type Shift } from '../logbook/shift';
 
 const pageSchema = z.array(noteSchema);
 

@@ -2,11 +2,11 @@
 
 import { z } from 'zod';
 
+import { blockOf, BLOCK_PAGES, firstNumberOn, PAGE_HEATS, pageOf } from './layout';
 import { count } from '../logbook/fields';
 import { standingOf, STANDINGS, type Heat, type Standing } from '../logbook/heat';
 import { isDuring, type Shift } from '../logbook/shift';
 import { GRADE_CODES, type GradeCode } from '../model/grades';
-import { blockOf, BLOCK_PAGES, firstNumberOn, PAGE_HEATS, pageOf } from './layout';
 
 const summarySchema = z.object({
   /** For each heat number on the page, a letter for its grade and standing, or a dot. */
@@ -83,7 +83,8 @@ export function matcherFor(filter: HeatFilter) {
       ) &&
       (!during || isDuring(during, heat.createdAt)),
 
-    page(page: number, summary: Summary | null): boolean {
+    page(page: number, index: Block): boolean {
+      const summary = index[page % BLOCK_PAGES];
       if (!summary || !anyTag.test(summary.tags)) return false;
       if (during && (summary.to < during.start || summary.from >= during.end)) return false;
       const named = summary.plantNumbers.includes(search);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { PAST_PAGE_HEATS, sectionKey } from './layout';
+import { UNREADABLE, type Vault } from './vault';
 import type { Observation } from '../learning/observation';
 import type { HistoryImport } from '../logbook/cover';
 import type { Progress } from '../logbook/outcome';
 import { pastHeatSchema } from '../logbook/past-heat';
-import { PAST_PAGE_HEATS, sectionKey } from './layout';
-import { UNREADABLE, type Vault } from './vault';
 
 const pageSchema = z.array(pastHeatSchema);
 

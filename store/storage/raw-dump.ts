@@ -1,6 +1,6 @@
+import type { KeyValueStore } from './key-value-store';
 import type { FileContent } from '../formats/file';
 import type { Progress } from '../logbook/outcome';
-import type { KeyValueStore } from './key-value-store';
 
 /** Every key with its text as stored, damaged or not. A key that will not load at all is null. */
 export const rawDump =

@@ -1,12 +1,12 @@
 import countBy from 'lodash/countBy';
 
-import type { Cover } from '../logbook/cover';
 import { createHeatPages } from './heat-pages';
 import { firstNumberOn, parseKey, PAST_PAGE_HEATS } from './layout';
 import { countHeat } from './page-index';
 import { pastPages } from './past-pages';
 import { blankRoot, type Root } from './root';
 import type { Vault } from './vault';
+import type { Cover } from '../logbook/cover';
 
 /**
  * A root for storage that has no readable one, made from whatever pages it holds. On a new

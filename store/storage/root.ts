@@ -4,14 +4,14 @@
 import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
+import { rootKey } from './layout';
+import { talliesSchema } from './page-index';
+import { UNREADABLE, type Vault } from './vault';
 import { SCHEMA_VERSION } from '../formats/backup/schema';
 import { coverSchema, type Cover } from '../logbook/cover';
 import { count } from '../logbook/fields';
 import { heatSchema } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
-import { rootKey } from './layout';
-import { talliesSchema } from './page-index';
-import { UNREADABLE, type Vault } from './vault';
 
 export const COPIES = 2;
 const SLOTS = 6;

@@ -2,12 +2,20 @@ import type { z } from 'zod';
 
 import { UNREADABLE, type Vault } from './vault';
 
+interface Options<Value> {
+  /** How many values stay in memory. */
+  keep: number;
+  mustExist?: (place: number) => Promise<boolean>;
+  /** Gives the form that the schema reads. */
+  pack?: (value: Value) => unknown;
+}
+
 /** Numbered values of one kind under one prefix, the most recently used kept in memory. */
 export function createShelf<Value>(
   vault: Vault,
   prefix: string,
   schema: z.ZodType<Value>,
-  { keep, mustExist }: { keep: number; mustExist?: (place: number) => Promise<boolean> },
+  { keep, mustExist, pack = (value) => value }: Options<Value>,
 ) {
   const cache = new Map<number, ReturnType<typeof peek>>();
   const peek = (place: number) =>
@@ -32,7 +40,7 @@ export function createShelf<Value>(
     },
 
     async write(place: number, value: Value): Promise<void> {
-      await vault.write(`${prefix}/${place}`, value);
+      await vault.write(`${prefix}/${place}`, pack(value));
       void remember(place, Promise.resolve(value));
     },
   };

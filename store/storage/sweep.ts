@@ -1,9 +1,9 @@
 import chunk from 'lodash/chunk';
 
-import type { Progress } from '../logbook/outcome';
 import { parseKey } from './layout';
 import type { Root } from './root';
 import type { Vault } from './vault';
+import type { Progress } from '../logbook/outcome';
 
 const KEYS_AT_ONCE = 25;
 

@@ -1,5 +1,5 @@
-import { CHECKS, chooseModel, MODELS } from '../support/acceptance';
 import { test } from './fixtures';
+import { CHECKS, chooseModel, MODELS } from '../support/acceptance';
 
 for (const [name, check] of Object.entries(CHECKS)) {
   test.describe(name, () => {

@@ -3,8 +3,8 @@ import { expect } from '@playwright/test';
 import { emptyContents } from '@/store/logbook/contents';
 import { blankCover } from '@/store/logbook/cover';
 
-import { conditions, measuredHeat, savedHeat } from '../support/heats';
 import { INK, pixelsOf, test } from './fixtures';
+import { conditions, measuredHeat, savedHeat } from '../support/heats';
 
 const middleOf = (pixels, axis) =>
   pixels.reduce((sum, pixel) => sum + pixel[axis], 0) / pixels.length;

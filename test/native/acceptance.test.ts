@@ -1,5 +1,5 @@
-import { CHECKS, chooseModel, MODELS } from '../support/acceptance';
 import { renderApp } from './render-app';
+import { CHECKS, chooseModel, MODELS } from '../support/acceptance';
 
 describe.each(MODELS)('under the %s model', (model) => {
   test.each(Object.entries(CHECKS))('%s', async (_, check) => {

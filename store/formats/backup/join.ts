@@ -3,6 +3,7 @@ import type { Contents } from '../../logbook/contents';
 import type { Cover } from '../../logbook/cover';
 import { LOG_LENGTH, type Heat } from '../../logbook/heat';
 import { accepted, refused, type Outcome } from '../../logbook/outcome';
+import { calibrationAt } from '../calibration-table';
 import type { Collections } from './schema';
 
 const RECORDS_PER_STEP = 100;
@@ -29,8 +30,7 @@ export function* joinCollections(
 
   const misfits = {
     heats: yield* placeEach(lists.heats, ({ status, ...heat }) => {
-      const calibration =
-        heat.calibration === null ? null : lists.calibrations.at(heat.calibration);
+      const calibration = calibrationAt(lists.calibrations, heat.calibration);
       if (calibration === undefined || heats.has(heat.id) || numbers.has(heat.number)) return false;
       heats.set(heat.id, { ...heat, calibration, changeLog: [] });
       numbers.add(heat.number);

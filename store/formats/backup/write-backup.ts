@@ -3,6 +3,7 @@ import type { Cover } from '../../logbook/cover';
 import { standingOf, type Heat } from '../../logbook/heat';
 import type { Memory } from '../../logbook/memory';
 import type { Note } from '../../logbook/shift';
+import { createCalibrationTable } from '../calibration-table';
 import type { FileContent } from '../file';
 import { BACKUP_FORMAT, SCHEMA_VERSION, type Collection } from './schema';
 
@@ -26,14 +27,7 @@ export const backupOf =
     const { cover, memory, exportedAt } = source;
     const measurements: string[] = [];
     const changeLog: string[] = [];
-    const calibrations = new Map<string, number>();
-
-    function positionOf(calibration: object): number {
-      const text = JSON.stringify(calibration);
-      const position = calibrations.get(text) ?? calibrations.size;
-      calibrations.set(text, position);
-      return position;
-    }
+    const { calibrations, positionOf } = createCalibrationTable();
 
     function split(heats: Heat[]): string {
       const measured = heats.flatMap((heat) =>
@@ -51,7 +45,7 @@ export const backupOf =
         heats.map((heat) => ({
           ...heat,
           status: heat.measurement ? 'measured' : 'predicted',
-          calibration: heat.calibration && positionOf(heat.calibration),
+          calibration: positionOf(heat.calibration),
           measurement: undefined,
           changeLog: undefined,
         })),
@@ -69,10 +63,10 @@ export const backupOf =
       write(']');
     }
 
-    const listOf = (name: Collection, pieces: Iterable<string>) =>
+    const listOf = (name: Collection, pieces: (string | object)[]) =>
       list(name, async (add) => {
         for (const piece of pieces) {
-          add(piece);
+          add(typeof piece === 'string' ? piece : linesOf([piece]));
           await source.pause();
         }
       });
@@ -88,15 +82,12 @@ export const backupOf =
     await list('heats', (add) => source.eachHeats((heats) => add(split(heats))));
     await listOf('measurements', measurements);
     await listOf('changeLog', changeLog);
-    await listOf('calibrations', calibrations.keys());
+    await listOf('calibrations', calibrations);
     await list('pastHeats', (add) =>
       source.eachPastHeats((heats, importId) =>
         add(linesOf(heats.map((heat) => ({ importId, ...heat })))),
       ),
     );
-    await listOf(
-      'notes',
-      source.notes.map((note) => JSON.stringify(note)),
-    );
+    await listOf('notes', source.notes);
     write('}\n');
   };
