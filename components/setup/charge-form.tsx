@@ -7,7 +7,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { DraftField } from './draft-field';
 import { useWords } from '../i18n/use-words';
 import { Disclosure } from '../ui/disclosure';
-import { Later } from '../ui/later';
+
 import { Column, Columns, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
@@ -62,15 +62,14 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
     <Column gap="xs" style={{ marginTop: -4 }}>
       {heading(t('setup.hotMetal'))}
       {fields(HOT_METAL_FIELDS)}
-      <Later>
-        {heading(t('setup.charge'))}
-        <Scrap columns={columns} />
-        {fields(MAIN_ADDITIONS.filter((field) => field !== 'scrap'))}
-        <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
-          {fields(MORE_ADDITIONS)}
-        </Disclosure>
-        {fields(MODE_FIELDS[mode])}
-      </Later>
+
+      {heading(t('setup.charge'))}
+      <Scrap columns={columns} />
+      {fields(MAIN_ADDITIONS.filter((field) => field !== 'scrap'))}
+      <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
+        {fields(MORE_ADDITIONS)}
+      </Disclosure>
+      {fields(MODE_FIELDS[mode])}
     </Column>
   );
 }

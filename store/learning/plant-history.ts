@@ -13,7 +13,7 @@ import { heightAt, heldWithin, traitsOf, type Plane, type Span } from '../model/
 import { ADDITIONS } from '../model/charge';
 import type { Bath } from '../model/grades';
 
-export const FEWEST_HISTORY_HEATS = 30;
+const FEWEST_HISTORY_HEATS = 30;
 export const HISTORY_WINDOW = 600;
 
 /** Fitted. */

@@ -18,7 +18,7 @@ import { MODE_FIELDS } from '../model/heat-plan';
 import { MODEL_IDS } from '../model/models';
 import { WARNINGS } from '../model/warnings';
 
-export const HIGHEST_HEAT_NUMBER = 99_999_999;
+const HIGHEST_HEAT_NUMBER = 99_999_999;
 
 /** Each log keeps its newest entries, so that a page of heats stays readable on Android. */
 export const LOG_LENGTH = { changes: 100, blow: 20 };

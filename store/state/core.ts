@@ -60,7 +60,9 @@ export function createCore(device: Device) {
   function write<Value, Refusal = never>(
     make: Write<Value, Refusal>,
   ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
-    return inTurn(() => make(logbook())).catch((error: unknown) => {
+    const written = inTurn(() => make(logbook()));
+    void inTurn(async () => opened?.settle());
+    return written.catch((error: unknown) => {
       if (error instanceof NotStored) return refused('notSaved');
       throw error;
     });

@@ -40,19 +40,14 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
     copies.agreed = true;
   }
 
-  async function settle() {
-    await writeCopies(copies.keys.slice(1));
-    root = { ...root, journal: await sections.pages.settle(root.journal) };
-  }
-
-  /** The first write decides. If a later one fails, the journal keeps what it would have stored. */
+  /** The write of the first copy decides. */
   async function commit(changed: Root) {
     const next = { ...changed, sequence: root.sequence + 1 };
     copies.agreed = false;
     await vault.write(copies.keys[0], next);
     if (next.generation !== root.generation) sections = sectionsOf(vault, next.generation);
     root = next;
-    await settle().catch(leaveForLater);
+    await writeCopies(copies.keys.slice(1)).catch(leaveForLater);
   }
 
   async function tidy(progress: Progress) {
@@ -70,6 +65,13 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
     /** A root that was rebuilt only guesses at what is live, so nothing is cleared up under it. */
     tidy: async (progress: Progress) => {
       if (copies.retiredKeys.length < COPIES) await tidy(progress);
+    },
+
+    /** Moves the journal into the pages, once no copy of the root is older than they would be. */
+    async settle(): Promise<void> {
+      if (!copies.agreed) return;
+      const journal = await sections.pages.settle(root.journal).catch(() => root.journal);
+      root = { ...root, journal };
     },
 
     writeCover: (cover: Cover) => commit({ ...root, cover }),

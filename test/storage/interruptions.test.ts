@@ -44,7 +44,8 @@ beforeAll(async () => {
 });
 const start = () => startApp(faultyStore(stored));
 
-describe.each(Object.entries(ACTIONS))('%s', (_, act) => {
+describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
+  const act = (app) => action(app).finally(app.settled);
   let before, after, writes;
   beforeAll(async () => {
     const app = await start();
