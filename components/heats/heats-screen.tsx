@@ -26,7 +26,7 @@ const unselect = () => router.replace('/heats');
 function ListScreen({ number }: { number: number | undefined }) {
   const styles = useStyles();
   const { t } = useWords();
-  const { tablet, roomy, textScale } = useLayout();
+  const { tablet, wide, textScale } = useLayout();
   const { exportList } = useActions();
   const filter = useApp((state) => state.listFilter);
   const total = useApp((state) => state.overview.heats);
@@ -61,7 +61,7 @@ function ListScreen({ number }: { number: number | undefined }) {
     >
       <Row grow gap="none" align="stretch">
         <View
-          style={tablet ? [styles.side, { width: (roomy ? 420 : 340) * textScale }] : styles.whole}
+          style={tablet ? [styles.side, { width: (wide ? 400 : 340) * textScale }] : styles.whole}
         >
           <ListFilters />
           <HeatList

@@ -27,7 +27,7 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
   ) => (
     <Column gap="xs">
       <Text variant="label">{title}</Text>
-      <Columns count={cramped ? 1 : roomy ? 5 : wide ? 4 : 2} gap="s">
+      <Columns count={cramped ? 1 : roomy ? 5 : wide ? 3 : 2} gap="s">
         {names.map((name) => (
           <Figure
             key={name}

@@ -335,10 +335,10 @@ export const el: typeof en = {
   },
   list: {
     search: 'Αναζήτηση αριθμού',
-    allGrades: 'Κάθε ποιότητα',
+    allGrades: 'Ποιότητα: όλες',
     status: 'Κατάσταση',
     statuses: {
-      all: 'Όλες',
+      all: 'Κατάσταση: όλες',
       predicted: 'Σε αναμονή',
       measured: 'Μετρημένες',
       outlier: 'Ακραίες τιμές',

@@ -48,7 +48,7 @@ export function Gauges() {
 
   return (
     <Column gap="s">
-      <Grid cell={130} gap="l">
+      <Grid cell={152} gap="l">
         <Gauge
           testID={recipe ? 'result-predC' : undefined}
           {...reading('c', advice && roundCarbon(advice.predC), window.c)}
@@ -65,7 +65,7 @@ export function Gauges() {
           {t(history ? 'results.historyMeans' : 'results.unlike')}
         </Text>
       )}
-      <Grid cell={130} gap="l">
+      <Grid cell={152} gap="l">
         <Gauge
           testID="result-basicity"
           {...reading('basicity', advice?.basicity, BASICITY_RANGE)}

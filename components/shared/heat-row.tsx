@@ -28,59 +28,72 @@ export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat
   const { cramped } = useLayout();
   const { number } = heat;
 
+  const lineBreak = cramped ? ' · ' : '\n';
+
   const cell = (label: string, bath: Bath, write: typeof f.change) => (
-    <View style={cramped ? styles.line : styles.cell}>
+    <View style={!cramped && styles.cell}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
       <Text variant="note" align={cramped ? undefined : 'right'}>
-        {[write('c', bath.c), write('t', bath.t)].join(cramped ? ' · ' : '\n')}
+        {write('c', bath.c) + lineBreak + write('t', bath.t)}
       </Text>
     </View>
   );
 
   return (
-    <View style={[styles.row, !cramped && styles.across, selected && styles.selected]}>
+    <View style={[styles.row, selected && styles.selected]}>
       <Touchable
         testID={`heat-${number}`}
         aria-current={selected}
         onPress={() => onOpen(number)}
-        style={[styles.body, !cramped && [styles.across, { flex: heat.measurement ? 4.4 : 2.4 }]]}
+        style={styles.body}
       >
-        <View style={!cramped && styles.name}>
-          <Text variant="label">{`#${number} ${heat.gradeCode}`}</Text>
-          {heat.plantNumber !== '' && <Text variant="small">{heat.plantNumber}</Text>}
-          <Text variant="small" tone="muted">
-            {f.dateTime(heat.createdAt)}
+        <View style={styles.heading}>
+          <Text variant="label">
+            {`#${number} ${heat.gradeCode}`}
+            {heat.plantNumber !== '' && (
+              <Text variant="small" tone="muted">{`  ${heat.plantNumber}`}</Text>
+            )}
           </Text>
           <StandingLabel heat={heat} />
         </View>
-        {cell(t('heat.predicted'), predictionOf(heat), f.amount)}
-        {heat.measurement && cell(t('heat.measured'), heat.measurement, f.amount)}
-        {isMeasured(heat) && cell(t('heat.error'), predictionError(heat), f.change)}
+        <View style={!cramped && styles.across}>
+          <Text variant="small" tone="muted" style={!cramped && styles.time}>
+            {f.date(heat.createdAt) + lineBreak + f.time(heat.createdAt)}
+          </Text>
+          {cell(t('heat.predicted'), predictionOf(heat), f.amount)}
+          {heat.measurement && cell(t('heat.measured'), heat.measurement, f.amount)}
+          {isMeasured(heat) && cell(t('heat.error'), predictionError(heat), f.change)}
+        </View>
       </Touchable>
       {!heat.measurement && (
-        <View style={cramped ? styles.body : styles.action}>
-          <Button
-            testID={`measure-${number}`}
-            kind="tinted"
-            label={t('heat.measure')}
-            aria-label={t('heat.measureNumber', { number })}
-            onPress={() => router.navigate(`/heats/${number}/measure`)}
-          />
-        </View>
+        <Button
+          testID={`measure-${number}`}
+          kind="tinted"
+          label={t('heat.measure')}
+          aria-label={t('heat.measureNumber', { number })}
+          onPress={() => router.navigate(`/heats/${number}/measure`)}
+          style={cramped ? styles.buttonBelow : styles.buttonBeside}
+        />
       )}
     </View>
   );
 });
 
 const useStyles = themed((colours) => ({
-  row: { paddingHorizontal: space.m, borderTopWidth: 1, borderColor: colours.line },
+  row: { borderTopWidth: 1, borderColor: colours.line },
   selected: { backgroundColor: colours.accentTint },
-  across: { flexDirection: 'row', alignItems: 'center' },
-  body: { paddingVertical: space.m },
-  name: { flex: 1.4, gap: 2 },
-  cell: { flex: 1, alignItems: 'flex-end' },
-  action: { flex: 2, alignItems: 'flex-end' },
-  line: { marginTop: space.xs },
+  body: { paddingHorizontal: space.m, paddingVertical: 10, gap: space.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+  across: { flexDirection: 'row' },
+  time: { width: '25%' },
+  cell: { width: '25%', alignItems: 'flex-end' },
+  buttonBeside: { position: 'absolute', right: space.m, bottom: space.m, minWidth: 120 },
+  buttonBelow: { margin: space.m, marginTop: 0 },
 }));

@@ -20,7 +20,7 @@ export function ReportView({ report }: { report: ShiftReport }) {
           ))}
         </Columns>
       </Panel>
-      <Grid cell={290}>
+      <Grid cell={250}>
         {sections.map(({ id, title, rows }) => (
           <Panel key={id} title={title} fill>
             <Table

@@ -61,5 +61,5 @@ const useStyles = themed((colours) => ({
   ruled: { borderTopWidth: 1, borderColor: colours.line },
   ownLine: { width: '100%' },
   cell: { flex: 1 },
-  looseCell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  looseCell: { flexGrow: 1, flexBasis: '40%' },
 }));

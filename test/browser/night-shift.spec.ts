@@ -136,7 +136,7 @@ test('a night of twelve heats adds up in its report', async ({ ui, page }) => {
   );
   await ui.expectText('shift-warnings', 'Sulphur1');
   await expect(ui.control('shift-bias')).toContainText(`0.0 → ${bias} °C`);
-  await ui.expectText('shift-waiting', /\(1\)#12 DD11=1\+1/);
+  await ui.expectText('shift-waiting', /\(1\)#12 DD11\s+=1\+1/);
 
   await ui.tap('share-report');
   const printed = page.frameLocator('#print-frame');
