@@ -1,6 +1,8 @@
 // Operators correct as they blow, so a plant's log shows far flatter slopes than its converter has.
 // These bounds keep a fit to that log physical. They are set around the uncalibrated model.
 
+import mapValues from 'lodash/mapValues';
+
 import { effectsIn, type Effect } from './effects';
 import type { Prior } from './regression';
 import type { Model } from '../model/blow';
@@ -9,7 +11,10 @@ import { ADDITIONS, chargeTonnes, type Charge } from '../model/charge';
 import type { Range } from '../model/limits';
 
 /** How far an effect may stray from physics: just inside ±50 %, to hold on other charges too. */
-const LEEWAY = 0.45;
+const LEEWAY = 0.43;
+
+/** Ore's net cooling varies most along the blow, so it gets only this share of the leeway. */
+const ORE_CAUTION = 0.8;
 
 /** How much of a noisy reading's effect may be discounted. Under 1, so it keeps its sign. */
 const MOST_DISCOUNT = 0.9;
@@ -34,7 +39,9 @@ const discountOn = (effect: number): Range => ({
 function oxygenRange(trait: Trait, effect: Effect, heatOfOxygen: number): Range {
   if (NOISY.includes(trait)) return discountOn(effect.oxygen);
   if (INERT.includes(trait)) return leewayOn(0);
-  return leewayOn(trait === 'hmMass' ? effect.oxygen : effect.forecastHeat / heatOfOxygen);
+  if (trait === 'hmMass') return leewayOn(effect.oxygen);
+  const hidden = Math.abs(effect.forecastHeat / heatOfOxygen);
+  return leewayOn(trait === 'ore' ? Math.min(hidden, Math.abs(effect.oxygen)) : hidden);
 }
 
 /** [°C per unit] Must hold in a recipe, and in a forecast that the oxygen slope already cools. */
@@ -51,7 +58,9 @@ function heatRange(trait: Trait, effect: Effect, oxygenCooling: number): Range {
 /** Priors for a calibration's slopes, in the units of its traits. */
 export function slopeBounds(model: Model, charge: Charge) {
   const { o2Volume, heatOfOxygen, of } = effectsIn(model, charge);
-  const effects = TRAITS.map(of);
+  const effects = TRAITS.map((trait) =>
+    trait === 'ore' ? mapValues(of(trait), (effect) => effect * ORE_CAUTION) : of(trait),
+  );
   const unitsPerTrait = TRAITS.map((trait) =>
     ADDITIONS.some((addition) => addition === trait) ? chargeTonnes(charge) : 1,
   );

@@ -57,7 +57,7 @@ export const CARBON_OXYGEN_SHARE = 0.985;
 export const FE2O3_SHARE = 0.3;
 
 /** Share of the oxygen left by carbon that burns iron; the rest passes unused. Fitted. */
-export const IRON_OXYGEN_SHARE = 0.9;
+export const IRON_OXYGEN_SHARE = 0.85;
 
 /** Share of the iron that an overblow can burn; further oxygen passes unused. Assumed. */
 export const MAX_IRON_BURNT_SHARE = 0.2;
