@@ -20,14 +20,16 @@ export async function readLog(path: string) {
   const unmapped = unmappedFields(mapping);
   if (unmapped.length > 0) fail(`${path} needs exactly one column for: ${unmapped.join(', ')}`);
 
-  const { heats, leftOut } = await readHeats(table.value, mapping, noProgress);
+  const { heats, leftOut, misaligned } = await readHeats(table.value, mapping, noProgress);
   for (const { row, field, cell, cause } of leftOut) {
     console.error(`Row ${row} left out: ${field} "${cell}" (${cause})`);
   }
+  for (const row of misaligned)
+    console.error(`Row ${row} left out: it has too many or too few cells`);
   if (heats.length === 0) fail(`${path} holds no usable heat`);
 
   const nameColumn = headings.findIndex((heading) => /^(heat|χύτευση)$/i.test(heading));
-  const skipped = new Set(leftOut.map(({ row }) => row));
+  const skipped = new Set([...misaligned, ...leftOut.map(({ row }) => row)]);
   const names = rows
     .filter(({ row }) => !skipped.has(row))
     .map(({ cells }, i) => cells[nameColumn]?.trim() ?? String(i + 1));

@@ -13,8 +13,8 @@ export const numberIn = ({ min, max }: Range) =>
 export const inputFields = <Field extends InputField>(fields: readonly Field[]) =>
   byField(fields, (field) => numberIn(INPUT_LIMITS[field]));
 
-/** An ISO 8601 time in UTC. */
-export const instant = z.iso.datetime();
+/** An ISO 8601 time. The app writes UTC; a tool that rewrites a backup may not. */
+export const instant = z.iso.datetime({ offset: true });
 
 export const count = z.int().min(0);
 

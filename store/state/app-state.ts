@@ -31,7 +31,7 @@ interface Learned {
 export type LongTask = 'reading' | 'exporting' | 'restoring' | 'importing' | 'deleting';
 
 export interface AppState {
-  phase: 'opening' | 'otherTab' | 'newerVersion' | 'storageFailed' | 'ready';
+  phase: 'opening' | 'otherTab' | 'newerVersion' | 'storageFailed' | 'rootSilent' | 'ready';
   unreadableKeys: string[];
   /** What is stored, and what follows from it. A new overview tells screens to read again. */
   cover: Cover;

@@ -25,8 +25,8 @@ export function createApp(device: Device) {
 
     actions: {
       now: device.now,
-      async open() {
-        await core.open();
+      async open({ insist = false } = {}) {
+        await core.open(insist);
         if (core.store.getState().phase === 'ready') chores = doChores();
       },
       ...draftActions(core),

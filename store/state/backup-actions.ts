@@ -5,7 +5,8 @@ import { readBackup, type Backup } from '../formats/backup/read-backup';
 import { backupOf } from '../formats/backup/write-backup';
 import { emptyContents, type Contents } from '../logbook/contents';
 import { blankCover } from '../logbook/cover';
-import { accepted, type Progress } from '../logbook/outcome';
+import { accepted, refused, type Progress } from '../logbook/outcome';
+import { holdsRecords } from '../storage/layout';
 import { rawDump } from '../storage/raw-dump';
 
 export function backupActions(core: Core) {
@@ -46,9 +47,14 @@ export function backupActions(core: Core) {
       const lastExportAt = device.now().toISOString();
       // Both take their turns now, so that no change can fall between the file and the note of it.
       const exported = inTurn(() =>
-        exportFile(core, 'backup', 'json', (progress) => backup(lastExportAt, progress)),
+        exportFile(core, 'backup', 'json', (progress) => backup(lastExportAt, progress)).then(
+          (outcome) =>
+            outcome.ok && store.getState().unreadableKeys.some(holdsRecords)
+              ? refused('partlyExported')
+              : outcome,
+        ),
       );
-      await change(async (book) => {
+      await change<void, string>(async (book) => {
         const outcome = await exported;
         if (outcome.ok)
           await book.writeCover({ ...book.cover(), lastExportAt, unexportedSince: null });

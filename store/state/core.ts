@@ -68,9 +68,9 @@ export function createCore(device: Device) {
     });
   }
 
-  async function open() {
+  async function open(insist: boolean) {
     await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
-    const outcome = await openLogbook(vault, blank, device.now());
+    const outcome = await openLogbook(vault, blank, device.now(), insist);
     if (!outcome.ok) return store.setState({ phase: outcome.refusal });
     opened = outcome.value;
     const draft = await opened.draft().read();
@@ -84,7 +84,8 @@ export function createCore(device: Device) {
     logbook,
     inTurn,
 
-    open: () => inTurn(open).catch(() => store.setState({ phase: 'storageFailed' })),
+    open: (insist: boolean) =>
+      inTurn(() => open(insist)).catch(() => store.setState({ phase: 'storageFailed' })),
 
     write,
 

@@ -21,6 +21,8 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
   const showResults = debounce(() => store.setState(withResults), RESULTS_DELAY_MS);
   const expireUndo = debounce(() => store.setState({ undo: null }), UNDO_MS);
   let writeQueued = false;
+  /** The form is locked while it is being saved, since a later edit would not be in the heat. */
+  let saving = false;
 
   /** Keys pressed during a slow write share the next one. A failure shows when the heat is saved. */
   function keepDraft() {
@@ -37,6 +39,7 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
 
   /** An edit is made to the undo buffer too, so that Undo takes back the Apply and nothing else. */
   function edit(make: (draft: Draft) => Draft) {
+    if (saving) return;
     store.setState(({ draft, undo }) => ({
       draft: make(draft),
       undo: undo && make(undo),
@@ -87,6 +90,7 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
     saveHeat() {
       const { draft, draftEdited } = store.getState();
       const assessment = assess(store.getState());
+      saving = true;
       return change<number, 'invalid' | 'logbookFull'>(async (book) => {
         const saved = store.getState().overview.latest.find(({ id }) => id === draft.id);
         if (saved) return accepted(saved.number);
@@ -106,7 +110,7 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
         await book.writeHeat(number, newHeat(identity, assessment), cover);
         if (draftEdited) keepDraft();
         return accepted(number);
-      });
+      }).finally(() => (saving = false));
     },
   };
 }

@@ -65,7 +65,7 @@ export function historyActions(core: Core) {
       mapping: Mapping,
       progress: Progress,
     ): Promise<ImportPreview> {
-      const { heats, leftOut } = await readHeats(log.table, mapping, async (done) => {
+      const { heats, ...faults } = await readHeats(log.table, mapping, async (done) => {
         await progress(done);
         await device.pause();
       });
@@ -78,7 +78,7 @@ export function historyActions(core: Core) {
       };
       const fresh = await runPaced(mapInSteps(heats, isNew), device.pause);
       const added = heats.filter((_, i) => fresh[i]);
-      return { heats: added, leftOut, alreadyHeld: heats.length - added.length };
+      return { ...faults, heats: added, alreadyHeld: heats.length - added.length };
     },
 
     importHistory: ({ id, name }: OpenLog, heats: Observation[]) =>

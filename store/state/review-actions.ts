@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { LIST_STATUSES, type ListFilter } from './app-state';
+import { LIST_STATUSES, NO_FILTER, type ListFilter } from './app-state';
 import type { Core } from './core';
 import { exportFile } from './files';
 import { heatHeadings, heatLines } from '../formats/csv/write-heats';
@@ -24,6 +24,8 @@ export function reviewActions(core: Core) {
 
     filterList: (changes: Partial<ListFilter>) =>
       store.setState(({ listFilter }) => ({ listFilter: { ...listFilter, ...changes } })),
+
+    clearFilter: () => store.setState({ listFilter: NO_FILTER }),
 
     /** Up to `count` rows that follow `shown`: newest first, but a heat searched by number on top. */
     async readList(filter: ListFilter, shown: Heat[], count: number): Promise<Heat[]> {

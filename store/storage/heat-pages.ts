@@ -61,6 +61,13 @@ export function createHeatPages(vault: Vault, generation: number) {
     );
   }
 
+  /** A new index must not record an unreadable page as empty. */
+  async function canIndex(block: number): Promise<boolean> {
+    const stored = await blocks.read(block);
+    if (stored) return stored !== UNREADABLE;
+    return !(await Promise.all(pagesIn(block).map(pages.read))).includes(UNREADABLE);
+  }
+
   return {
     heatsOn,
     indexOf,
@@ -82,7 +89,7 @@ export function createHeatPages(vault: Vault, generation: number) {
       for (const block of new Set(changed.map(({ number }) => blockOf(pageOf(number))))) {
         const index = await indexOf(block, changed);
         // An unreadable index may come back stale, so its entries stay to mark their pages as changed.
-        if ((await blocks.read(block)) !== UNREADABLE) await blocks.write(block, index);
+        if (await canIndex(block)) await blocks.write(block, index);
         else kept.push(...pagesIn(block).flatMap((page) => entriesOn(page, changed)));
       }
       return kept;

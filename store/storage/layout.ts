@@ -31,3 +31,7 @@ export function describeKey(key: string) {
   const from = firstNumberOn(Number(name));
   return { part: 'heats', from, to: from + PAGE_HEATS - 1 } as const;
 }
+
+/** Whether an export is the poorer for lacking this key. */
+export const holdsRecords = (key: string): boolean =>
+  ['heats', 'past', 'notes'].includes(parseKey(key).section);

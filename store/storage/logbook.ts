@@ -11,7 +11,7 @@ import { NotStored, type Vault } from './vault';
 import type { Contents } from '../logbook/contents';
 import type { Cover } from '../logbook/cover';
 import { STANDINGS, type Heat, type Standing } from '../logbook/heat';
-import { accepted, type Progress } from '../logbook/outcome';
+import { accepted, refused, type Progress } from '../logbook/outcome';
 
 const sectionsOf = (vault: Vault, generation: number) => ({
   pages: createHeatPages(vault, generation),
@@ -109,10 +109,15 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
 
 export type Logbook = ReturnType<typeof createLogbook>;
 
-/** Opening writes nothing. `blank` is the cover for a device that has none. */
-export async function openLogbook(vault: Vault, blank: Cover, now: Date) {
+/**
+ * Opening writes nothing. `blank` is the cover for a device that has none. A rebuilt root loses the
+ * settings for good, so one that merely does not answer is given up only if the user insists.
+ */
+export async function openLogbook(vault: Vault, blank: Cover, now: Date, insist: boolean) {
   const roots = await readRoots(vault);
   if (!roots.ok) return roots;
   const { newest, ...copies } = roots.value;
+  const silent = (await Promise.all(copies.retiredKeys.map(vault.answers))).includes(false);
+  if (!newest && silent && !insist) return refused('rootSilent');
   return accepted(createLogbook(vault, newest ?? (await recoverRoot(vault, blank, now)), copies));
 }

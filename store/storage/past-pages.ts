@@ -19,7 +19,7 @@ export function pastPages(vault: Vault, generation: number) {
   const keyOf = (id: string, page: number) => `${sectionKey(generation, 'past')}/${id}/${page}`;
 
   async function read(id: string, page: number): Promise<Observation[]> {
-    const stored = await vault.read(keyOf(id, page), pageSchema);
+    const stored = await vault.read(keyOf(id, page), pageSchema, async () => true);
     return stored === UNREADABLE ? [] : (stored ?? []);
   }
 

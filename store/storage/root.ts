@@ -61,7 +61,8 @@ export async function readRoots(vault: Vault) {
   if (keys.length < COPIES) return refused('storageFailed');
 
   const roots = slots.map(({ copy }) => copy).filter((copy) => typeof copy === 'object');
-  const newest = maxBy(roots, 'sequence');
+  // Of equals, a later slot has stood in for an earlier one, and so was written last.
+  const newest = maxBy(roots.reverse(), 'sequence');
   return accepted({
     newest,
     keys,

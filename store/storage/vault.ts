@@ -32,10 +32,17 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
   return {
     keys: store.keys,
 
+    /** False while storage itself turns the read down, which unlike damage may pass. */
+    answers: (key: string) =>
+      store.load(key).then(
+        () => true,
+        () => false,
+      ),
+
     /** Undefined if there is no such key, unless `mustExist` then says that there has to be. */
     async read<Value>(key: string, schema: z.ZodType<Value>, mustExist?: () => Promise<boolean>) {
       try {
-        const text = await store.load(key);
+        const text = await store.load(key).catch(() => store.load(key));
         if (text === null && (await mustExist?.())) throw new Error('Missing');
         const value = text === null ? undefined : schema.parse(JSON.parse(text));
         mark(key, false);

@@ -79,6 +79,19 @@ test('a row is left out with its line, its cell and the cause', async () => {
   ]);
 });
 
+test('a row with a cell too many or too few is left out, not shifted', async () => {
+  const { heats, misaligned } = await read(
+    [CLEAN, ...ROWS, ROWS[0].replace('28', '28,5'), ROWS[0].slice(0, 45)].join('\n'),
+  );
+  expect([heats.length, misaligned]).toEqual([4, [6, 7]]);
+});
+
+test('a mass per tonne is not taken for a mass', async () => {
+  expect(await read(CLEAN.replace('lime', 'Lime (kg/t)').replace('scrap', 'Scrap (%)'))).toEqual({
+    unmapped: ['scrap', 'lime'],
+  });
+});
+
 test('a number that the file cannot settle is not guessed', async () => {
   const { leftOut } = await read(EUROPEAN.replace('131,5', '131.5').replace('7400', '7.400'));
   expect(leftOut).toMatchObject([{ cell: '7.400', cause: 'ambiguous' }]);
@@ -107,6 +120,7 @@ test.each([
   ['tooManyRows', `c,t${'\n1,2'.repeat(100_001)}`],
   ['noTable', ''],
   ['noTable', HEADINGS],
+  ['openQuote', CLEAN.replace(/Ст3|X 1/g, '"')],
   ['openQuote', CLEAN.replace('Ст3', '"Ст3')],
 ])('refused as %s', async (cause, content) => {
   expect(await read(content)).toMatchObject({ cause });

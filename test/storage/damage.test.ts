@@ -66,10 +66,35 @@ test.each(['1/heats/1', '1/index/0', 'root/0'])(
   },
 );
 
-test('a page that has vanished is reported', async () => {
+test.each(['1/heats/0', '1/past/'])(
+  'a page that has vanished from %s is reported, and the export called partial',
+  async (prefix) => {
+    const key = [...stored.keys()].find((each) => each.startsWith(prefix));
+    const app = await startApp(faultyStore([...stored].filter(([each]) => each !== key)));
+    const { cover, unreadableKeys } = app.state();
+    expect(unreadableKeys).toEqual([key]);
+    expect(await app.exportBackup()).toEqual({ ok: false, refusal: 'partlyExported' });
+    expect(app.state().cover.lastExportAt).toBe(cover.lastExportAt);
+  },
+);
+
+test('roots that do not answer are given up only if the user insists', async () => {
   const storage = faultyStore(stored);
-  storage.data.delete('1/heats/0');
-  expect((await startApp(storage)).state().unreadableKeys).toEqual(['1/heats/0']);
+  storage.failingReads.add('root/0').add('root/1');
+  const app = await startApp(storage);
+  expect([app.state().phase, storage.writes]).toEqual(['rootSilent', 0]);
+  await app.open({ insist: true });
+  expect(app.state().overview.heats).toBe(70);
+});
+
+test('a lost index is not rebuilt without a page that cannot be read just now', async () => {
+  const storage = faultyStore(stored);
+  storage.data.delete('1/index/0');
+  storage.failingReads.add('1/heats/0');
+  const app = await startApp(storage);
+  await app.addHeat(0, 5);
+  await app.settled();
+  expect(await (await app.restart()).allHeats()).toHaveLength(71);
 });
 
 test('the raw export holds the damaged text, and Delete all data clears it', async () => {

@@ -30,12 +30,14 @@ export function loggedLimit(field: ObservedField, hmMass?: number): Range {
   return limitOf(isSmallAddition(field) ? 'scrap' : field, hmMass);
 }
 
-/** Matches columns by name. A field that two columns could be is left for the user to choose. */
+/** Matches columns by name. One of two alike, or a mass in kg/t or %, is left for the user. */
 export function matchColumns(headings: string[]): Mapping {
   const named = headings.map(fieldNamed);
   return byField(LOG_FIELDS, (field): FieldSource => {
     const column = named.indexOf(field);
-    if (column < 0 || column !== named.lastIndexOf(field)) {
+    const ratio =
+      isMass(field) && /%|\/\s*(t|τ)/i.test(headings[column]?.replace(/^[^([]*/, '') ?? '');
+    if (column < 0 || column !== named.lastIndexOf(field) || ratio) {
       const unused = column < 0 && SELDOM_CHARGED.includes(field);
       return { column: null, unit: 't', value: unused ? '0' : '' };
     }

@@ -1,4 +1,5 @@
 import type { Observation } from '../../learning/observation';
+import { median } from '../../learning/statistics';
 import type { Progress } from '../../logbook/outcome';
 import { GRADE_NAME_LENGTH, OBSERVED_FIELDS, type ObservedField } from '../../logbook/past-heat';
 import { within, type Range } from '../../model/limits';
@@ -20,19 +21,33 @@ export interface LeftOut {
 export interface LogReading {
   heats: Observation[];
   leftOut: LeftOut[];
+  /** Rows whose cells do not line up with the headings, so that none of them can be trusted. */
+  misaligned: number[];
 }
 
-/** Rows, spread over the file, that are searched for its decimal mark. */
-const MARK_SAMPLE = 200;
+/** Rows, spread over the file, that tell its decimal mark and its usual number of cells. */
+const SAMPLE_ROWS = 200;
 
 const ROWS_PER_STEP = 50;
 
 const onlyOne = (marks: Mark[]) => (new Set(marks).size === 1 ? marks[0] : undefined);
 
+const sampleOf = (rows: Row[]) =>
+  rows.filter((_, i) => i % Math.ceil(rows.length / SAMPLE_ROWS) === 0);
+
+/** An unquoted "0,045" between commas makes a cell too many, and a row that is cut off too few. */
+function alignmentTest({ headings, rows }: Table, mapping: Mapping) {
+  const usual = median(sampleOf(rows).map(({ cells }) => cells.length));
+  const needed = 1 + Math.max(...OBSERVED_FIELDS.map((field) => mapping[field].column ?? -1));
+  return ({ cells }: Row) =>
+    cells.length >= needed &&
+    cells.length <= Math.max(usual, headings.length) &&
+    cells.slice(headings.length).every((cell) => cell.trim() === '');
+}
+
 /** For each field, a function from a row to its value. */
 function readersFor({ rows }: Table, mapping: Mapping) {
-  const stride = Math.ceil(rows.length / MARK_SAMPLE);
-  const sample = rows.filter((_, i) => i % stride === 0);
+  const sample = sampleOf(rows);
   const cellOf = (field: ObservedField, { cells }: Row) => cells[mapping[field].column ?? -1] ?? '';
   const marks = OBSERVED_FIELDS.map((field) =>
     sample.flatMap((row) => markShownBy(cellOf(field, row)) ?? []),
@@ -62,9 +77,11 @@ export async function readHeats(
   progress: Progress,
 ): Promise<LogReading> {
   const readers = readersFor(table, mapping);
-  const reading: LogReading = { heats: [], leftOut: [] };
+  const reading: LogReading = { heats: [], leftOut: [], misaligned: [] };
+  const linesUp = alignmentTest(table, mapping);
 
   function read(row: Row) {
+    if (!linesUp(row)) return void reading.misaligned.push(row.row);
     const grade = (row.cells[mapping.grade.column ?? -1] ?? '').trim().slice(0, GRADE_NAME_LENGTH);
     const heat = { grade } as Observation;
     for (const { field, valueOf, cellIn } of readers) {

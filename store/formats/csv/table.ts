@@ -61,7 +61,11 @@ function findHeadings(top: string) {
   return maxBy(candidates, ({ cells }) => headingScore(cells.slice(0, TABLE_LIMIT.columns)));
 }
 
-function parseRows(text: string, delimiter: string, after: number, progress: Progress) {
+function parseRows(
+  text: string,
+  { delimiter, row: after, cells: headings }: Row & { delimiter: string },
+  progress: Progress,
+) {
   return new Promise<Outcome<Row[], TableRefusal>>((resolve, reject) => {
     const rows: Row[] = [];
     let row = 0;
@@ -71,13 +75,14 @@ function parseRows(text: string, delimiter: string, after: number, progress: Pro
       chunkSize: CHUNK_CHARACTERS,
       chunk({ data, errors, meta }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
-        // A stray quote swallows the rows after it, and they would go missing without a word.
-        const swallowing = errors.find(({ row: at = 0 }) => data[at]?.join('').includes('\n'));
-        if (swallowing) {
-          return resolve(refused({ cause: 'openQuote', row: row + 1 + (swallowing.row ?? 0) }));
-        }
-        for (const cells of data) {
+        const badlyQuoted = new Set(errors.map((error) => error.row));
+        for (const [i, cells] of data.entries()) {
           row += 1;
+          // A stray quote swallows the rows after it, and they would go missing without a word.
+          const swallows = (cell: string) =>
+            cell.includes('\n') &&
+            (badlyQuoted.has(i) || cell.split(delimiter).length >= headings.length);
+          if (cells.some(swallows)) return resolve(refused({ cause: 'openQuote', row }));
           if (row > after && cells.some((cell) => cell.trim() !== '')) rows.push({ row, cells });
         }
         if (rows.length > TABLE_LIMIT.rows) return resolve(refused({ cause: 'tooManyRows' }));
@@ -104,9 +109,7 @@ export async function readTable(
   if (!top) return refused({ cause: 'noTable' });
   if (top.cells.length > TABLE_LIMIT.columns) return refused({ cause: 'tooManyColumns' });
 
-  const rows = await parseRows(text, top.delimiter, top.row, (done) =>
-    progress((1 + 3 * done) / 4),
-  );
+  const rows = await parseRows(text, top, (done) => progress((1 + 3 * done) / 4));
   if (!rows.ok) return rows;
   if (rows.value.length === 0) return refused({ cause: 'noTable' });
   return accepted({ headings: top.cells.map((cell) => cell.trim()), rows: rows.value });

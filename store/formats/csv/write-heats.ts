@@ -36,7 +36,7 @@ const errorOf = (heat: Heat) => (isMeasured(heat) ? predictionError(heat) : unde
 
 const COLUMNS: Column[] = [
   [{ en: 'Heat', el: 'Χύτευση' }, (heat) => heat.number],
-  [{ en: 'Plant number', el: 'Αριθμός εργοστασίου' }, (heat) => heat.plantNumber],
+  [{ en: 'Plant number', el: 'Αρ. χύτευσης εργοστασίου' }, (heat) => heat.plantNumber],
   [{ en: 'Time', el: 'Ώρα' }, (heat) => dayjs(heat.createdAt).format('YYYY-MM-DD HH:mm')],
   [COLUMN_NAMES.grade, (heat) => heat.gradeCode],
   [{ en: 'Status', el: 'Κατάσταση' }, (heat) => WORDS[standingOf(heat)]],

@@ -1,0 +1,38 @@
+// The fixtures are frozen: each is what one released format version wrote. Never regenerate them.
+
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { startApp } from '../support/app';
+import { faultyStore } from '../support/faulty-store';
+
+const FIXTURES = join(__dirname, '../fixtures');
+
+describe.each(readdirSync(FIXTURES))('%s', (version) => {
+  const [storage, backup] = ['storage.json', 'backup.json'].map((name) =>
+    readFileSync(join(FIXTURES, version, name), 'utf8'),
+  );
+  const { schemaVersion, exportedAt, lastExportAt, unexportedSince, modelState, ...records } =
+    JSON.parse(backup);
+
+  async function expectWhole(app) {
+    expect(JSON.parse(await app.exported())).toMatchObject(records);
+    expect(app.state()).toMatchObject({
+      unreadableKeys: [],
+      overview: { heats: 4, waiting: 1, memory: { heatIds: modelState.memoryHeatIds } },
+    });
+    expect(await app.addHeat(0, 0)).toBe(6);
+  }
+
+  test('its storage opens whole, with the draft and a change that was still in the journal', async () => {
+    const app = await startApp(faultyStore(Object.entries(JSON.parse(storage))));
+    expect(app.state().draft.text.hmMass).toBe('131,');
+    await expectWhole(app);
+  });
+
+  test('its backup imports whole', async () => {
+    const app = await startApp();
+    await app.restoreFrom(backup);
+    await expectWhole(app);
+  });
+});
