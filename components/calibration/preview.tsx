@@ -14,10 +14,16 @@ import { Table } from '../ui/table';
 const SHOWN = { heats: 5, rowNumbers: 8, characters: 20 };
 const COLUMNS = ['hmMass', 'o2Volume', 'c', 't'] as const;
 
-export function Preview({ heats, leftOut, alreadyHeld }: ImportPreview) {
+export function Preview({ heats, leftOut, misaligned, alreadyHeld }: ImportPreview) {
   const words = useWords();
   const { t, f } = words;
   const faults = Object.entries(groupBy(leftOut, ({ field, cause }) => field + cause));
+  const where = (rows: number[]) =>
+    t('history.rows', {
+      count: rows.length,
+      rows:
+        rows.slice(0, SHOWN.rowNumbers).join(', ') + (rows.length > SHOWN.rowNumbers ? ' …' : ''),
+    });
   return (
     <>
       <Row wrap spread gap="l">
@@ -37,7 +43,7 @@ export function Preview({ heats, leftOut, alreadyHeld }: ImportPreview) {
           size="figure"
           testID="preview-left-out"
           label={t('history.leftOut')}
-          value={f.number(leftOut.length)}
+          value={f.number(leftOut.length + misaligned.length)}
         />
       </Row>
       {heats.length > 0 && (
@@ -52,26 +58,23 @@ export function Preview({ heats, leftOut, alreadyHeld }: ImportPreview) {
           }))}
         />
       )}
+      {misaligned.length > 0 && (
+        <Notice tone="warning" text={`${t('history.misaligned')} ${where(misaligned)}`} />
+      )}
       {faults.map(([key, rows]) => {
         const [{ field, cause, cell, range }] = rows;
-        const numbers = rows
-          .slice(0, SHOWN.rowNumbers)
-          .map(({ row }) => row)
-          .join(', ');
+
         const why = t(`history.cause.${cause}`, {
           cell: cell.slice(0, SHOWN.characters),
           range: allowedText(words, field, range),
         });
-        const where = t('history.rows', {
-          count: rows.length,
-          rows: rows.length > SHOWN.rowNumbers ? `${numbers} …` : numbers,
-        });
+
         return (
           <Notice
             key={key}
             tone="warning"
             title={logFieldName(words, field)}
-            text={`${why} ${where}`}
+            text={`${why} ${where(rows.map(({ row }) => row))}`}
           />
         );
       })}

@@ -9,7 +9,6 @@ import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 import { Disclosure } from '../ui/disclosure';
 import { Hint } from '../ui/hint';
-import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Column, Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
@@ -46,11 +45,7 @@ export const AsBlownFields = memo(function AsBlownFields({ heat, onEdit, ...form
   );
   return (
     <Panel title={t('measure.asBlown')}>
-      {heat.blowLog.length > 0 ? (
-        <Notice text={t('measure.afterReading')} />
-      ) : (
-        <Hint>{t('measure.asBlownText')}</Hint>
-      )}
+      <Hint>{t('measure.asBlownText')}</Hint>
       <Column gap="none">
         {fields(['o2Volume', ...MAIN_ADDITIONS])}
         <Disclosure

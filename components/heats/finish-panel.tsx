@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
-
 import { sampleToFinish } from '@/store/logbook/blow-log';
 import type { Heat } from '@/store/logbook/heat';
 import { isClosed } from '@/store/logbook/measurement';
 import { useActions } from '@/store/state/hooks';
 
 import { FinishAdvice } from './finish-advice';
+import { openForm } from './heat-form';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Panel } from '../ui/panel';
@@ -24,7 +23,7 @@ export function FinishPanel({ heat }: { heat: Heat }) {
           testID="log-reblow"
           kind="tinted"
           label={t('finish.logReblow')}
-          onPress={() => router.navigate(`/heats/${heat.number}/reblow`)}
+          onPress={() => openForm(heat, 'reblow')}
         />
       </Row>
     </Panel>

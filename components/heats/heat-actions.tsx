@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { Heat } from '@/store/logbook/heat';
 import { isClosed } from '@/store/logbook/measurement';
+import { inWindow } from '@/store/model/window';
 import { useActions } from '@/store/state/hooks';
 
+import { openForm } from './heat-form';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
@@ -15,8 +16,8 @@ import { Grid } from '../ui/stack';
 export function HeatActions({ heat }: { heat: Heat }) {
   const { t } = useWords();
   const { now } = useActions();
-  const open = (form: 'measure' | 'reading') => () =>
-    router.navigate(`/heats/${heat.number}/${form}`);
+  const open = (form: 'measure' | 'reading') => () => openForm(heat, form);
+  const done = heat.measurement && inWindow(heat.gradeCode, heat.measurement);
   if (isClosed(heat, now())) return <Hint>{t('measure.closed')}</Hint>;
   return (
     <Grid cell={220} gap="s">
@@ -36,12 +37,14 @@ export function HeatActions({ heat }: { heat: Heat }) {
           onPress={open('measure')}
         />
       )}
-      <Button
-        testID="enter-reading"
-        icon={Wind}
-        label={t('finish.reading')}
-        onPress={open('reading')}
-      />
+      {!done && (
+        <Button
+          testID="enter-reading"
+          icon={Wind}
+          label={t('finish.reading')}
+          onPress={open('reading')}
+        />
+      )}
     </Grid>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,6 +44,12 @@ export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps)
   );
 }
 
+/** Pins the heat in the list's route first, so that it is still shown once it has left the filter. */
+export function openForm({ number }: Heat, form: 'measure' | 'reading' | 'reblow') {
+  router.setParams({ number });
+  requestAnimationFrame(() => router.navigate(`/heats/${number}/${form}`));
+}
+
 export function leaveForm(heat: Heat, confirmation: string) {
   confirmDone(confirmation);
   goBack(`/heats/${heat.number}`);
@@ -50,7 +57,7 @@ export function leaveForm(heat: Heat, confirmation: string) {
 
 /** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */
 export function HeatFormLayout({ save, children }: { save: ReactNode; children: ReactNode }) {
-  const { tablet } = useLayout();
+  const { tablet, short } = useLayout();
   if (!tablet) {
     return (
       <>
@@ -64,8 +71,8 @@ export function HeatFormLayout({ save, children }: { save: ReactNode; children: 
     <Row grow gap="none" align="stretch">
       <Scroller>{children}</Scroller>
       <View style={styles.side}>
-        <Scroller style={styles.sideContent}>
-          <Keypad />
+        <Scroller style={[styles.sideContent, !short && styles.apart]}>
+          <Keypad docked={short} />
           {save}
         </Scroller>
       </View>
@@ -75,5 +82,6 @@ export function HeatFormLayout({ save, children }: { save: ReactNode; children: 
 
 const styles = StyleSheet.create({
   side: { width: '32%' },
-  sideContent: { paddingLeft: 0, gap: space.xl },
+  sideContent: { paddingLeft: 0 },
+  apart: { gap: space.xl },
 });

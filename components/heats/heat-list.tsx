@@ -3,7 +3,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useLayoutEffect, useRef } from 'react';
 
 import type { Heat } from '@/store/logbook/heat';
-import { NO_FILTER } from '@/store/state/app-state';
 import { useActions } from '@/store/state/hooks';
 
 import { scrolledTo, type useHeatList } from './use-heat-list';
@@ -28,7 +27,7 @@ interface Props extends ReturnType<typeof useHeatList> {
 
 export function HeatList({ listed, readMore, selected, onOpen }: Props) {
   const { t } = useWords();
-  const { filterList } = useActions();
+  const { clearFilter } = useActions();
   const list = useRef<FlashListRef<Heat>>(null);
   const filter = listed?.filter;
   useLayoutEffect(() => {
@@ -41,11 +40,7 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
     return (
       <Scroller>
         <EmptyState icon={SearchX} title={t('list.noMatch')} text={t('list.noMatchText')}>
-          <Button
-            testID="clear-filters"
-            label={t('list.clear')}
-            onPress={() => filterList(NO_FILTER)}
-          />
+          <Button testID="clear-filters" label={t('list.clear')} onPress={clearFilter} />
         </EmptyState>
       </Scroller>
     );

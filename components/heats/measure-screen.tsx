@@ -88,6 +88,9 @@ function MeasureForm(props: { heat: Heat }) {
 
   return (
     <HeatFormLayout save={button}>
+      {heat.blowLog.length > 0 && !heat.measurement && (
+        <Notice tone="warning" text={t('measure.afterReading')} />
+      )}
       <SampleFields heat={heat} form={form} reading={reading} onEdit={edit} />
       {heat.measurement && (
         <Notice

@@ -45,6 +45,10 @@ function SampleValue({ quantity, heat, form, reading, onEdit }: Props & { quanti
           autoFocus={quantity === first}
           value={form[quantity]}
           problem={problem}
+          hint={
+            heat.measurement &&
+            t('measure.was', { amount: f.amount(quantity, heat.measurement[quantity]) })
+          }
           onChange={(text) => onEdit({ [quantity]: text })}
         />
       </Column>

@@ -36,6 +36,7 @@ export const en = {
   refusal: {
     notSaved: 'Not saved — retry',
     notExported: 'Not exported — retry',
+    partlyExported: 'Exported without the unreadable part — retry',
     invalid: 'Check the marked fields',
     logbookFull: 'The logbook is full: export it, then delete all data',
     historyFull: 'No room: remove an earlier import',
@@ -352,8 +353,9 @@ export const en = {
     asBlown: 'As blown',
     asBlownText: 'Change these only if the blow left the plan.',
     afterReading:
-      'This heat has a reading or a reblow. Enter all the oxygen and ore that went in before this sample.',
+      'This heat has a reading or a reblow. Under “As blown”, enter all the oxygen and ore that went in before this sample.',
     asPlanned: 'as planned',
+    was: 'saved: {{amount}}',
     planned: 'planned {{amount}}',
     save: 'Save measurement',
     saveHalf: 'Save, complete later',
@@ -554,6 +556,7 @@ export const en = {
     new: 'New',
     held: 'Already held',
     leftOut: 'Left out',
+    misaligned: 'Too many or too few cells. A decimal comma between commas needs quotes.',
     cause: {
       empty: 'The cell is empty.',
       notANumber: '“{{cell}}” is not a number.',
@@ -581,6 +584,7 @@ export const en = {
   settings: {
     atOnce: 'Changes apply at once',
     plant: 'Converter',
+    stillInUse: 'Still in use: {{value}}',
     alphaText: 'A higher α follows the last heat more closely. A lower one is steadier.',
     language: 'Language',
     shifts: 'Shift start times',
@@ -653,6 +657,11 @@ export const en = {
     storageFailed: {
       title: 'Storage could not be read',
       text: 'Nothing has been changed. Try again, or restart the device. A browser must be allowed to store data for this site.',
+    },
+    rootSilent: {
+      title: 'The settings could not be read',
+      text: 'Nothing has been changed, and the fault may pass: try again, or restart the device. If it stays, you can carry on with your heats, default settings and no calibration.',
+      insist: 'Carry on with default settings',
     },
     crash: {
       title: 'This screen has failed',

@@ -20,6 +20,7 @@ function SettingField({ setting }: { setting: NumberSetting }) {
   const [edit, setEdit] = useState<{ text: string; before: number } | null>(null);
   const autosave = useAutosave((value: number) => changeSettings({ [setting]: value }));
   const range = SETTING_LIMITS[setting];
+  const problem = edit && numberProblem(edit.text, range);
 
   /** 6000 passes through a valid 600 as it is typed, so an invalid text puts the old value back. */
   function type(text: string) {
@@ -36,9 +37,15 @@ function SettingField({ setting }: { setting: NumberSetting }) {
         inputMode="decimal"
         value={edit?.text ?? words.f.number(stored)}
         hint={allowedText(words, setting, range)}
-        problem={edit && numberProblem(edit.text, range)}
+        problem={problem}
         onChange={type}
+        onLeave={() => edit && !problem && setEdit({ ...edit, before: parseNumber(edit.text) })}
       />
+      {problem && (
+        <Hint>
+          {words.t('settings.stillInUse', { value: words.f.amount(setting, edit.before) })}
+        </Hint>
+      )}
       <RetryButton {...autosave} />
     </>
   );

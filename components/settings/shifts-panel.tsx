@@ -7,6 +7,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { useWords } from '../i18n/use-words';
 import { RetryButton, useAutosave } from '../shared/autosave';
 import { Field } from '../ui/field';
+import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
@@ -14,12 +15,12 @@ import { useLayout } from '../ui/use-layout';
 export function ShiftsPanel() {
   const { t } = useWords();
   const { wide } = useLayout();
-  const [before] = useState(useApp((state) => state.cover.settings.shiftStarts));
+  const [before, setBefore] = useState(useApp((state) => state.cover.settings.shiftStarts));
   const [texts, setTexts] = useState(
     Array.from({ length: MOST_SHIFTS }, (_, i) => before[i] ?? ''),
   );
   const autosave = useAutosave(useActions().changeSettings);
-  const { problems } = readShiftStarts(texts);
+  const { starts, problems } = readShiftStarts(texts);
 
   function type(position: number, text: string) {
     const typed = texts.map((each, i) => (i === position ? text : each));
@@ -41,9 +42,11 @@ export function ShiftsPanel() {
             value={text}
             error={problems[i] && t(`settings.shiftProblem.${problems[i]}`)}
             onChange={(typed) => type(i, typed)}
+            onLeave={() => starts && setBefore(starts)}
           />
         ))}
       </Columns>
+      {!starts && <Hint>{t('settings.stillInUse', { value: before.join(', ') })}</Hint>}
       <RetryButton {...autosave} />
     </Panel>
   );

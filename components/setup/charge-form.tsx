@@ -7,7 +7,6 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { DraftField } from './draft-field';
 import { useWords } from '../i18n/use-words';
 import { Disclosure } from '../ui/disclosure';
-
 import { Column, Columns, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';

@@ -60,7 +60,7 @@ export function Gauges() {
           {...(history && secondOpinion('t', history.rangeT))}
         />
       </Grid>
-      {opinion && (
+      {opinion && !advice?.oddBlow && (
         <Text variant="small" tone="muted" testID="second-opinion">
           {t(history ? 'results.historyMeans' : 'results.unlike')}
         </Text>

@@ -7,6 +7,7 @@ import { GradePicker, ModeSwitch, PlantNumberField } from './heat-choices';
 import { Results } from './results';
 import { SaveHeat } from './save-heat';
 import { SuggestionCards } from './suggestion-cards';
+import { useFocusState } from '../ui/form-focus';
 import { Keypad, KeypadDock } from '../ui/keypad';
 import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
@@ -84,7 +85,10 @@ export function WideLayout() {
   );
 }
 
+/** On a phone that lies on its side, the keypad takes the place of the results while typing. */
 export function TabletLayout() {
+  const { short } = useLayout();
+  const typing = useFocusState((state) => state.keypad);
   return (
     <Row grow gap="m" align="stretch" style={styles.columns}>
       <Panel flush grow>
@@ -92,9 +96,16 @@ export function TabletLayout() {
           <StackedForm />
           <DraftLog />
         </Scroller>
-        <KeypadDock />
+        {!short && <KeypadDock />}
       </Panel>
-      <ResultsPanel />
+      {short && typing ? (
+        <Panel flush grow>
+          <AnswerStrip />
+          <KeypadDock />
+        </Panel>
+      ) : (
+        <ResultsPanel />
+      )}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
 
 import { round } from '@/store/model/precision';
 import type { Change } from '@/store/model/suggestions';
@@ -68,28 +69,30 @@ function Card({ kind }: { kind: 'lime' | 'coolant' }) {
 }
 
 /** Offered whenever lime's cooling makes the two together differ from the one card. */
-function ApplyAll() {
+function ApplyAll({ undo }: { undo: ReactNode }) {
   const styles = useStyles();
   const { t, f } = useWords();
-  const { cramped } = useLayout();
+  const { roomy } = useLayout();
   const { apply } = useActions();
   const { lime, coolant, all } = useAssessment()?.advice.suggestions ?? {};
-  if (!all || !lime || (!coolant && all.changes.length === 1)) return null;
+  if (!all || !lime || (!coolant && all.changes.length === 1)) return undo;
   const changes = all.changes.map(
     ({ field, from, to }) =>
       `${f.change(field, to - from)}\u00A0${t(`suggestion.material.${field}`)}`,
   );
   return (
     <>
-      <Text variant="small" tone="muted" style={cramped ? styles.ownLine : styles.together}>
-        {`${changes.join(', ')} →\u00A0${f.amount('t', all.after.predT)}`}
-      </Text>
       <Button
         testID="apply-all"
         kind="tinted"
         label={t('suggestion.applyAll')}
         onPress={() => apply('all')}
       />
+      {!roomy && undo}
+      <Text variant="small" tone="muted" style={roomy ? styles.together : styles.ownLine}>
+        {`${changes.join(', ')} →\u00A0${f.amount('t', all.after.predT)}`}
+      </Text>
+      {roomy && undo}
     </>
   );
 }
@@ -108,12 +111,23 @@ export function SuggestionCards() {
       <Steady>
         <Card kind="coolant" />
       </Steady>
-      <Row wrap style={styles.foot}>
-        {canUndo && (
-          <Button testID="undo" icon={Undo2} label={t('suggestion.undo')} onPress={undoApply} />
-        )}
-        <ApplyAll />
-      </Row>
+      <Steady>
+        <Row wrap gap="xs" style={styles.foot}>
+          <ApplyAll
+            undo={
+              canUndo && (
+                <Button
+                  testID="undo"
+                  icon={Undo2}
+                  label={t('suggestion.undo')}
+                  onPress={undoApply}
+                  style={styles.undo}
+                />
+              )
+            }
+          />
+        </Row>
+      </Steady>
     </Fading>
   );
 }
@@ -132,6 +146,8 @@ const useStyles = themed((colours) => ({
   open: { backgroundColor: colours.raised },
   empty: { borderStyle: 'dashed' },
   ownLine: { width: '100%' },
-  together: { flex: 1, minWidth: 110 },
-  foot: { minHeight: TOUCH },
+  together: { flex: 1, paddingHorizontal: space.xs },
+  // From the right, so that Apply all keeps its place as Undo comes and goes.
+  foot: { minHeight: TOUCH, flexDirection: 'row-reverse' },
+  undo: { marginRight: 'auto' },
 }));

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/store/state/hooks';
 
@@ -10,6 +10,9 @@ import type { IconShape } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
 import { Grid } from '../ui/stack';
 import { Text } from '../ui/text';
+
+/** The button may slide in under the finger, so it waits out the second half of a double tap. */
+const DOUBLE_TAP_MS = 600;
 
 interface Question extends Task<unknown> {
   title: string;
@@ -34,6 +37,11 @@ export function ConfirmSheet({
 }: Question & { onClose: () => void }) {
   const { t } = useWords();
   const working = useApp((state) => state.progress !== null);
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Sheet title={title} onClose={() => !working && onClose()}>
       <Text>{text}</Text>
@@ -45,6 +53,7 @@ export function ConfirmSheet({
           testID="confirm"
           kind={harmless ? 'primary' : 'danger'}
           once
+          disabled={!armed}
           icon={icon}
           label={confirm}
           action={action}

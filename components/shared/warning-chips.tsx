@@ -17,6 +17,9 @@ import { Touchable } from '../ui/touchable';
 
 export const warningTone = (warning: Warning) => (warning === 'overload' ? 'danger' : 'warning');
 
+/** More chips than this show their names alone, so that all stay in view. */
+const MOST_EXPLAINED = 5;
+
 interface Props {
   warnings: Warning[];
   plan: HeatPlan;
@@ -55,7 +58,9 @@ export function WarningChips({ warnings, plan, plant }: Props) {
               <Text variant="label" tone={tone}>
                 {t(`warning.${warning}.name`)}
               </Text>
-              <Text variant="small">{t(`warning.${warning}.short`, figures)}</Text>
+              {warnings.length <= MOST_EXPLAINED && (
+                <Text variant="small">{t(`warning.${warning}.short`, figures)}</Text>
+              )}
             </Column>
           </Touchable>
         );

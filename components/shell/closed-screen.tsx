@@ -7,6 +7,7 @@ import { useActions } from '@/store/state/hooks';
 import { RescuePanel } from './rescue-panel';
 import { TroubleScreen } from './trouble-screen';
 import { useWords } from '../i18n/use-words';
+import { Button } from '../ui/button';
 
 /** Shown while the logbook cannot be opened. Nothing is written meanwhile. */
 export function ClosedScreen({
@@ -25,6 +26,9 @@ export function ClosedScreen({
       way={{ label: t('common.tryAgain'), onPress: open }}
     >
       <RescuePanel />
+      {reason === 'rootSilent' && (
+        <Button label={t('recovery.rootSilent.insist')} onPress={() => open({ insist: true })} />
+      )}
     </TroubleScreen>
   );
 }

@@ -9,6 +9,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useActions } from '@/store/state/hooks';
+
 import { useWords } from '../i18n/use-words';
 import { VesselMark } from '../shared/vessel-mark';
 import { Icon } from '../ui/icon';
@@ -29,8 +31,8 @@ export const DESTINATIONS = [
 
 /** Start stays at the bottom of the stack, so Back always ends there. */
 function go(from: string, to: (typeof DESTINATIONS)[number]['href']) {
-  if (from === to) return;
-  if (from === '/') router.navigate(to);
+  if (from === to) router.setParams({ number: undefined, at: undefined });
+  else if (from === '/') router.navigate(to);
   else router.dismissTo(to);
 }
 
@@ -43,6 +45,7 @@ export const NavigationBar = memo(function NavigationBar({
 }) {
   const styles = useStyles();
   const { t } = useWords();
+  const { clearFilter } = useActions();
   const section =
     DESTINATIONS.find(({ href }) => href !== '/' && pathname.startsWith(href)) ?? DESTINATIONS[0];
   const current = rail || section.tab ? section.name : 'settings';
@@ -55,7 +58,10 @@ export const NavigationBar = memo(function NavigationBar({
         testID={`nav-${name}`}
         aria-current={name === current && 'page'}
         accessibilityState={{ selected: name === current }}
-        onPress={() => go(pathname, href)}
+        onPress={() => {
+          if (name === 'heats') clearFilter();
+          go(pathname, href);
+        }}
         style={[rail ? styles.railItem : styles.tab, name === current && styles.current]}
       >
         <Icon shape={icon} tone={tone} size={24} />

@@ -25,7 +25,7 @@ export function ReportView({ report }: { report: ShiftReport }) {
           <Panel key={id} title={title} fill>
             <Table
               testID={`shift-${id}`}
-              nameWidth={id === 'bias' ? 0.7 : 2.4}
+              nameWidth={id === 'bias' ? 0.9 : 2.4}
               rows={rows.map((cells) => ({ cells }))}
             />
           </Panel>

@@ -26,9 +26,11 @@ export function ShiftChooser({
   const { now } = useActions();
   const { textScale } = useLayout();
   const starts = useApp((state) => state.cover.settings.shiftStarts);
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typed, setTyped] = useState<{ text: string; problem?: 'notADate' | 'inFuture' } | null>(
+    null,
+  );
   const current = shift.end > now().getTime();
-  const error = typed !== null && !parseDate(typed) ? t('measure.timeProblem.notADate') : undefined;
+  const error = typed?.problem && t(`measure.timeProblem.${typed.problem}`);
 
   function step(time: number) {
     setTyped(null);
@@ -36,9 +38,12 @@ export function ShiftChooser({
   }
 
   function type(text: string) {
-    setTyped(text);
     const date = parseDate(text);
-    if (date) onChoose(Math.min(now().getTime(), firstShiftOn(date, starts)));
+    if (!date) return setTyped({ text, problem: 'notADate' });
+    const start = firstShiftOn(date, starts);
+    if (start > now().getTime()) return setTyped({ text, problem: 'inFuture' });
+    setTyped({ text });
+    onChoose(start);
   }
 
   return (
@@ -56,7 +61,7 @@ export function ShiftChooser({
           id="day"
           label={t('shift.day')}
           maxLength={10}
-          value={typed ?? writeDate(shift.start)}
+          value={typed?.text ?? writeDate(shift.start)}
           error={error}
           onChange={type}
         />

@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
@@ -30,7 +31,8 @@ export function ShiftScreen() {
   const { tablet } = useLayout();
   const { now, readShift, shareReport } = useActions();
   const starts = useApp((state) => state.cover.settings.shiftStarts);
-  const [time, setTime] = useState(() => now().getTime());
+  const [opened] = useState(() => now().getTime());
+  const time = Date.parse(useLocalSearchParams<{ at?: string }>().at ?? '') || opened;
   const shift = useMemo(() => shiftAt(time, starts), [time, starts]);
   const stored = useStored(readShift, shift)?.value;
   const [note = blankNote(shift), ...others] = stored?.notes ?? [];
@@ -80,7 +82,10 @@ export function ShiftScreen() {
   return (
     <Screen title={t('shift.title')} subtitle={shiftName(words, shift)} actions={shareButton}>
       <Scroller>
-        <ShiftChooser shift={shift} onChoose={setTime} />
+        <ShiftChooser
+          shift={shift}
+          onChoose={(chosen) => router.setParams({ at: new Date(chosen).toISOString() })}
+        />
         {stored ? <Split ratio={1.5} first={figures} second={handover} /> : <Loading />}
       </Scroller>
     </Screen>

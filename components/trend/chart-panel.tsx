@@ -16,10 +16,16 @@ const MARKS = ['error', 'bias', 'band', 'outlier', 'reset'] as const;
 export function ChartPanel(props: ChartProps) {
   const styles = useStyles();
   const { t, f } = useWords();
-  const { quantity } = props;
+  const { quantity, points, selected } = props;
+  const { heat, error } = points[selected];
   const title = t(`trend.chart.${quantity}`);
   return (
-    <Panel title={title}>
+    <Panel
+      title={title}
+      aside={
+        <Text variant="note">{`#${heat.number}: ${f.change(quantity, error[quantity])}`}</Text>
+      }
+    >
       <Column gap="none">
         <View
           testID={`chart-${quantity}`}

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BACKSPACE, useFocusState, useForm } from './form-focus';
 import { Icon } from './icon';
-import { SELECT_ON_FOCUS, selectAll } from './select-on-focus';
+import { SELECT_ON_FOCUS, selectAll, typeInto } from './selection';
 import { Row } from './stack';
 import { Text, useTextStyles } from './text';
 import { RADIUS, space, themed, TOUCH, useColours } from './theme';
@@ -21,6 +21,7 @@ export interface FieldProps extends InputOptions {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onLeave?: () => void;
   unit?: string;
   error?: string;
   warning?: string;
@@ -42,6 +43,7 @@ const FieldView = memo(function FieldView({
   label,
   value,
   onChange,
+  onLeave,
   unit,
   error,
   warning,
@@ -60,13 +62,18 @@ const FieldView = memo(function FieldView({
   const [focused, setFocused] = useState(false);
   const view = useRef<View>(null);
   const box = useRef<TextInput>(null);
-  const replacing = useRef(true);
+  /** A value that was not typed since the field gained focus is replaced by the first key. */
+  const lastTyped = useRef<string | null>(null);
+  const [autoFocus] = useState(() => {
+    const current = focus.store.getState().active;
+    return current === null ? input.autoFocus : keypad && current === id;
+  });
 
   const text = useLatest(value);
 
   const change = useCallback(
     (typed: string) => {
-      replacing.current = false;
+      lastTyped.current = typed;
       onChange(typed);
     },
     [onChange],
@@ -79,11 +86,12 @@ const FieldView = memo(function FieldView({
         blur: () => box.current?.blur(),
         view: () => view.current,
         press(key) {
-          const kept = replacing.current ? '' : text.current;
-          change(key === BACKSPACE ? text.current.slice(0, -1) : kept + key);
+          if (!keypad || text.current === lastTyped.current)
+            change(typeInto(box.current, text.current, key));
+          else change(key === BACKSPACE ? text.current.slice(0, -1) : key);
         },
       }),
-    [focus, id, text, change],
+    [focus, id, keypad, text, change],
   );
 
   const tone = error ? 'danger' : warning ? 'warning' : 'muted';
@@ -106,12 +114,15 @@ const FieldView = memo(function FieldView({
           value={value}
           onChangeText={change}
           onFocus={({ target }) => {
-            replacing.current = true;
+            lastTyped.current = null;
             if (keypad) selectAll(target);
             setFocused(true);
             focus.activate(id, keypad);
           }}
-          onBlur={() => setFocused(false)}
+          onBlur={() => {
+            setFocused(false);
+            onLeave?.();
+          }}
           autoComplete="off"
           autoCorrect={input.multiline ?? false}
           placeholderTextColor={colours.muted}
@@ -127,10 +138,13 @@ const FieldView = memo(function FieldView({
           {...(keypad && {
             inputMode: 'none',
             ...SELECT_ON_FOCUS,
+            // Android leaves its keyboard up unless the field that has it is blurred first.
+            onPressIn: () => !focus.store.getState().keypad && focus.finish(),
             blurOnSubmit: false,
             onSubmitEditing: () => focus.next(keypadFields),
           })}
           {...input}
+          autoFocus={autoFocus}
         />
         <Text aria-hidden variant="note" tone="muted" style={styles.unit}>
           {unit}

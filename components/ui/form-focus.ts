@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-export const BACKSPACE = 'backspace';
+export const BACKSPACE = '';
 
 interface FieldHandle {
   focus: () => void;
@@ -40,7 +40,8 @@ export function createFormFocus() {
       fields.set(id, handle);
       return () => {
         fields.delete(id);
-        if (store.getState().active === id) release();
+        // Turning the device mounts the field anew, and it should then stay the active one.
+        queueMicrotask(() => activeField() ?? release());
       };
     },
 

@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { BACKSPACE, useFocusState, useForm } from './form-focus';
@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { RADIUS, space, themed } from './theme';
+import { dismissToast } from './toast';
 import { Touchable, type TouchableProps } from './touchable';
 import { useWords } from '../i18n/use-words';
 
@@ -24,6 +25,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
   const styles = useStyles();
   const { t, f } = useWords();
   const { focus, keypadFields } = useForm();
+  useEffect(() => void (docked && dismissToast()), [docked]);
   const press = (key: string) => focus.activeField()?.press(key);
   const character = (key: string, name = key, label?: string) => (
     <Key key={key} testID={`key-${name}`} aria-label={label} onPress={() => press(key)}>

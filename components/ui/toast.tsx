@@ -18,12 +18,14 @@ export function confirmDone(text: string) {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export const dismissToast = () => useToast.setState({ text: null });
+
 export function Toast() {
   const styles = useStyles();
   const toast = useToast();
   useEffect(() => {
     if (toast.text === null) return;
-    const timer = setTimeout(() => useToast.setState({ text: null }), SHOWN_MS);
+    const timer = setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,6 +1,7 @@
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,9 +13,15 @@ export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp
 
 /** Large enough for a glove, and shows that it is pressed. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
+  // In a browser only a button answers Space by itself.
+  const spaceBar: object = {
+    onKeyUp: (event: GestureResponderEvent & { key: string }) =>
+      event.key === ' ' && props.onPress?.(event),
+  };
   return (
     <Pressable
       role={role}
+      {...(role !== 'button' && spaceBar)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

@@ -23,7 +23,7 @@ test('the list filters, searches, scrolls on and keeps its place', async ({ ui, 
     expect.stringMatching(/^77,K2-000077,/),
   ]);
 
-  await ui.type({ search: '' });
+  await ui.tap('nav-heats');
   await ui.control('heat-159').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 400);
@@ -46,4 +46,15 @@ test('Delete asks first, and a typed measurement outlasts a look elsewhere', asy
   await ui.expectWords('Delete heat 1?');
   await ui.tap('cancel', 'enter-measurement');
   await ui.expectValue('c', '0,13');
+});
+
+test('a double tap cannot pass a confirmation', async ({ ui, page }) => {
+  await ui.tap('nav-settings');
+  await ui.control('delete-all').waitFor();
+  await page.clock.pauseAt('2027-01-07T10:30:00+02:00');
+  await ui.tap('delete-all');
+  await page.clock.runFor(400);
+  await ui.expectDisabled('confirm');
+  await page.clock.runFor(400);
+  await expect(ui.control('confirm')).toBeEnabled();
 });

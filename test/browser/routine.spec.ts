@@ -59,3 +59,13 @@ test('the same heat by hardware keyboard alone', async ({ ui, page }) => {
   await ui.expectText('heat-2', /S355J2/);
   await expectTheHeat(ui);
 });
+
+test('a heat measured from the waiting list stays on screen, with how to finish it', async ({
+  ui,
+}) => {
+  await ui.tap('new-heat', 'save-heat', 'awaiting', 'enter-measurement');
+  await ui.type({ c: 0.2, t: await ui.read('predicted-t') });
+  await ui.tap('save-measurement');
+  await ui.expectText('detail', /^Heat 2.*Measured/);
+  await ui.expectText('finish', /From 0\.200/);
+});

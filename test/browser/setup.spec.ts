@@ -77,7 +77,7 @@ test('a failed write keeps the form, and a double tap on Retry makes one heat', 
   await page.evaluate(() => (window.full = false));
   await ui.control('save-heat').dblclick();
   await ui.expectWords('Heat 1 saved');
-  await page.reload();
+  await page.goto('/');
   await ui.expectWords('Awaiting measurement (1)');
 });
 
@@ -91,4 +91,34 @@ test('Next keeps each field in view, beside the answer and Save', async ({ ui, p
     await expect(ui.control('save-heat')).toBeInViewport({ ratio: 1 });
     await ui.tap('key-next');
   }
+});
+
+test('turning the device keeps the active field and the keypad', async ({ ui, page }) => {
+  await ui.tap('input-hmSi');
+  for (const [width, height, digit] of [
+    [800, 1280, 6],
+    [1280, 800, 7],
+    [844, 390, 8],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(ui.control('key-hide')).toBeVisible({ visible: width < 1000 });
+    await expect(ui.control('nav-start')).toBeVisible();
+    await expect(ui.control('input-hmSi')).toBeInViewport({ ratio: 1 });
+    await ui.tap('key-point', `key-${digit}`);
+    await ui.expectValue('hmSi', `.${digit}`);
+  }
+});
+
+test('the keypad types at the caret, and replaces a value that Apply has set', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('input-lime', 'key-2', 'key-5');
+  await page.keyboard.press('ArrowLeft');
+  await ui.tap('key-point', 'key-1');
+  await ui.expectValue('lime', '2.15');
+  await ui.tap('apply-lime', 'key-8');
+  await ui.expectValue('lime', '8');
+  await ui.control('scrap-charged').press('Space');
+  await expect(ui.control('scrap-charged')).toBeChecked();
 });

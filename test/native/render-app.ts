@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -15,7 +15,8 @@ export async function renderApp() {
   return {
     async tap(...ids) {
       for (const id of ids) {
-        fireEvent.press(await screen.findByTestId(id));
+        await waitFor(() => expect(control(id)).toBeEnabled());
+        fireEvent.press(control(id));
         await wait(400);
       }
     },
