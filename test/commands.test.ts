@@ -19,7 +19,7 @@ function file(name, text) {
 }
 
 const command = (name, ...args) =>
-  execFileSync('npm', ['run', '-s', name, '--', ...args], { encoding: 'utf8' });
+  execFileSync('npm', ['run', '-s', name, '--', ...args], { encoding: 'utf8', stdio: 'pipe' });
 const log = file('log.csv', plantLog(40));
 
 test('advise answers each case, names invalid fields, and calibrates on a history', () => {

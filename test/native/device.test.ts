@@ -56,7 +56,7 @@ test('setup keeps the screen awake, and its keypad stands in for the system keyb
   expect(useKeepAwake).toHaveBeenCalled();
   const mass = screen.getByTestId('input-hmMass');
   expect(mass.props.inputMode).toBe('none');
-  fireEvent(mass, 'focus');
+  fireEvent(mass, 'focus', { target: mass });
   await ui.tap('key-9', 'key-8', 'key-backspace', 'key-9', 'key-point', 'key-5');
   ui.expectValue('hmMass', '99.5');
 });

@@ -38,6 +38,7 @@ describe.each(Object.entries(DAMAGE))('a value that is %s', (_, damage) => {
     const damaged = keys.map((key) => storage.data.get(key));
 
     const first = await startApp(storage);
+    if (first.state().phase === 'rootSilent') await first.open({ insist: true });
     expect(await first.addHeat(0.01, 5)).toBeGreaterThan(70);
     const app = await first.restart();
     expect(await app.allHeats()).toHaveLength(readable + 1);

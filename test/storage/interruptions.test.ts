@@ -33,7 +33,7 @@ async function found(stopped) {
     await listed('outlier'),
     unreadableKeys,
   ];
-  return (JSON.stringify(indexed) + (await app.exported())).replace(/"id-\d+"/g, '"id"');
+  return (JSON.stringify(indexed) + (await app.exported())).replace(/"new-\d+"/g, '"id"');
 }
 
 let stored;

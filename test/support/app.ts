@@ -20,7 +20,7 @@ export async function startApp(
   const app = createApp({
     ...headlessDevice(storage),
     now: () => new Date(clock.time),
-    newId: () => `id-${++ids}`,
+    newId: () => `new-${++ids}`,
 
     pickFile: async () => picked,
     shareFile: async (name, kind, content) => void shared.push(await textOf(content)),
