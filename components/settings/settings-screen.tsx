@@ -26,7 +26,9 @@ export function SettingsScreen() {
           first={
             <Grid cell={330}>
               <PlantPanel key={replacements} />
-              <ModelPanel />
+              <Later>
+                <ModelPanel />
+              </Later>
             </Grid>
           }
           second={

@@ -1,7 +1,7 @@
 import { useApp } from '@/store/state/hooks';
 
 import { Fading } from './fading';
-import { useAssessment } from './use-assessment';
+import { useAssessment } from './shown-results';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { warningTone } from '../shared/warning-chips';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useApp } from '@/store/state/hooks';
 
-import { useAssessment } from './use-assessment';
+import { useAssessment } from './shown-results';
 import { WhySheet } from './why-sheet';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';

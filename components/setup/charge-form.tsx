@@ -7,6 +7,8 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { DraftField } from './draft-field';
 import { useWords } from '../i18n/use-words';
 import { Disclosure } from '../ui/disclosure';
+import { useFocusState } from '../ui/form-focus';
+import { Later } from '../ui/later';
 import { Column, Columns, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
@@ -42,6 +44,8 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
   const usesMore = useApp(({ draft }) =>
     MORE_ADDITIONS.some((field) => parseNumber(draft.text[field]) !== 0),
   );
+  // However fast a keyboard is, Next must find every field there.
+  const movedOn = useFocusState(({ active }) => active !== null && active !== 'hmMass');
   const columns = cramped ? 1 : roomy ? 3 : 2;
 
   const heading = (text: string) => (
@@ -62,13 +66,15 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
       {heading(t('setup.hotMetal'))}
       {fields(HOT_METAL_FIELDS)}
 
-      {heading(t('setup.charge'))}
-      <Scrap columns={columns} />
-      {fields(MAIN_ADDITIONS.filter((field) => field !== 'scrap'))}
-      <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
-        {fields(MORE_ADDITIONS)}
-      </Disclosure>
-      {fields(MODE_FIELDS[mode])}
+      <Later needed={movedOn}>
+        {heading(t('setup.charge'))}
+        <Scrap columns={columns} />
+        {fields(MAIN_ADDITIONS.filter((field) => field !== 'scrap'))}
+        <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
+          {fields(MORE_ADDITIONS)}
+        </Disclosure>
+        {fields(MODE_FIELDS[mode])}
+      </Later>
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import { BASICITY_RANGE } from '@/store/model/warnings';
 import { gradeWindow } from '@/store/model/window';
 import { useApp } from '@/store/state/hooks';
 
-import { useAssessment } from './use-assessment';
+import { useAssessment } from './shown-results';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Gauge } from '../ui/gauge';

@@ -8,7 +8,7 @@ import { AdviceNotices } from './advice-notices';
 import { Answer } from './answer';
 import { Fading } from './fading';
 import { Gauges } from './gauges';
-import { useAssessment } from './use-assessment';
+import { useAnsweredDraft, useAssessment } from './shown-results';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { WarningChips } from '../shared/warning-chips';
@@ -22,7 +22,7 @@ import { space, themed } from '../ui/theme';
 
 function InvalidFields() {
   const { t } = useWords();
-  const draft = useApp((state) => state.results?.draft);
+  const draft = useAnsweredDraft();
   const names = draft ? readDraft(draft).invalid.map((field) => t(`quantity.${field}`)) : [];
   return <Notice tone="danger" title={t('results.invalid')} text={names.join(', ')} />;
 }

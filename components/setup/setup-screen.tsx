@@ -6,6 +6,7 @@ import { useApp } from '@/store/state/hooks';
 
 import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
 import { SaveHeat, SaveRemark } from './save-heat';
+import { ShownResults } from './shown-results';
 import { useWords } from '../i18n/use-words';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
@@ -26,7 +27,9 @@ export function SetupScreen() {
       keypadFields={KEYPAD_FIELDS}
       actions={wide ? <WideActions /> : !cramped && <SaveHeat />}
     >
-      {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
+      <ShownResults>
+        {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
+      </ShownResults>
     </Screen>
   );
 }

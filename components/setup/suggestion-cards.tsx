@@ -6,7 +6,7 @@ import type { Change } from '@/store/model/suggestions';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { Fading } from './fading';
-import { useAssessment } from './use-assessment';
+import { useAssessment } from './shown-results';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
 import { Button } from '../ui/button';

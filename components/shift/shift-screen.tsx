@@ -17,6 +17,7 @@ import { useWords } from '../i18n/use-words';
 import { HeatRow } from '../shared/heat-row';
 import { TaskButton } from '../shared/task-button';
 import { EmptyState, Loading } from '../ui/empty-state';
+import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -64,7 +65,7 @@ export function ShiftScreen() {
     </Panel>
   );
   const handover = (
-    <>
+    <Later>
       <HandoverNote key={shift.start} note={note} others={others} />
       {waiting.length > 0 && (
         <Panel
@@ -77,7 +78,7 @@ export function ShiftScreen() {
           ))}
         </Panel>
       )}
-    </>
+    </Later>
   );
   return (
     <Screen title={t('shift.title')} subtitle={shiftName(words, shift)} actions={shareButton}>
