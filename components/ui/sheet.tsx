@@ -41,6 +41,8 @@ export function Sheet({ title, onClose, width = 560, children }: Props) {
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
+          // Otherwise its frame clips, and a browser scrolls that frame to a button sliding in.
+          detached
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
