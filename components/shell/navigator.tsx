@@ -11,7 +11,10 @@ import { useLayout } from '../ui/use-layout';
 /** On a phone these need the room of the tabs for their keypad. */
 const FORM = /\/(setup|measure|reading|reblow)$/;
 
-/** A browser only hides the screens underneath, and a hidden FlashList freezes the page. */
+/**
+ * A browser only hides the screens underneath, and a hidden FlashList hangs the page. On a phone
+ * `freezeOnBlur` does the same to it, so that stays off.
+ */
 function ScreenFrame({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
   return (focused || Platform.OS !== 'web') && <CrashBoundary>{children}</CrashBoundary>;
@@ -33,7 +36,6 @@ export function Navigator() {
           screenLayout={screenLayout}
           screenOptions={({ route }) => ({
             headerShown: false,
-            freezeOnBlur: true,
             contentStyle: styles.fill,
             animation:
               tablet || DESTINATIONS.some(({ tab }) => tab === route.name) ? 'none' : 'default',

@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+/** In steps, since a screen draws over several frames and each step ends one. */
+async function wait(milliseconds) {
+  for (let passed = 0; passed < milliseconds; passed += 100)
+    await act(() => jest.advanceTimersByTimeAsync(100));
+}
 
 /** The whole app on empty storage, with the calls that the acceptance checks need. */
 export async function renderApp() {
