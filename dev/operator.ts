@@ -47,6 +47,19 @@ export function operatorAt(page: Page) {
       return control(id).innerText();
     },
 
+    /** Overwrites a stored value behind the app's back. */
+    damage: (key: string, text: string) =>
+      page.evaluate(
+        async (entry) => {
+          const opening = indexedDB.open('turndown');
+          await new Promise((resolve) => (opening.onsuccess = resolve));
+          const writing = opening.result.transaction('values', 'readwrite');
+          writing.objectStore('values').put(entry.text, entry.key);
+          await new Promise((resolve) => (writing.oncomplete = resolve));
+        },
+        { key, text },
+      ),
+
     async restore(contents: Contents) {
       await tap('nav-settings');
       await pick('import-backup', 'backup.json', await textOf(asBackup(contents)));

@@ -10,7 +10,7 @@ const NOW = new Date(2027, 0, 7, 13, 40);
 
 /** Walks a new install through every screen and state, calling `look` at each. */
 export async function tour(page: Page, language: Language, look: (name: string) => Promise<void>) {
-  const { tap, type, pick, control, settle, restore } = operatorAt(page);
+  const { tap, type, pick, control, settle, restore, damage } = operatorAt(page);
   async function stop(name: string, shows: string) {
     await control(shows).scrollIntoViewIfNeeded();
     await settle();
@@ -89,6 +89,15 @@ export async function tour(page: Page, language: Language, look: (name: string) 
   await stop('import', 'pick-log');
   await pick('pick-log', 'log.csv', asPlantLog(samplePlant(40, { language, seed: 2 })));
   await stop('import-review', 'preview-new');
-  await page.goto('/recovery');
+
+  await page.goto('/nowhere');
+  await stop('not-found', 'way-on');
+  await damage('2/heats/0', '[');
+  await page.goto('/');
+  await stop('start-damaged', 'open-recovery');
+  await tap('open-recovery');
   await stop('recovery', 'export-raw');
+  await damage('root/0', '{"schemaVersion":999}');
+  await page.goto('/');
+  await stop('newer-version', 'way-on');
 }

@@ -114,13 +114,7 @@ test('without locks, as on plain http, the tab that is behind cannot write', asy
 
 test('a damaged page is named, and can be exported raw', async ({ ui, page }) => {
   await ui.restore(samplePlant(60, { until }));
-  await page.evaluate(async () => {
-    const opening = indexedDB.open('turndown');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const writing = opening.result.transaction('values', 'readwrite');
-    writing.objectStore('values').put('[{"broken', '1/heats/0');
-    await new Promise((resolve) => (writing.oncomplete = resolve));
-  });
+  await ui.damage('1/heats/0', '[{"broken');
   await page.reload();
   await ui.expectText('heat-60', /Awaiting/);
   await ui.tap('open-recovery');
