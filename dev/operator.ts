@@ -27,8 +27,13 @@ export function operatorAt(page: Page) {
   }
 
   /** Waits until no result is out of date and nothing is loading. */
-  const settle = () =>
-    page.locator('[aria-busy=true], [role=progressbar]').first().waitFor({ state: 'detached' });
+  async function settle() {
+    await page.evaluate(
+      'new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)))',
+    );
+    const busy = page.locator('[aria-busy=true], [role=progressbar]');
+    await busy.first().waitFor({ state: 'detached' });
+  }
 
   return {
     control,

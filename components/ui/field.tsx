@@ -1,13 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { memo, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useEffect, useReducer, useRef, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { BACKSPACE, useFocusState, useForm } from './form-focus';
-import { Icon } from './icon';
-import { SELECT_ON_FOCUS, selectAll, typeInto } from './selection';
-import { Row } from './stack';
+import { FieldMessage } from './field-message';
+import { useFocusState, useForm } from './form-focus';
+import { afterFirstKey, afterKey, caretAtEnd } from './key-edit';
+import { echo, entryIn, SELECT_ON_FOCUS, selectAll } from './selection';
 import { Text, useTextStyles } from './text';
 import { RADIUS, space, themed, TOUCH, useColours } from './theme';
+import { useHandler } from './use-handler';
 import { useLayout } from './use-layout';
 
 type InputOptions = Pick<
@@ -30,12 +30,6 @@ export interface FieldProps extends InputOptions {
   faint?: boolean;
   /** Without the lines above and below; the label is then only spoken. */
   bare?: boolean;
-}
-
-function useLatest<Value>(value: Value) {
-  const latest = useRef(value);
-  useLayoutEffect(() => void (latest.current = value));
-  return latest;
 }
 
 const FieldView = memo(function FieldView({
@@ -68,16 +62,23 @@ const FieldView = memo(function FieldView({
     const current = focus.store.getState().active;
     return current === null ? input.autoFocus : keypad && current === id;
   });
+  const [, redraw] = useReducer((draws: number) => draws + 1, 0);
 
-  const text = useLatest(value);
+  function change(typed: string) {
+    lastTyped.current = typed;
+    onChange(typed);
+  }
 
-  const change = useCallback(
-    (typed: string) => {
-      lastTyped.current = typed;
-      onChange(typed);
-    },
-    [onChange],
-  );
+  const press = useHandler((key: string) => {
+    const before = entryIn(box.current) ?? caretAtEnd(value);
+    const untyped = keypad && before.text !== lastTyped.current;
+    const after = untyped ? afterFirstKey(before.text, key) : afterKey(before, key);
+    echo(box.current, after, () => {
+      change(after.text);
+      // If the app turns the key down, this puts its own value back.
+      redraw();
+    });
+  });
 
   useEffect(
     () =>
@@ -85,13 +86,9 @@ const FieldView = memo(function FieldView({
         focus: () => box.current?.focus(),
         blur: () => box.current?.blur(),
         view: () => view.current,
-        press(key) {
-          if (!keypad || text.current === lastTyped.current)
-            change(typeInto(box.current, text.current, key));
-          else change(key === BACKSPACE ? text.current.slice(0, -1) : key);
-        },
+        press,
       }),
-    [focus, id, keypad, text, change],
+    [focus, id, press],
   );
 
   const tone = error ? 'danger' : warning ? 'warning' : 'muted';
@@ -150,33 +147,14 @@ const FieldView = memo(function FieldView({
           {unit}
         </Text>
       </View>
-      {!bare && (
-        <Row gap="xs" aria-live={error ? 'polite' : undefined}>
-          {tone !== 'muted' && <Icon shape={CircleAlert} tone={tone} size={13} />}
-          <Text
-            id={`message-${id}`}
-            variant="small"
-            tone={tone}
-            grow
-            align={tone === 'muted' ? 'right' : undefined}
-          >
-            {message ?? ' '}
-          </Text>
-        </Row>
-      )}
+      {!bare && <FieldMessage id={`message-${id}`} tone={tone} text={message} />}
     </View>
   );
 });
 
 /** Redraws only when what it shows has changed, so a key press in a long form costs one field. */
 export function Field({ onChange, ...shown }: FieldProps) {
-  const latest = useLatest(onChange);
-  return (
-    <FieldView
-      onChange={useCallback((text: string) => latest.current(text), [latest])}
-      {...shown}
-    />
-  );
+  return <FieldView onChange={useHandler(onChange)} {...shown} />;
 }
 
 const useStyles = themed((colours) => ({

@@ -3,8 +3,6 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-export const BACKSPACE = '';
-
 interface FieldHandle {
   focus: () => void;
   blur: () => void;

@@ -4,8 +4,9 @@ import Delete from 'lucide-react-native/icons/delete';
 import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { BACKSPACE, useFocusState, useForm } from './form-focus';
+import { useFocusState, useForm } from './form-focus';
 import { Icon } from './icon';
+import { BACKSPACE } from './key-edit';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { RADIUS, space, themed } from './theme';

@@ -1,5 +1,8 @@
 import type { TextInputProps } from 'react-native';
 
+import { afterPaint } from './after-paint';
+import type { Entry } from './key-edit';
+
 /** On the web `selectTextOnFocus` acts a moment late, and would select a digit typed meanwhile. */
 export const SELECT_ON_FOCUS: TextInputProps = {};
 
@@ -7,11 +10,30 @@ export function selectAll(input: unknown): void {
   if (input instanceof HTMLInputElement) input.select();
 }
 
-/** The text after a key; an empty key erases. A browser tells where its caret is, so it types there. */
-export function typeInto(input: unknown, text: string, key: string): string {
-  if (!(input instanceof HTMLInputElement)) return text;
-  const start = input.selectionStart ?? text.length;
-  const end = input.selectionEnd ?? start;
-  input.setRangeText(key, key === '' && start === end ? Math.max(0, start - 1) : start, end, 'end');
-  return input.value;
+export const entryIn = (input: unknown): Entry | null =>
+  input instanceof HTMLInputElement
+    ? { text: input.value, start: input.selectionStart ?? 0, end: input.selectionEnd ?? 0 }
+    : null;
+
+/** Whatever the user does next begins with one of these. */
+const NEXT_ACTION = ['pointerdown', 'keydown', 'click', 'focusout', 'visibilitychange'];
+
+/** Paints the key before the app works on it, but has the app `take` it before any other action. */
+export function echo(input: unknown, { text, start, end }: Entry, take: () => void): void {
+  if (!(input instanceof HTMLInputElement)) return take();
+  // React tells an edit by the last value that was assigned, and would not see `setRangeText`.
+  input.value = text;
+  if (start < text.length) input.setSelectionRange(start, end);
+
+  const waiting = new AbortController();
+  function takeOnce() {
+    if (waiting.signal.aborted) return;
+    waiting.abort();
+    take();
+  }
+  const listening = { capture: true, signal: waiting.signal };
+  for (const type of NEXT_ACTION) window.addEventListener(type, takeOnce, listening);
+  // A paste or dictation reports the whole text, this key included.
+  input.addEventListener('input', () => waiting.abort(), listening);
+  void afterPaint().then(takeOnce);
 }

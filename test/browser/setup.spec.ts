@@ -122,3 +122,16 @@ test('the keypad types at the caret, and replaces a value that Apply has set', a
   await ui.control('scrap-charged').press('Space');
   await expect(ui.control('scrap-charged')).toBeChecked();
 });
+
+test('a digit from the keypad that a keyboard erases is gone from the heat too', async ({
+  ui,
+  page,
+}) => {
+  await ui.type({ scrap: 2 });
+  const withTwoTonnes = await ui.read('result-predT');
+  await ui.type({ scrap: 30 });
+  await ui.tap('input-lime', 'input-scrap', 'key-2', 'key-5');
+  await page.keyboard.press('Backspace');
+  await ui.expectValue('scrap', '2');
+  expect(await ui.read('result-predT')).toBe(withTwoTonnes);
+});
