@@ -12,7 +12,7 @@ import { correctableUntil, isClosed, modelErrorOf } from '@/store/logbook/measur
 import { refused } from '@/store/logbook/outcome';
 import { byField } from '@/store/model/charge';
 import { inWindow } from '@/store/model/window';
-import { useActions, useApp } from '@/store/state/hooks';
+import { useActions } from '@/store/state/hooks';
 
 import { AsBlownFields } from './as-blown-fields';
 import { FinishAdvice } from './finish-advice';
@@ -32,11 +32,12 @@ const KEYPAD_FIELDS = ['c', 't', 'time', 'date', ...BLOWN_FIELDS];
 function MeasureForm(props: { heat: Heat }) {
   const words = useWords();
   const { t, f } = words;
-  const { now, measure, keepMeasurementForm } = useActions();
+  const { now, measure, keptMeasurementForm, keepMeasurementForm } = useActions();
   // As it was opened, so that the form does not turn into a correction while it leaves.
   const [heat] = useState(props.heat);
-  const kept = useApp((state) => state.measurementForms[heat.id]);
-  const [form, setForm] = useState(() => kept ?? measurementFormFor(heat, words.language));
+  const [form, setForm] = useState(
+    () => keptMeasurementForm(heat.id) ?? measurementFormFor(heat, words.language),
+  );
   const [asking, setAsking] = useState(false);
 
   const edit = useCallback(

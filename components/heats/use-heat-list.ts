@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 
 import type { Heat } from '@/store/logbook/heat';
 import type { ListFilter } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
+
+import { afterPaint } from '../ui/after-paint';
 
 /** The first rows are few, so that they come at once even from scattered pages. */
 const ROWS = { first: 4, more: 12 };
@@ -39,14 +41,14 @@ export function useHeatList() {
   async function readMore() {
     if (!listed || listed.complete || extending.current === listed) return;
     extending.current = listed;
-    await new Promise(requestAnimationFrame);
+    await afterPaint();
     const more = await readList(listed.filter, listed.heats, ROWS.more);
     const extended = {
       ...listed,
       heats: [...listed.heats, ...more],
       complete: more.length < ROWS.more,
     };
-    setListed((now) => (now === listed ? extended : now));
+    startTransition(() => setListed((now) => (now === listed ? extended : now)));
   }
 
   return { listed, readMore };

@@ -1,4 +1,5 @@
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import memoize from 'lodash/memoize';
 
 import type { Language } from '@/store/logbook/settings';
 
@@ -22,9 +23,17 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** A screen asks for a hundred fixed phrases, so each is looked up only once. */
+function translatorFor(language: Language) {
+  const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  const phrase = memoize(translate);
+  const t: typeof translate = (key, values) => (values ? translate(key, values) : phrase(key));
+  return t as TFunction;
+}
+
 const wordsIn = (language: Language) => ({
   language,
-  t: i18n.getFixedT(language),
+  t: translatorFor(language),
   f: formatsFor(language),
 });
 

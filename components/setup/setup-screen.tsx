@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { memo } from 'react';
 
 import { CHARGE_FIELDS } from '@/store/model/charge';
 import { MODE_FIELDS } from '@/store/model/heat-plan';
@@ -12,6 +13,15 @@ import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
 
 const KEYPAD_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.recipe, ...MODE_FIELDS.forecast];
+
+const Form = memo(function Form() {
+  const { wide, tablet } = useLayout();
+  return (
+    <ShownResults>
+      {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
+    </ShownResults>
+  );
+});
 
 export function SetupScreen() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -27,9 +37,7 @@ export function SetupScreen() {
       keypadFields={KEYPAD_FIELDS}
       actions={wide ? <WideActions /> : !cramped && <SaveHeat />}
     >
-      <ShownResults>
-        {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
-      </ShownResults>
+      <Form />
     </Screen>
   );
 }

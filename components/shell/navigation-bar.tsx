@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -17,6 +17,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useHandler } from '../ui/use-handler';
 
 /** `tab` is the route's name. A phone has room for five, and reaches the others through Settings. */
 export const DESTINATIONS = [
@@ -29,48 +30,70 @@ export const DESTINATIONS = [
   { name: 'help', tab: null, href: '/help', icon: CircleQuestionMark },
 ] as const;
 
+type Destination = (typeof DESTINATIONS)[number];
+
+/** On a phone these need the room of the tabs for their keypad. */
+const FORM = /\/(setup|measure|reading|reblow)$/;
+
 /** Start stays at the bottom of the stack, so Back always ends there. */
-function go(from: string, to: (typeof DESTINATIONS)[number]['href']) {
+function go(from: string, to: Destination['href']) {
   if (from === to) router.setParams({ number: undefined, at: undefined });
   else if (from === '/') router.navigate(to);
   else router.dismissTo(to);
 }
 
-export const NavigationBar = memo(function NavigationBar({
-  rail,
-  pathname,
-}: {
+interface ItemProps {
+  destination: Destination;
   rail?: boolean;
-  pathname: string;
-}) {
+  current: boolean;
+  onOpen: (destination: Destination) => void;
+}
+
+const Item = memo(function Item({ destination, rail, current, onOpen }: ItemProps) {
   const styles = useStyles();
   const { t } = useWords();
+  const { name, icon } = destination;
+  const tone = current ? 'accent' : 'muted';
+  return (
+    <Touchable
+      testID={`nav-${name}`}
+      aria-current={current && 'page'}
+      accessibilityState={{ selected: current }}
+      onPress={() => onOpen(destination)}
+      style={[rail ? styles.railItem : styles.tab, current && styles.current]}
+    >
+      <Icon shape={icon} tone={tone} size={24} />
+      <Text variant="tab" tone={tone}>
+        {t(`nav.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+const MARK = <VesselMark size={40} />;
+
+export function NavigationBar({ rail }: { rail?: boolean }) {
+  const styles = useStyles();
   const { clearFilter } = useActions();
+  const pathname = usePathname();
+  const open = useHandler(({ name, href }: Destination) => {
+    if (name === 'heats') clearFilter();
+    go(pathname, href);
+  });
+  if (!rail && FORM.test(pathname)) return null;
+
   const section =
     DESTINATIONS.find(({ href }) => href !== '/' && pathname.startsWith(href)) ?? DESTINATIONS[0];
   const current = rail || section.tab ? section.name : 'settings';
-
-  const items = DESTINATIONS.filter(({ tab }) => rail || tab).map(({ name, href, icon }) => {
-    const tone = name === current ? 'accent' : 'muted';
-    return (
-      <Touchable
-        key={name}
-        testID={`nav-${name}`}
-        aria-current={name === current && 'page'}
-        accessibilityState={{ selected: name === current }}
-        onPress={() => {
-          if (name === 'heats') clearFilter();
-          go(pathname, href);
-        }}
-        style={[rail ? styles.railItem : styles.tab, name === current && styles.current]}
-      >
-        <Icon shape={icon} tone={tone} size={24} />
-        <Text variant="tab" tone={tone}>
-          {t(`nav.${name}`)}
-        </Text>
-      </Touchable>
-    );
-  });
+  const items = DESTINATIONS.filter(({ tab }) => rail || tab).map((destination) => (
+    <Item
+      key={destination.name}
+      destination={destination}
+      rail={rail}
+      current={destination.name === current}
+      onOpen={open}
+    />
+  ));
 
   return (
     <View role="navigation" style={rail ? styles.rail : styles.tabs}>
@@ -86,7 +109,7 @@ export const NavigationBar = memo(function NavigationBar({
       )}
     </View>
   );
-});
+}
 
 const useStyles = themed((colours) => {
   const bar = { backgroundColor: colours.panel, borderColor: colours.line };

@@ -1,4 +1,4 @@
-import { Stack, useIsFocused, usePathname } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -7,9 +7,6 @@ import { DESTINATIONS, NavigationBar } from './navigation-bar';
 import { themed } from '../ui/theme';
 import { Toast } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
-
-/** On a phone these need the room of the tabs for their keypad. */
-const FORM = /\/(setup|measure|reading|reblow)$/;
 
 /**
  * A browser only hides the screens underneath, and a hidden FlashList hangs the page. On a phone
@@ -27,10 +24,9 @@ const screenLayout = ({ children }: { children: ReactNode }) => (
 export function Navigator() {
   const styles = useStyles();
   const { tablet } = useLayout();
-  const pathname = usePathname();
   return (
     <View style={[styles.fill, tablet && styles.beside]}>
-      {tablet && <NavigationBar rail pathname={pathname} />}
+      {tablet && <NavigationBar rail />}
       <View style={styles.fill}>
         <Stack
           screenLayout={screenLayout}
@@ -43,7 +39,7 @@ export function Navigator() {
         />
         <Toast />
       </View>
-      {!tablet && !FORM.test(pathname) && <NavigationBar pathname={pathname} />}
+      {!tablet && <NavigationBar />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { OWN_TEXT_SCALE } from './text-scale';
@@ -57,7 +58,7 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   align,
@@ -82,4 +83,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -50,6 +50,8 @@ export function heatActions({ store, device, change }: Core) {
 
     deleteHeat: (number: number) => amend(number, () => accepted(null)),
 
+    keptMeasurementForm: (heatId: string) => store.getState().measurementForms[heatId],
+
     keepMeasurementForm: (heatId: string, form: MeasurementForm | undefined) =>
       store.setState(({ measurementForms }) => ({
         measurementForms: { ...measurementForms, [heatId]: form },
