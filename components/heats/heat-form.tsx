@@ -9,6 +9,7 @@ import { useHeat, useHeatNumber } from './use-heat';
 import { useWords } from '../i18n/use-words';
 import { Loading } from '../ui/empty-state';
 import { Keypad, KeypadDock } from '../ui/keypad';
+import { Later } from '../ui/later';
 import { Footer, goBack, Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Row } from '../ui/stack';
@@ -72,8 +73,10 @@ export function HeatFormLayout({ save, children }: { save: ReactNode; children: 
       <Scroller>{children}</Scroller>
       <View style={styles.side}>
         <Scroller style={[styles.sideContent, !short && styles.apart]}>
-          <Keypad docked={short} />
-          {save}
+          <Later>
+            <Keypad docked={short} />
+            {save}
+          </Later>
         </Scroller>
       </View>
     </Row>

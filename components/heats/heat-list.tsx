@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useLayoutEffect, useRef } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 
 import type { Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
@@ -25,7 +25,7 @@ interface Props extends ReturnType<typeof useHeatList> {
   onOpen?: (number: number) => void;
 }
 
-export function HeatList({ listed, readMore, selected, onOpen }: Props) {
+export const HeatList = memo(function HeatList({ listed, readMore, selected, onOpen }: Props) {
   const { t } = useWords();
   const { clearFilter } = useActions();
   const list = useRef<FlashListRef<Heat>>(null);
@@ -33,6 +33,12 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
   useLayoutEffect(() => {
     if (filter && !scrolledTo.has(filter)) list.current?.scrollToTop();
   }, [filter]);
+  const renderRow = useCallback(
+    ({ item }: { item: Heat }) => (
+      <HeatRow heat={item} selected={item.number === selected} onOpen={onOpen} />
+    ),
+    [selected, onOpen],
+  );
   if (!filter) return <Loading />;
 
   const { heats } = listed;
@@ -50,11 +56,8 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
       ref={list}
       drawDistance={DRAW_AHEAD}
       data={heats}
-      extraData={selected}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <HeatRow heat={item} selected={item.number === selected} onOpen={onOpen} />
-      )}
+      renderItem={renderRow}
       initialScrollIndex={Math.min(scrolledTo.get(filter) ?? 0, heats.length - 1) || undefined}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && scrolledTo.set(filter, first.index ?? 0)
@@ -66,4 +69,4 @@ export function HeatList({ listed, readMore, selected, onOpen }: Props) {
       keyboardShouldPersistTaps="handled"
     />
   );
-}
+});

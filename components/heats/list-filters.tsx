@@ -16,45 +16,65 @@ import { space, TOUCH } from '../ui/theme';
 
 const STATUSES: ListFilter['status'][] = ['all', 'predicted', 'measured', 'outlier'];
 
-export const ListFilters = memo(function ListFilters() {
-  const { t } = useWords();
+function useFilter<Part extends keyof ListFilter>(part: Part) {
   const { filterList } = useActions();
-  const filter = useApp((state) => state.listFilter);
+  return {
+    value: useApp((state) => state.listFilter[part]),
+    onChange: (value: ListFilter[Part]) => filterList({ [part]: value }),
+  };
+}
+
+function SearchField() {
+  const { t } = useWords();
+  return (
+    <Field
+      bare
+      id="search"
+      inputMode="search"
+      label={t('list.search')}
+      placeholder={t('list.search')}
+      maxLength={PLANT_NUMBER_LENGTH}
+      {...useFilter('search')}
+    />
+  );
+}
+
+function GradeFilter() {
+  const { t } = useWords();
+  return (
+    <Picker<ListFilter['grade']>
+      testID="filter-grade"
+      label={t('heat.grade')}
+      options={[
+        { value: 'all', label: t('list.allGrades') },
+        ...GRADE_CODES.map((code) => ({ value: code, label: code })),
+      ]}
+      {...useFilter('grade')}
+    />
+  );
+}
+
+function StatusFilter() {
+  const { t } = useWords();
+  return (
+    <Picker
+      testID="filter-status"
+      label={t('list.status')}
+      options={STATUSES.map((status) => ({ value: status, label: t(`list.statuses.${status}`) }))}
+      {...useFilter('status')}
+    />
+  );
+}
+
+export const ListFilters = memo(function ListFilters() {
   return (
     <Column gap="s" style={{ padding: space.m }}>
-      <Field
-        bare
-        id="search"
-        inputMode="search"
-        label={t('list.search')}
-        placeholder={t('list.search')}
-        maxLength={PLANT_NUMBER_LENGTH}
-        value={filter.search}
-        onChange={(search) => filterList({ search })}
-      />
+      <SearchField />
       <Column style={{ minHeight: TOUCH }}>
         <Later>
           <Grid cell={140} gap="s">
-            <Picker<ListFilter['grade']>
-              testID="filter-grade"
-              label={t('heat.grade')}
-              options={[
-                { value: 'all', label: t('list.allGrades') },
-                ...GRADE_CODES.map((code) => ({ value: code, label: code })),
-              ]}
-              value={filter.grade}
-              onChange={(grade) => filterList({ grade })}
-            />
-            <Picker
-              testID="filter-status"
-              label={t('list.status')}
-              options={STATUSES.map((status) => ({
-                value: status,
-                label: t(`list.statuses.${status}`),
-              }))}
-              value={filter.status}
-              onChange={(status) => filterList({ status })}
-            />
+            <GradeFilter />
+            <StatusFilter />
           </Grid>
         </Later>
       </Column>

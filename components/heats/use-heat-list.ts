@@ -5,6 +5,7 @@ import type { ListFilter } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { afterPaint } from '../ui/after-paint';
+import { useHandler } from '../ui/use-handler';
 
 /** The first rows are few, so that they come at once even from scattered pages. */
 const ROWS = { first: 4, more: 12 };
@@ -51,5 +52,5 @@ export function useHeatList() {
     startTransition(() => setListed((now) => (now === listed ? extended : now)));
   }
 
-  return { listed, readMore };
+  return { listed, readMore: useHandler(readMore) };
 }

@@ -1,21 +1,21 @@
-import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import once from 'lodash/once';
+import { lazy, Suspense } from 'react';
 
 import type { ChartProps } from './chart-props';
 import { Loading } from '../ui/empty-state';
 
-const loadChart = () => import('./chart');
-const SKIA = { locateFile: (file: string) => `/${file}` };
-
 /** Skia is 8 MB of WebAssembly, so a browser loads it only when a chart is shown. */
+const Chart = lazy(async () => {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  return import('./chart');
+});
+
 export function LazyChart(props: ChartProps) {
   return (
-    <WithSkiaWeb
-      opts={SKIA}
-      getComponent={loadChart}
-      componentProps={props}
-      fallback={<Loading />}
-    />
+    <Suspense fallback={<Loading />}>
+      <Chart {...props} />
+    </Suspense>
   );
 }
 

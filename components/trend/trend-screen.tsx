@@ -17,7 +17,7 @@ import { HeatRow } from '../shared/heat-row';
 import { HitRatePanel } from '../shared/hit-rate-panel';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
-import { Later } from '../ui/later';
+import { Later, usePainted } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
@@ -78,7 +78,9 @@ export function TrendScreen() {
   const points = useMemo(() => trendOf(measured, resets), [measured, resets]);
   const [tableChosen, setTableChosen] = useState(false);
   const any = points.length > 0;
-  const drawable = any && canDrawCharts();
+  // Finding out takes a browser a while, so the first frame does not wait for it.
+  const painted = usePainted();
+  const drawable = any && (!painted || canDrawCharts());
 
   const toggle = (
     <Button

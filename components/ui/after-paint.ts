@@ -1,3 +1,10 @@
-/** Resolves once the next frame is on the screen. */
+let coming: Promise<void> | undefined;
+
+/** Resolves once the next frame is on the screen. All who wait for one frame go on together. */
 export const afterPaint = (): Promise<void> =>
-  new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+  (coming ??= new Promise((painted) =>
+    requestAnimationFrame(() => {
+      coming = undefined;
+      setTimeout(painted);
+    }),
+  ));
