@@ -30,24 +30,28 @@ interface Copies {
 /** For work that the next commit or the next start does again if it fails now. */
 const leaveForLater = () => {};
 
-/** Its callers make one change at a time. A change that throws `NotStored` has changed nothing. */
+/** Its callers make one change at a time. A change that throws `NotStored` is taken back. */
 function createLogbook(vault: Vault, opened: Root, copies: Copies) {
   let root = opened;
   let sections = sectionsOf(vault, root.generation);
 
-  async function writeCopies(keys: string[]) {
-    for (const key of keys) await vault.write(key, root);
+  async function writeCopies(value: Root) {
+    copies.agreed = false;
+    for (const key of copies.keys) await vault.write(key, value);
     copies.agreed = true;
   }
 
-  /** The write of the first copy decides. */
+  /** A change counts once every copy holds it, so that damage to one cannot take it away. */
   async function commit(changed: Root) {
     const next = { ...changed, sequence: root.sequence + 1 };
-    copies.agreed = false;
-    await vault.write(copies.keys[0], next);
+    try {
+      await writeCopies(next);
+    } catch (error) {
+      await writeCopies(root).catch(leaveForLater);
+      throw error;
+    }
     if (next.generation !== root.generation) sections = sectionsOf(vault, next.generation);
     root = next;
-    await writeCopies(copies.keys.slice(1)).catch(leaveForLater);
   }
 
   async function tidy(progress: Progress) {
@@ -88,7 +92,7 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
 
     /** Writes the contents beside the live data, switches to them, and only then clears up. */
     async replaceAll({ cover, heats, pastHeats, notes }: Contents, progress: Progress) {
-      if (!copies.agreed) await writeCopies(copies.keys);
+      if (!copies.agreed) await writeCopies(root);
       await sweep(vault, root, () => progress(0)).catch((cause: unknown) => {
         throw new NotStored('leftovers', { cause });
       });

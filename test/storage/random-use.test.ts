@@ -188,9 +188,9 @@ test('the app and the list agree after every step', () =>
           expect(outcome.refusal).toBe(outcome.ok || !fault ? undefined : 'notSaved');
           if (outcome.ok) world.book = changed;
 
-          if (fault && fault[0] !== 'fail') world.app = await world.app.restart();
           world.app.storage.fault = null;
-          if (fault?.[0] === 'cutAfter') {
+          if (fault && fault[0] !== 'fail') {
+            world.app = await world.app.restart();
             const found = await bookOf(world.app);
             expect([world.book, changed]).toContainEqual(found);
             world.book = found;
