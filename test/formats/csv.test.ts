@@ -169,3 +169,11 @@ describe.each([
     },
   );
 });
+
+test('rows keep their numbers wherever in a long file a CRLF falls', async () => {
+  for (const shift of ['', ' ']) {
+    const text = `${HEADINGS}${shift}${'\r\n'.repeat(20_000)}${ROWS[0]}`;
+    const table = await readTable(fileOf('log.csv', text), () => {});
+    expect(table.value.rows.map(({ row }) => row)).toEqual([20_001]);
+  }
+});

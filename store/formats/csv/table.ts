@@ -32,10 +32,13 @@ const CHUNK_CHARACTERS = 2 ** 16;
 async function readUtf8(file: SourceFile, progress: Progress): Promise<string | null> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const pieces: string[] = [];
+  let afterReturn = false;
   function take(bytes: Uint8Array, last: boolean) {
     try {
       const piece = decoder.decode(bytes, { stream: !last });
-      pieces.push(piece);
+      const splitsLineEnd = afterReturn && piece.startsWith('\n');
+      pieces.push(piece.slice(Number(splitsLineEnd)).replace(/\r\n?/g, '\n'));
+      afterReturn = piece.endsWith('\r');
       // No text holds a NUL, but UTF-16 does, and passes for UTF-8 when it has no byte-order mark.
       return !piece.includes('\0');
     } catch {
@@ -43,7 +46,7 @@ async function readUtf8(file: SourceFile, progress: Progress): Promise<string | 
     }
   }
   const read = await readPieces(file, take, progress);
-  return read === 'whole' ? pieces.join('').replace(/\r\n?/g, '\n') : null;
+  return read === 'whole' ? pieces.join('') : null;
 }
 
 /** Known names count most; words in a language that we do not know break a tie. */
