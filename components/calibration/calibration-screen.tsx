@@ -10,7 +10,8 @@ import { ConfirmButton } from '../shared/confirm-sheet';
 import { modelName } from '../shared/model-name';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { Screen } from '../ui/screen';
+import { ProgressBar } from '../ui/progress-bar';
+import { Footer, Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -43,6 +44,18 @@ function RestartPanel() {
   );
 }
 
+function LearningProgress() {
+  const { t } = useWords();
+  const share = useApp((state) => state.learning);
+  return (
+    share !== null && (
+      <Footer>
+        <ProgressBar label={t('progress.learning')} share={share} />
+      </Footer>
+    )
+  );
+}
+
 export function CalibrationScreen() {
   const words = useWords();
   const { tablet } = useLayout();
@@ -65,6 +78,7 @@ export function CalibrationScreen() {
           }
         />
       </Scroller>
+      <LearningProgress />
     </Screen>
   );
 }

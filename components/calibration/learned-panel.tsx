@@ -20,8 +20,9 @@ import { Table } from '../ui/table';
 function Uncalibrated() {
   const { t } = useWords();
   const learned = useApp((state) => state.learned);
-  if (!learned) return <Loading />;
-  if (learned.offer) return <CalibrationOffer />;
+  const learning = useApp((state) => state.learning !== null);
+  if (learned?.offer) return <CalibrationOffer />;
+  if (!learned || learning) return <Loading />;
   const needed = FEWEST_CALIBRATION_HEATS;
   const state = learned.heats < needed ? 'tooFew' : 'notNeeded';
   return (

@@ -54,6 +54,7 @@ export const el: typeof en = {
     restoring: 'Επαναφορά',
     importing: 'Εισαγωγή',
     deleting: 'Διαγραφή',
+    learning: 'Εκμάθηση από τις μετρημένες χυτεύσεις',
   },
   quantity: {
     hmMass: 'Μάζα',
@@ -165,6 +166,7 @@ export const el: typeof en = {
     before: 'Πριν',
     after: 'Μετά',
     accept: 'Βαθμονόμηση τώρα',
+    accepting: 'Γίνεται βαθμονόμηση…',
     accepted: 'Η βαθμονόμηση ενεργοποιήθηκε',
   },
   setup: {

@@ -52,6 +52,7 @@ export const en = {
     restoring: 'Restoring',
     importing: 'Importing',
     deleting: 'Deleting',
+    learning: 'Learning from the measured heats',
   },
   quantity: {
     hmMass: 'Mass',
@@ -162,6 +163,7 @@ export const en = {
     before: 'Before',
     after: 'After',
     accept: 'Calibrate',
+    accepting: 'Calibrating…',
     accepted: 'Calibration is on',
   },
   setup: {

@@ -33,6 +33,7 @@ export function CalibrationOffer() {
         testID="calibrate"
         kind="tinted"
         label={t('offer.accept')}
+        busyLabel={t('offer.accepting')}
         action={calibrate}
         onDone={() => confirmDone(t('offer.accepted'))}
       />

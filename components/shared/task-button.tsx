@@ -15,15 +15,18 @@ export interface Task<Value> {
 interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
   /** Its screen leaves on success, and a second tap meanwhile must not act again. */
   once?: boolean;
+  /** For an action that takes long enough to be seen. */
+  busyLabel?: string;
 }
 
 /** A button for something that can fail. It then says so in its own place, ready for another try. */
-export function TaskButton<Value>({ action, onDone, once, ...button }: Props<Value>) {
+export function TaskButton<Value>({ action, onDone, once, busyLabel, ...button }: Props<Value>) {
   const { t } = useWords();
   const { run, busy, done, refusal } = useTask(action, onDone);
   return (
     <Button
       {...button}
+      {...(busy && busyLabel !== undefined && { label: busyLabel })}
       {...(refusal && {
         kind: 'danger',
         icon: OctagonAlert,

@@ -38,6 +38,8 @@ export interface AppState {
   overview: Overview;
   /** Null until it has first been worked out. */
   learned: Learned | null;
+  /** The share that is done, while `learned` or the calibration is being worked out anew. */
+  learning: number | null;
 
   draft: Draft;
   /** Until it is edited, the draft follows the last heat and is not stored. */

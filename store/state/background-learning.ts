@@ -29,10 +29,12 @@ const basisOf = ({
 export function learnInBackground({ store, device, logbook, change }: Core) {
   let running: Promise<void> | null = null;
   let wanted = false;
+  const report = (learning: number | null) => store.setState({ learning });
 
   async function learn() {
     const cover = logbook().cover();
     const heats = await readObservations(logbook());
+    report(0.25);
 
     if (isRefitDue(cover, heats.length)) {
       const { calibration } = await runPaced(
@@ -47,10 +49,12 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
       );
     }
     if (wanted) return;
+    report(0.5);
 
     const offer = cover.calibration
       ? null
       : await runPaced(weighCalibration(cover.settings, heats), device.pause);
+    report(0.75);
     const history = await runPaced(learnHistory(heats, null), device.pause);
     const learned = { heats: heats.length, offer, history };
     if (!wanted) store.setState((state) => withResults({ ...state, learned }));
@@ -59,12 +63,14 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
   async function catchUp() {
     try {
       while (wanted) {
+        report(0);
         await device.idle();
         wanted = false;
         await learn();
       }
     } finally {
       running = null;
+      report(null);
     }
   }
 

@@ -22,6 +22,7 @@ export function createCore(device: Device) {
     cover: blank,
     overview: EMPTY_OVERVIEW,
     learned: null,
+    learning: null,
     draft: newDraft(device.newId(), undefined, blank.settings),
     draftEdited: false,
     results: null,

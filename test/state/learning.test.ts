@@ -173,3 +173,13 @@ describe('imported heats', () => {
     expect((await (await startApp()).importLog(app.lastShared())).heats).toHaveLength(3);
   });
 });
+
+test('learning from an import tells how far it is, until the offer stands', async () => {
+  const app = await startApp();
+  const shares = new Set();
+  app.subscribe(({ learning, learned }) => learned.offer || shares.add(learning));
+  await app.importLog(plantLog(40));
+  await app.settled();
+  expect([...shares]).toEqual([null, 0, 0.25, 0.5, 0.75]);
+  expect(app.state()).toMatchObject({ learning: null, learned: { offer: expect.anything() } });
+});
