@@ -61,7 +61,10 @@ export function createCore(device: Device) {
   function write<Value, Refusal = never>(
     make: Write<Value, Refusal>,
   ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
-    const written = inTurn(() => make(logbook()));
+    const written = inTurn(async () => {
+      await logbook().takeBack();
+      return make(logbook());
+    });
     void inTurn(async () => opened?.settle());
     return written.catch((error: unknown) => {
       if (error instanceof NotStored) return refused('notSaved');

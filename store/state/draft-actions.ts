@@ -28,8 +28,9 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
   function keepDraft() {
     if (writeQueued) return;
     writeQueued = true;
-    inTurn(() => {
+    inTurn(async () => {
       writeQueued = false;
+      await logbook().takeBack();
       const { draft, draftEdited } = store.getState();
       return logbook()
         .draft()

@@ -34,11 +34,18 @@ const leaveForLater = () => {};
 function createLogbook(vault: Vault, opened: Root, copies: Copies) {
   let root = opened;
   let sections = sectionsOf(vault, root.generation);
+  /** Whether a copy of the root may still hold a change that was refused. */
+  let stray = false;
 
   async function writeCopies(value: Root) {
     copies.agreed = false;
     for (const key of copies.keys) await vault.write(key, value);
     copies.agreed = true;
+    stray = false;
+  }
+
+  async function takeBack() {
+    if (stray) await writeCopies(root);
   }
 
   /** A change counts once every copy holds it, so that damage to one cannot take it away. */
@@ -47,7 +54,8 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
     try {
       await writeCopies(next);
     } catch (error) {
-      await writeCopies(root).catch(leaveForLater);
+      stray = true;
+      await takeBack().catch(leaveForLater);
       throw error;
     }
     if (next.generation !== root.generation) sections = sectionsOf(vault, next.generation);
@@ -65,6 +73,9 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
     past: () => sections.past,
     notes: () => sections.notes,
     draft: () => sections.draft,
+
+    /** Comes before any other write, which a refused restore would otherwise sweep away. */
+    takeBack,
 
     /** A root that was rebuilt only guesses at what is live, so nothing is cleared up under it. */
     tidy: async (progress: Progress) => {

@@ -94,6 +94,25 @@ test.each(['fail', 'cut', 'cutAfter'])(
   },
 );
 
+test.each(['restore', 'Delete all data', 'delete'])(
+  'a refused %s stays undone once storage takes a note again',
+  async (name) => {
+    const app = await start();
+    const { save } = app.storage;
+    app.storage.save = (key, value) => {
+      if (key === 'root/1') app.storage.breakAt('cut', 1);
+      return save(key, value);
+    };
+    expect(await ACTIONS[name](app)).toMatchObject({ refusal: 'notSaved' });
+    Object.assign(app.storage, { save, fault: null });
+    await app.writeNote({ at: '2027-01-07T08:00:00.000Z', text: 'Lance changed' });
+
+    const later = await app.restart();
+    expect(await later.allHeats()).toHaveLength(50);
+    expect(await later.exported()).toContain('Lance changed');
+  },
+);
+
 test('a full disk refuses a save, keeps the form, and loses no confirmed heat', async () => {
   const app = await start();
   app.storage.quota = app.storage.size() + 9000;
