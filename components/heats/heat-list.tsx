@@ -31,7 +31,7 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
   const list = useRef<FlashListRef<Heat>>(null);
   const filter = listed?.filter;
   useLayoutEffect(() => {
-    if (filter && !scrolledTo.has(filter)) list.current?.scrollToTop();
+    if (filter && scrolledTo.get(filter) === 0) list.current?.scrollToTop();
   }, [filter]);
   const renderRow = useCallback(
     ({ item }: { item: Heat }) => (
@@ -58,7 +58,7 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
       data={heats}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
-      initialScrollIndex={Math.min(scrolledTo.get(filter) ?? 0, heats.length - 1) || undefined}
+      initialScrollIndex={Math.min(scrolledTo.get(filter), heats.length - 1) || undefined}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && scrolledTo.set(filter, first.index ?? 0)
       }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useApp } from '@/store/state/hooks';
@@ -33,7 +32,6 @@ function ListScreen({ number }: { number: number | undefined }) {
   const total = useApp((state) => state.overview.heats);
   const list = useHeatList();
   const selected = number ?? list.listed?.heats.at(0)?.number;
-  const detailed = useDeferredValue(selected);
 
   if (total === 0) {
     return (
@@ -72,9 +70,9 @@ function ListScreen({ number }: { number: number | undefined }) {
             onOpen={tablet ? select : undefined}
           />
         </View>
-        {tablet && detailed !== undefined && (
-          <Later>
-            <HeatDetail key={detailed} number={detailed} titled onDeleted={unselect} />
+        {tablet && selected !== undefined && (
+          <Later key={selected}>
+            <HeatDetail number={selected} titled onDeleted={unselect} />
           </Later>
         )}
       </Row>

@@ -16,8 +16,13 @@ interface Listed {
   complete: boolean;
 }
 
-/** The row that each filter's list was scrolled to, which outlasts the screen. */
-export const scrolledTo = new WeakMap<ListFilter, number>();
+let place: { filter: ListFilter; row: number } | undefined;
+
+/** The row that the list was scrolled to. It outlasts the screen, but not a change of filter. */
+export const scrolledTo = {
+  get: (filter: ListFilter) => (place?.filter === filter ? place.row : 0),
+  set: (filter: ListFilter, row: number) => void (place = { filter, row }),
+};
 
 /** The filtered heats, read a screenful at a time, and again after every change. */
 export function useHeatList() {
@@ -29,7 +34,7 @@ export function useHeatList() {
 
   useEffect(() => {
     let current = true;
-    const row = scrolledTo.get(filter) ?? 0;
+    const row = scrolledTo.get(filter);
     const count = row > 0 ? row + ROWS.more : ROWS.first;
     void readList(filter, [], count).then(
       (heats) => current && setListed({ filter, heats, complete: heats.length < count }),
