@@ -29,7 +29,7 @@ export default defineConfig({
     {
       name: 'phone',
       use: { viewport: { width: 390, height: 844 }, hasTouch: true },
-      testMatch: /acceptance|setup|measurement/,
+      testMatch: /acceptance|setup|keypad|measurement/,
     },
   ],
 });

@@ -12,7 +12,7 @@ import { Keypad, KeypadDock } from '../ui/keypad';
 import { Later } from '../ui/later';
 import { Footer, goBack, Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
-import { Row } from '../ui/stack';
+import { Column } from '../ui/stack';
 import { space } from '../ui/theme';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
@@ -59,31 +59,30 @@ export function leaveForm(heat: Heat, confirmation: string) {
 /** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */
 export function HeatFormLayout({ save, children }: { save: ReactNode; children: ReactNode }) {
   const { tablet, short } = useLayout();
-  if (!tablet) {
-    return (
-      <>
-        <Scroller>{children}</Scroller>
-        <Footer>{save}</Footer>
-        <KeypadDock />
-      </>
-    );
-  }
   return (
-    <Row grow gap="none" align="stretch">
+    <Column grow gap="none" style={tablet && styles.beside}>
       <Scroller>{children}</Scroller>
-      <View style={styles.side}>
-        <Scroller style={[styles.sideContent, !short && styles.apart]}>
-          <Later>
-            <Keypad docked={short} />
-            {save}
-          </Later>
-        </Scroller>
-      </View>
-    </Row>
+      {tablet ? (
+        <View style={styles.side}>
+          <Scroller style={[styles.sideContent, !short && styles.apart]}>
+            <Later>
+              <Keypad docked={short} />
+              {save}
+            </Later>
+          </Scroller>
+        </View>
+      ) : (
+        <>
+          <Footer>{save}</Footer>
+          <KeypadDock />
+        </>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  beside: { flexDirection: 'row' },
   side: { width: '32%' },
   sideContent: { paddingLeft: 0 },
   apart: { gap: space.xl },

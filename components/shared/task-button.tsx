@@ -6,6 +6,7 @@ import { useTask } from './use-task';
 import type { en } from '../i18n/en';
 import { useWords } from '../i18n/use-words';
 import { Button, type ButtonProps } from '../ui/button';
+import { useFormLock } from '../ui/form-focus';
 
 export interface Task<Value> {
   action: () => Promise<Outcome<Value, keyof typeof en.refusal> | null>;
@@ -13,7 +14,7 @@ export interface Task<Value> {
 }
 
 interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
-  /** Its screen leaves on success, and a second tap meanwhile must not act again. */
+  /** Its screen leaves on success, and meanwhile takes neither an edit nor a second tap. */
   once?: boolean;
   /** For an action that takes long enough to be seen. */
   busyLabel?: string;
@@ -23,6 +24,7 @@ interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
 export function TaskButton<Value>({ action, onDone, once, busyLabel, ...button }: Props<Value>) {
   const { t } = useWords();
   const { run, busy, done, refusal } = useTask(action, onDone);
+  useFormLock(Boolean(once && (busy || done)));
   return (
     <Button
       {...button}

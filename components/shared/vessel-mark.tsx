@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -6,7 +7,7 @@ import vessel from '@/assets/vessel.json';
 import { useColours } from '../ui/theme';
 
 /** The app's mark: a converter, turned down and pouring. */
-export function VesselMark({ size }: { size: number }) {
+export const VesselMark = memo(function VesselMark({ size }: { size: number }) {
   const colours = useColours();
   return (
     <View aria-hidden>
@@ -16,4 +17,4 @@ export function VesselMark({ size }: { size: number }) {
       </Svg>
     </View>
   );
-}
+});

@@ -70,8 +70,6 @@ const Item = memo(function Item({ destination, rail, current, onOpen }: ItemProp
   );
 });
 
-const MARK = <VesselMark size={40} />;
-
 export function NavigationBar({ rail }: { rail?: boolean }) {
   const styles = useStyles();
   const { clearFilter } = useActions();

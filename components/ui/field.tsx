@@ -1,4 +1,4 @@
-import { memo, useEffect, useReducer, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldMessage } from './field-message';
@@ -32,6 +32,8 @@ export interface FieldProps extends InputOptions {
   bare?: boolean;
 }
 
+const CARET_KEY = /^(Arrow|Home|End)/;
+
 const FieldView = memo(function FieldView({
   id,
   label,
@@ -56,28 +58,25 @@ const FieldView = memo(function FieldView({
   const [focused, setFocused] = useState(false);
   const view = useRef<View>(null);
   const box = useRef<TextInput>(null);
-  /** A value that was not typed since the field gained focus is replaced by the first key. */
-  const lastTyped = useRef<string | null>(null);
   const [autoFocus] = useState(() => {
     const current = focus.store.getState().active;
     return current === null ? input.autoFocus : keypad && current === id;
   });
-  const [, redraw] = useReducer((draws: number) => draws + 1, 0);
+  /** Turning the device may mount the field anew in the middle of a number. */
+  const resuming = useRef(active && focus.wasTyped(value));
 
   function change(typed: string) {
-    lastTyped.current = typed;
+    if (focus.isLocked()) return;
+    focus.noteTyped(typed);
     onChange(typed);
   }
 
   const press = useHandler((key: string) => {
+    if (focus.isLocked()) return;
     const before = entryIn(box.current) ?? caretAtEnd(value);
-    const untyped = keypad && before.text !== lastTyped.current;
-    const after = untyped ? afterFirstKey(before.text, key) : afterKey(before, key);
-    echo(box.current, after, () => {
-      change(after.text);
-      // If the app turns the key down, this puts its own value back.
-      redraw();
-    });
+    const after = (keypad && !focus.wasTyped(before.text) ? afterFirstKey : afterKey)(before, key);
+    focus.noteTyped(after.text);
+    echo(box.current, after, () => onChange(after.text));
   });
 
   useEffect(
@@ -111,8 +110,11 @@ const FieldView = memo(function FieldView({
           value={value}
           onChangeText={change}
           onFocus={({ target }) => {
-            lastTyped.current = null;
-            if (keypad) selectAll(target);
+            if (!resuming.current) {
+              focus.noteTyped(null);
+              if (keypad) selectAll(target);
+            }
+            resuming.current = false;
             setFocused(true);
             focus.activate(id, keypad);
           }}
@@ -137,6 +139,9 @@ const FieldView = memo(function FieldView({
             ...SELECT_ON_FOCUS,
             // Android leaves its keyboard up unless the field that has it is blurred first.
             onPressIn: () => !focus.store.getState().keypad && focus.finish(),
+            // Once a keyboard has moved the caret, the keypad types there.
+            onKeyPress: ({ nativeEvent }) =>
+              CARET_KEY.test(nativeEvent.key) && focus.noteTyped(value),
             blurOnSubmit: false,
             onSubmitEditing: () => focus.next(keypadFields),
           })}

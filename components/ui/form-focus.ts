@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useLayoutEffect } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -21,6 +21,8 @@ export function createFormFocus() {
   const fields = new Map<string, FieldHandle>();
   const store = createStore<FocusState>(() => ({ active: null, keypad: false }));
   const activeField = () => fields.get(store.getState().active ?? '');
+  let typed: string | null = null;
+  let locks = 0;
   const release = () => store.setState({ active: null, keypad: false });
 
   function finish() {
@@ -33,6 +35,16 @@ export function createFormFocus() {
     activeField,
     finish,
     activate: (active: string, keypad: boolean) => store.setState({ active, keypad }),
+
+    /** What the user has typed in the active field. Any other value is replaced by the first key. */
+    noteTyped: (text: string | null) => void (typed = text),
+    wasTyped: (text: string) => text === typed,
+
+    isLocked: () => locks > 0,
+    lock() {
+      locks += 1;
+      return () => void (locks -= 1);
+    },
 
     register(id: string, handle: FieldHandle) {
       fields.set(id, handle);
@@ -62,6 +74,12 @@ export function useForm() {
   const form = use(FormContext);
   if (!form) throw new Error('A field must stand inside a Screen');
   return form;
+}
+
+/** While a form is being saved it takes no edit, since that would show and not be stored. */
+export function useFormLock(locked: boolean) {
+  const focus = use(FormContext)?.focus;
+  useLayoutEffect(() => (locked ? focus?.lock() : undefined), [focus, locked]);
 }
 
 export const useFocusState = <Slice>(select: (state: FocusState) => Slice) =>

@@ -16,5 +16,8 @@ export function afterKey({ text, start, end }: Entry, key: string): Entry {
 }
 
 /** The first key replaces a value that the user did not type, but Backspace only shortens it. */
-export const afterFirstKey = (text: string, key: string): Entry =>
-  afterKey(caretAtEnd(key === BACKSPACE ? text : ''), key);
+export function afterFirstKey(entry: Entry, key: string): Entry {
+  if (key !== BACKSPACE) return caretAtEnd(key);
+  const allSelected = entry.end - entry.start === entry.text.length;
+  return afterKey(allSelected ? caretAtEnd(entry.text) : entry, key);
+}

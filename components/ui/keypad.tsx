@@ -1,12 +1,13 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFocusState, useForm } from './form-focus';
 import { Icon } from './icon';
 import { BACKSPACE } from './key-edit';
+import { createRollover, type Rollover } from './rollover';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { RADIUS, space, themed } from './theme';
@@ -17,8 +18,21 @@ import { useWords } from '../i18n/use-words';
 /** In a browser, pressing a key would otherwise take the focus from the field. */
 const KEEP_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
 
-function Key({ style, ...props }: TouchableProps) {
-  return <Touchable tabIndex={-1} style={[useStyles().key, style]} {...props} />;
+interface KeyProps extends TouchableProps {
+  rollover: Rollover;
+  onPress: () => void;
+}
+
+function Key({ rollover, onPress, style, ...props }: KeyProps) {
+  return (
+    <Touchable
+      ref={(view) => (view ? rollover.add(view, onPress) : undefined)}
+      tabIndex={-1}
+      onPress={(event) => rollover.handles(event) || onPress()}
+      style={[useStyles().key, style]}
+      {...props}
+    />
+  );
 }
 
 /** Types into the active field. Docked, its Next stands at the side and it can be put away. */
@@ -26,10 +40,17 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
   const styles = useStyles();
   const { t, f } = useWords();
   const { focus, keypadFields } = useForm();
+  const [rollover] = useState(createRollover);
   useEffect(() => void (docked && dismissToast()), [docked]);
   const press = (key: string) => focus.activeField()?.press(key);
   const character = (key: string, name = key, label?: string) => (
-    <Key key={key} testID={`key-${name}`} aria-label={label} onPress={() => press(key)}>
+    <Key
+      key={key}
+      testID={`key-${name}`}
+      rollover={rollover}
+      aria-label={label}
+      onPress={() => press(key)}
+    >
       <Text variant="key">{key}</Text>
     </Key>
   );
@@ -41,6 +62,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
       aria-label={t('keypad.name')}
       style={docked && styles.docked}
       {...KEEP_FOCUS}
+      {...rollover.listeners}
     >
       <Column gap="xs" style={docked && styles.digits}>
         {['789', '456', '123'].map((row) => (
@@ -53,6 +75,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
           {character('0')}
           <Key
             testID="key-backspace"
+            rollover={rollover}
             aria-label={t('keypad.backspace')}
             onPress={() => press(BACKSPACE)}
           >
@@ -62,11 +85,21 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
       </Column>
       <Column gap="xs" grow={docked} style={!docked && styles.tall}>
         {docked && (
-          <Key testID="key-hide" aria-label={t('keypad.hide')} onPress={focus.finish}>
+          <Key
+            testID="key-hide"
+            rollover={rollover}
+            aria-label={t('keypad.hide')}
+            onPress={focus.finish}
+          >
             <Icon shape={ChevronsDown} tone="text" size={24} />
           </Key>
         )}
-        <Key testID="key-next" onPress={() => focus.next(keypadFields)} style={styles.next}>
+        <Key
+          testID="key-next"
+          rollover={rollover}
+          onPress={() => focus.next(keypadFields)}
+          style={styles.next}
+        >
           <Icon shape={ArrowRight} tone="accent" size={24} />
           <Text variant="tab" tone="accent">
             {t('keypad.next')}

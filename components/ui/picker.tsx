@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
+import { useForm } from './form-focus';
 import { Icon } from './icon';
 import { nameDialog } from './name-dialog';
 import { Row } from './stack';
@@ -47,6 +48,7 @@ export function Picker<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const colours = useColours();
+  const { focus } = useForm();
   const { height } = useWindowDimensions();
   const chosen = options.find((option) => option.value === value) ?? options[0];
   return (
@@ -58,7 +60,7 @@ export function Picker<Value extends string>({
       valueField="value"
       itemTestIDField="testID"
       placeholder=""
-      onChange={(option: Option<Value>) => onChange(option.value)}
+      onChange={(option: Option<Value>) => focus.isLocked() || onChange(option.value)}
       autoScroll={false}
       inverted={false}
       maxHeight={0.7 * height}

@@ -18,12 +18,18 @@ export const entryIn = (input: unknown): Entry | null =>
 /** Whatever the user does next begins with one of these. */
 const NEXT_ACTION = ['pointerdown', 'keydown', 'click', 'focusout', 'visibilitychange'];
 
+/** A browser's undo knows nothing of assigned text, and would splice old digits into it. */
+function refuseUndo(event: InputEvent) {
+  if (event.inputType.startsWith('history')) event.preventDefault();
+}
+
 /** Paints the key before the app works on it, but has the app `take` it before any other action. */
 export function echo(input: unknown, { text, start, end }: Entry, take: () => void): void {
   if (!(input instanceof HTMLInputElement)) return take();
   // React tells an edit by the last value that was assigned, and would not see `setRangeText`.
   input.value = text;
-  if (start < text.length) input.setSelectionRange(start, end);
+  input.setSelectionRange(start, end);
+  input.addEventListener('beforeinput', refuseUndo);
 
   const waiting = new AbortController();
   function takeOnce() {

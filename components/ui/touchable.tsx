@@ -1,15 +1,20 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 import { TOUCH } from './theme';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+};
 
 /** Large enough for a glove, and shows that it is pressed. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
