@@ -10,8 +10,7 @@ import { ConfirmButton } from '../shared/confirm-sheet';
 import { modelName } from '../shared/model-name';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { ProgressBar } from '../ui/progress-bar';
-import { Footer, Screen } from '../ui/screen';
+import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -44,18 +43,6 @@ function RestartPanel() {
   );
 }
 
-function LearningProgress() {
-  const { t } = useWords();
-  const share = useApp((state) => state.learning);
-  return (
-    share !== null && (
-      <Footer>
-        <ProgressBar label={t('progress.learning')} share={share} />
-      </Footer>
-    )
-  );
-}
-
 export function CalibrationScreen() {
   const words = useWords();
   const { tablet } = useLayout();
@@ -78,7 +65,6 @@ export function CalibrationScreen() {
           }
         />
       </Scroller>
-      <LearningProgress />
     </Screen>
   );
 }

@@ -9,20 +9,35 @@ import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { CalibrationOffer } from '../shared/calibration-offer';
 import { ConfirmButton } from '../shared/confirm-sheet';
-import { EmptyState, Loading } from '../ui/empty-state';
+import { EmptyState } from '../ui/empty-state';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
+import { ProgressBar } from '../ui/progress-bar';
 import { Grid } from '../ui/stack';
 import { Table } from '../ui/table';
+
+const useIsLearning = () => useApp((state) => state.learning !== null);
+
+function LearningProgress() {
+  const { t } = useWords();
+  const share = useApp((state) => state.learning ?? 0);
+  return <ProgressBar label={t('progress.learning')} share={share} />;
+}
 
 function Uncalibrated() {
   const { t } = useWords();
   const learned = useApp((state) => state.learned);
-  const learning = useApp((state) => state.learning !== null);
+  const learning = useIsLearning();
   if (learned?.offer) return <CalibrationOffer />;
-  if (!learned || learning) return <Loading />;
+  if (!learned || learning) {
+    return (
+      <Panel>
+        <LearningProgress />
+      </Panel>
+    );
+  }
   const needed = FEWEST_CALIBRATION_HEATS;
   const state = learned.heats < needed ? 'tooFew' : 'notNeeded';
   return (
@@ -40,6 +55,7 @@ export function LearnedPanel() {
   const { t, f } = useWords();
   const { removeCalibration } = useActions();
   const { settings, calibration } = useApp((state) => state.cover);
+  const learning = useIsLearning();
   if (!calibration) return <Uncalibrated />;
 
   const { oxygenFactor, shiftC, effects } = summarise(
@@ -99,6 +115,7 @@ export function LearnedPanel() {
         confirm={t('common.remove')}
         action={removeCalibration}
       />
+      {learning && <LearningProgress />}
     </Panel>
   );
 }
