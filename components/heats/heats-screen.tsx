@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useApp } from '@/store/state/hooks';
@@ -32,6 +33,7 @@ function ListScreen({ number }: { number: number | undefined }) {
   const total = useApp((state) => state.overview.heats);
   const list = useHeatList();
   const selected = number ?? list.listed?.heats.at(0)?.number;
+  const [cameForList] = useState(number === undefined);
 
   if (total === 0) {
     return (
@@ -64,14 +66,16 @@ function ListScreen({ number }: { number: number | undefined }) {
           style={tablet ? [styles.side, { width: (wide ? 400 : 340) * textScale }] : styles.whole}
         >
           <ListFilters />
-          <HeatList
-            {...list}
-            selected={tablet ? selected : undefined}
-            onOpen={tablet ? select : undefined}
-          />
+          <Later needed={cameForList}>
+            <HeatList
+              {...list}
+              selected={tablet ? selected : undefined}
+              onOpen={tablet ? select : undefined}
+            />
+          </Later>
         </View>
         {tablet && selected !== undefined && (
-          <Later key={selected}>
+          <Later key={selected} needed={number !== undefined}>
             <HeatDetail number={selected} titled onDeleted={unselect} />
           </Later>
         )}
