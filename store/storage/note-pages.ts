@@ -2,36 +2,44 @@ import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 
 import { sectionKey } from './layout';
-import { UNREADABLE, type Vault } from './vault';
+import { NotStored, UNREADABLE, type Vault } from './vault';
 import { isDuring, noteSchema, type Note, type Shift } from '../logbook/shift';
 
 const pageSchema = z.array(noteSchema);
 
-/** Handover notes, a month to a key. */
+const monthOf = (time: string | number) => new Date(time).toISOString().slice(0, 7);
+
+/** Handover notes, a month to a key. While that key is unreadable, a spare one takes new notes. */
 export function notePages(vault: Vault, generation: number) {
   const prefix = `${sectionKey(generation, 'notes')}/`;
-  const keyOf = (time: string | number) => prefix + new Date(time).toISOString().slice(0, 7);
+  const keysOf = (month: string) => [prefix + month, `${prefix}${month}/spare`];
 
-  async function read(keys: Iterable<string>): Promise<Note[]> {
-    const pages = await Promise.all([...keys].map((key) => vault.read(key, pageSchema)));
-    return pages.flatMap((page) => (page === UNREADABLE ? [] : (page ?? [])));
+  async function readable(keys: string[]) {
+    const pages = await Promise.all(keys.map((key) => vault.read(key, pageSchema)));
+    return pages.flatMap((page, i) =>
+      page === UNREADABLE ? [] : { key: keys[i], notes: page ?? [] },
+    );
   }
+
+  const read = async (keys: string[]) => (await readable(keys)).flatMap(({ notes }) => notes);
 
   return {
     async during(shift: Shift): Promise<Note[]> {
-      const notes = await read(new Set([keyOf(shift.start), keyOf(shift.end)]));
-      return notes.filter(({ at }) => isDuring(shift, at));
+      const months = new Set([monthOf(shift.start), monthOf(shift.end)]);
+      return (await read([...months].flatMap(keysOf))).filter(({ at }) => isDuring(shift, at));
     },
 
     all: async () => read((await vault.keys()).filter((key) => key.startsWith(prefix)).sort()),
 
     /** Each note replaces the one of the same time. An empty one only removes it. */
     async write(notes: Note[]): Promise<void> {
-      for (const [key, changed] of Object.entries(groupBy(notes, ({ at }) => keyOf(at)))) {
-        const others = (await read([key])).filter((note) =>
-          changed.every(({ at }) => at !== note.at),
-        );
-        await vault.write(key, [...others, ...changed.filter(({ text }) => text !== '')]);
+      for (const [month, changed] of Object.entries(groupBy(notes, ({ at }) => monthOf(at)))) {
+        const isChanged = (note: Note) => changed.some(({ at }) => at === note.at);
+        const pages = await readable(keysOf(month));
+        const page = pages.find((each) => each.notes.some(isChanged)) ?? pages.at(0);
+        if (!page) throw new NotStored(prefix + month);
+        const others = page.notes.filter((note) => !isChanged(note));
+        await vault.write(page.key, [...others, ...changed.filter(({ text }) => text !== '')]);
       }
     },
   };

@@ -79,6 +79,20 @@ test.each(['1/heats/0', '1/past/'])(
   },
 );
 
+test('a month whose notes cannot be read takes new ones, and has both once the fault passes', async () => {
+  const storage = faultyStore(stored);
+  storage.failingReads.add('1/notes/2027-01');
+  const at = '2027-01-07T16:00:00.000Z';
+  const app = await startApp(storage);
+  expect((await app.writeNote({ at, text: 'Lime' })).ok).toBe(true);
+  const later = await app.restart();
+  await later.writeNote({ at, text: 'Lime low' });
+  expect(JSON.parse(await later.exported()).notes).toMatchObject([
+    { text: 'Note' },
+    { text: 'Lime low' },
+  ]);
+});
+
 test('roots that do not answer are given up only if the user insists', async () => {
   const storage = faultyStore(stored);
   storage.failingReads.add('root/0').add('root/1');
