@@ -15,7 +15,7 @@ import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { ProgressBar } from '../ui/progress-bar';
-import { goBack } from '../ui/screen';
+import { goBack, useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
@@ -24,6 +24,7 @@ export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => 
   const words = useWords();
   const { t } = words;
   const { importHistory } = useActions();
+  const isStillHere = useIsStillHere();
   const [mapping, setMapping] = useState(() => matchColumns(log.table.headings));
   const { preview, share } = usePreview(log, mapping);
   const unmapped = unmappedFields(mapping);
@@ -35,7 +36,7 @@ export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => 
 
   function leave() {
     confirmDone(t('history.done', { count: heats.length }));
-    goBack('/calibration');
+    if (isStillHere()) goBack('/calibration');
   }
 
   return (

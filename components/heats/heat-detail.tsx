@@ -15,6 +15,7 @@ import { ConfirmButton } from '../shared/confirm-sheet';
 import { StandingLabel } from '../shared/standing-label';
 import { Loading } from '../ui/empty-state';
 import { Later } from '../ui/later';
+import { useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -30,6 +31,7 @@ interface Props {
 export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }: Props) {
   const { t, f } = useWords();
   const { deleteHeat } = useActions();
+  const isStillHere = useIsStillHere();
   const stored = useHeat(number);
   const heat = stored?.value;
   if (!heat) return stored ? <NoSuchHeat /> : <Loading />;
@@ -70,7 +72,7 @@ export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }
             action={() => deleteHeat(number)}
             onDone={() => {
               confirmDone(t('heat.deleted', { number }));
-              onDeleted();
+              if (isStillHere()) onDeleted();
             }}
           />
         </Row>

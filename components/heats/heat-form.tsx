@@ -10,7 +10,7 @@ import { useWords } from '../i18n/use-words';
 import { Loading } from '../ui/empty-state';
 import { Keypad, KeypadDock } from '../ui/keypad';
 import { Later } from '../ui/later';
-import { Footer, goBack, Screen } from '../ui/screen';
+import { Footer, goBack, Screen, useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column } from '../ui/stack';
 import { space } from '../ui/theme';
@@ -51,9 +51,12 @@ export function openForm({ number }: Heat, form: 'measure' | 'reading' | 'reblow
   requestAnimationFrame(() => router.navigate(`/heats/${number}/${form}`));
 }
 
-export function leaveForm(heat: Heat, confirmation: string) {
-  confirmDone(confirmation);
-  goBack(`/heats/${heat.number}`);
+export function useLeaveForm({ number }: Heat) {
+  const isStillHere = useIsStillHere();
+  return (confirmation: string) => {
+    confirmDone(confirmation);
+    if (isStillHere()) goBack(`/heats/${number}`);
+  };
 }
 
 /** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */

@@ -16,12 +16,13 @@ import { useActions } from '@/store/state/hooks';
 
 import { AsBlownFields } from './as-blown-fields';
 import { FinishAdvice } from './finish-advice';
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
 import { outlierCause } from './outlier-cause';
 import { SampleFields } from './sample-fields';
 import { useWords } from '../i18n/use-words';
 import { ConfirmSheet } from '../shared/confirm-sheet';
 import { TaskButton } from '../shared/task-button';
+import { useNow } from '../shared/use-now';
 import { Later } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
@@ -39,6 +40,8 @@ function MeasureForm(props: { heat: Heat }) {
     () => keptMeasurementForm(heat.id) ?? measurementFormFor(heat, words.language),
   );
   const [asking, setAsking] = useState(false);
+  const time = useNow();
+  const leaveForm = useLeaveForm(heat);
 
   const edit = useCallback(
     (changes: Partial<MeasurementForm>) => setForm((typed) => ({ ...typed, ...changes })),
@@ -46,7 +49,7 @@ function MeasureForm(props: { heat: Heat }) {
   );
   useEffect(() => keepMeasurementForm(heat.id, form), [keepMeasurementForm, heat, form]);
 
-  if (isClosed(heat, now())) {
+  if (isClosed(heat, time)) {
     return (
       <Scroller narrow>
         <Notice text={t('measure.closed')} />
@@ -54,7 +57,7 @@ function MeasureForm(props: { heat: Heat }) {
     );
   }
 
-  const reading = readMeasurementForm(form, heat, now());
+  const reading = readMeasurementForm(form, heat, time);
   const { entry } = reading;
   const sample =
     entry?.c !== undefined && entry.t !== undefined ? { ...entry, c: entry.c, t: entry.t } : null;
@@ -72,7 +75,7 @@ function MeasureForm(props: { heat: Heat }) {
 
   function leave() {
     keepMeasurementForm(heat.id, undefined);
-    leaveForm(heat, t(sample ? 'measure.saved' : 'measure.savedHalf'));
+    leaveForm(t(sample ? 'measure.saved' : 'measure.savedHalf'));
   }
 
   const button = (

@@ -3,7 +3,7 @@ import { SAMPLE_LIMITS } from '@/store/model/limits';
 import { useActions } from '@/store/state/hooks';
 
 import { FinishAdvice } from './finish-advice';
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
 import { useNumbers } from './use-numbers';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
@@ -18,6 +18,7 @@ const KEYPAD_FIELDS = Object.keys(SAMPLE_LIMITS);
 function ReadingForm({ heat }: { heat: Heat }) {
   const { t } = useWords();
   const { logReading } = useActions();
+  const leaveForm = useLeaveForm(heat);
   const { values, field } = useNumbers(SAMPLE_LIMITS);
   const save = (
     <TaskButton
@@ -27,7 +28,7 @@ function ReadingForm({ heat }: { heat: Heat }) {
       label={t('finish.saveReading')}
       disabled={!values}
       action={async () => values && logReading(heat.number, values)}
-      onDone={() => leaveForm(heat, t('finish.readingSaved'))}
+      onDone={() => leaveForm(t('finish.readingSaved'))}
     />
   );
   return (

@@ -2,7 +2,7 @@ import { finishFrom, sampleToFinish } from '@/store/logbook/blow-log';
 import { REBLOW_LIMITS, type Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
-import { HeatFormLayout, HeatFormScreen, leaveForm } from './heat-form';
+import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
 import { useNumbers } from './use-numbers';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
@@ -16,6 +16,7 @@ const KEYPAD_FIELDS = Object.keys(REBLOW_LIMITS);
 function ReblowForm({ heat }: { heat: Heat }) {
   const { t, f } = useWords();
   const { logReblow } = useActions();
+  const leaveForm = useLeaveForm(heat);
   const sample = sampleToFinish(heat);
   const advised = sample ? finishFrom(heat, sample) : { o2Volume: 0, ore: 0 };
   const { values, field } = useNumbers(REBLOW_LIMITS, {
@@ -30,7 +31,7 @@ function ReblowForm({ heat }: { heat: Heat }) {
       label={t('finish.logReblow')}
       disabled={!values || values.o2Volume + values.ore === 0}
       action={async () => values && logReblow(heat.number, values)}
-      onDone={() => leaveForm(heat, t('finish.reblowSaved'))}
+      onDone={() => leaveForm(t('finish.reblowSaved'))}
     />
   );
   return (

@@ -5,6 +5,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { TaskButton } from '../shared/task-button';
+import { useIsStillHere } from '../ui/screen';
 import { Text } from '../ui/text';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
@@ -24,11 +25,12 @@ export function SaveHeat() {
   const { t } = useWords();
   const { tablet, cramped, textScale } = useLayout();
   const { saveHeat } = useActions();
+  const isStillHere = useIsStillHere();
   const valid = useIsValid();
 
   function leave(number: number) {
     confirmDone(t('setup.saved', { number }));
-    router.dismissTo('/');
+    if (isStillHere()) router.dismissTo('/');
   }
 
   return (

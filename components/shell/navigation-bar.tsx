@@ -36,8 +36,9 @@ type Destination = (typeof DESTINATIONS)[number];
 const FORM = /\/(setup|measure|reading|reblow)$/;
 
 /** Start stays at the bottom of the stack, so Back always ends there. */
-function go(from: string, to: Destination['href']) {
-  if (from === to) router.setParams({ number: undefined, at: undefined });
+function go(from: string, to: Destination['href'], now: Date) {
+  const at = to === '/shift' ? now.toISOString() : undefined;
+  if (from === to) router.setParams({ number: undefined, at });
   else if (from === '/') router.navigate(to);
   else router.dismissTo(to);
 }
@@ -72,11 +73,11 @@ const Item = memo(function Item({ destination, rail, current, onOpen }: ItemProp
 
 export function NavigationBar({ rail }: { rail?: boolean }) {
   const styles = useStyles();
-  const { clearFilter } = useActions();
+  const { clearFilter, now } = useActions();
   const pathname = usePathname();
   const open = useHandler(({ name, href }: Destination) => {
     if (name === 'heats') clearFilter();
-    go(pathname, href);
+    go(pathname, href, now());
   });
   if (!rail && FORM.test(pathname)) return null;
 

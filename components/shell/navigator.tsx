@@ -2,24 +2,32 @@ import { Stack, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { useApp } from '@/store/state/hooks';
+
 import { CrashBoundary } from './crash-boundary';
 import { DESTINATIONS, NavigationBar } from './navigation-bar';
+import { ReplacingScreen } from './replacing-screen';
 import { themed } from '../ui/theme';
 import { Toast } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
+
+interface FrameProps {
+  route: { name: string };
+  children: ReactNode;
+}
 
 /**
  * A browser only hides the screens underneath, and a hidden FlashList hangs the page. On a phone
  * `freezeOnBlur` does the same to it, so that stays off.
  */
-function ScreenFrame({ children }: { children: ReactNode }) {
+function ScreenFrame({ route, children }: FrameProps) {
   const focused = useIsFocused();
-  return (focused || Platform.OS !== 'web') && <CrashBoundary>{children}</CrashBoundary>;
+  const waiting = useApp((state) => state.replacing && route.name !== 'settings');
+  if (!focused && Platform.OS === 'web') return null;
+  return waiting ? <ReplacingScreen /> : <CrashBoundary>{children}</CrashBoundary>;
 }
 
-const screenLayout = ({ children }: { children: ReactNode }) => (
-  <ScreenFrame>{children}</ScreenFrame>
-);
+const screenLayout = (props: FrameProps) => <ScreenFrame {...props} />;
 
 export function Navigator() {
   const styles = useStyles();

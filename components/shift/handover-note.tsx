@@ -1,10 +1,8 @@
-import { useState } from 'react';
-
 import { NOTE_LENGTH, type Note } from '@/store/logbook/shift';
-import { useActions } from '@/store/state/hooks';
+import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
-import { RetryButton, useAutosave } from '../shared/autosave';
+import { RetryButton } from '../shared/autosave';
 import { Field } from '../ui/field';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
@@ -14,13 +12,9 @@ import { Text } from '../ui/text';
 export function HandoverNote({ note, others }: { note: Note; others: Note[] }) {
   const { t } = useWords();
   const { writeNote } = useActions();
-  const [text, setText] = useState(note.text);
-  const [stored, setStored] = useState(note.text);
-  const autosave = useAutosave(async (typed: string) => {
-    const outcome = await writeNote({ at: note.at, text: typed });
-    if (outcome.ok) setStored(typed);
-    return outcome;
-  });
+  const typed = useApp((state) => state.typedNotes[note.at]);
+  const { text, fate } = typed ?? { text: note.text, fate: 'stored' };
+  const write = (newText: string) => writeNote({ at: note.at, text: newText });
 
   return (
     <Panel title={t('shift.note')}>
@@ -32,13 +26,10 @@ export function HandoverNote({ note, others }: { note: Note; others: Note[] }) {
         placeholder={t('shift.notePlaceholder')}
         maxLength={NOTE_LENGTH}
         value={text}
-        onChange={(typed) => {
-          setText(typed);
-          autosave.save(typed);
-        }}
+        onChange={write}
       />
-      <Hint>{`${text.length} / ${NOTE_LENGTH}${text !== '' && text === stored ? ` · ${t('common.saved')}` : ''}`}</Hint>
-      <RetryButton {...autosave} />
+      <Hint>{`${text.length} / ${NOTE_LENGTH}${text !== '' && fate === 'stored' ? ` · ${t('common.saved')}` : ''}`}</Hint>
+      <RetryButton failed={fate === 'failed'} retry={() => write(text)} />
       {others.map((other) => (
         <Text key={other.at}>{other.text}</Text>
       ))}

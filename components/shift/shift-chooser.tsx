@@ -8,6 +8,7 @@ import { firstShiftOn, type Shift } from '@/store/logbook/shift';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
+import { useNow } from '../shared/use-now';
 import { Button } from '../ui/button';
 import { Field } from '../ui/field';
 import { Row } from '../ui/stack';
@@ -29,7 +30,7 @@ export function ShiftChooser({
   const [typed, setTyped] = useState<{ text: string; problem?: 'notADate' | 'inFuture' } | null>(
     null,
   );
-  const current = shift.end > now().getTime();
+  const current = shift.end > useNow().getTime();
   const error = typed?.problem && t(`measure.timeProblem.${typed.problem}`);
 
   function step(time: number) {

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useNavigation, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,6 +16,11 @@ const NONE: readonly string[] = [];
 /** Back, or to `parent` on a screen that was opened by its address. */
 export const goBack = (parent: Href) =>
   router.canGoBack() ? router.back() : router.replace(parent);
+
+/** For moving on once a task has ended, unless the user has gone elsewhere meanwhile. */
+export function useIsStillHere(): () => boolean {
+  return useNavigation().isFocused;
+}
 
 interface Props {
   title: string;

@@ -28,6 +28,11 @@ interface Learned {
   history: PlantHistory | null;
 }
 
+export interface TypedNote {
+  text: string;
+  fate: 'writing' | 'stored' | 'failed';
+}
+
 export type LongTask = 'reading' | 'exporting' | 'restoring' | 'importing' | 'deleting';
 
 export interface AppState {
@@ -51,9 +56,13 @@ export interface AppState {
 
   /** Typed but not saved, by heat id. */
   measurementForms: Partial<Record<string, MeasurementForm>>;
+  /** Handover notes as last typed, by their time. */
+  typedNotes: Partial<Record<string, TypedNote>>;
   listFilter: ListFilter;
   progress: { task: LongTask; share: number } | null;
-  /** How often a restore or Delete all data has replaced the logbook since the app started. */
+  /** From the moment that a restore or Delete all data is confirmed until it has ended. */
+  replacing: boolean;
+  /** How often one of them has replaced the logbook since the app started. */
   replacements: number;
   /** Likewise, how often a measurement was entered, corrected or deleted. */
   lessons: number;

@@ -4,7 +4,7 @@ import { exportFile, openFile } from './files';
 import { readBackup, type Backup } from '../formats/backup/read-backup';
 import { backupOf } from '../formats/backup/write-backup';
 import { emptyContents, type Contents } from '../logbook/contents';
-import { blankCover } from '../logbook/cover';
+import { blankCover, type Cover } from '../logbook/cover';
 import { accepted, refused, type Progress } from '../logbook/outcome';
 import { holdsRecords } from '../storage/layout';
 import { rawDump } from '../storage/raw-dump';
@@ -12,20 +12,23 @@ import { rawDump } from '../storage/raw-dump';
 export function backupActions(core: Core) {
   const { store, device, logbook, inTurn, change, withProgress } = core;
 
-  const replaceAll = (task: LongTask, contents: () => Contents) =>
-    withProgress(task, (progress) =>
+  function replaceAll(task: LongTask, contents: () => Contents) {
+    store.setState({ replacing: true });
+    return withProgress(task, (progress) =>
       change(async (book) => {
         await book.replaceAll(contents(), progress);
         store.setState({
           draftEdited: false,
           learned: null,
           measurementForms: {},
+          typedNotes: {},
           listFilter: NO_FILTER,
           replacements: store.getState().replacements + 1,
         });
         return accepted(null);
       }),
-    );
+    ).finally(() => store.setState({ replacing: false }));
+  }
 
   async function backup(exportedAt: string, progress: Progress) {
     const book = logbook();
@@ -43,22 +46,21 @@ export function backupActions(core: Core) {
   }
 
   return {
+    /** Work goes on meanwhile. The file may lack it, so it then still counts as not exported. */
     async exportBackup() {
       const lastExportAt = device.now().toISOString();
-      // Both take their turns now, so that no change can fall between the file and the note of it.
-      const exported = inTurn(() =>
-        exportFile(core, 'backup', 'json', (progress) => backup(lastExportAt, progress)).then(
-          (outcome) =>
-            outcome.ok && store.getState().unreadableKeys.some(holdsRecords)
-              ? refused('partlyExported')
-              : outcome,
-        ),
+      let exportedCover: Cover | undefined;
+      const exported = await exportFile(core, 'backup', 'json', (progress) =>
+        inTurn(() => {
+          exportedCover = logbook().cover();
+          return backup(lastExportAt, progress);
+        }),
       );
-      await change<void, string>(async (book) => {
-        const outcome = await exported;
-        if (outcome.ok)
-          await book.writeCover({ ...book.cover(), lastExportAt, unexportedSince: null });
-        return outcome;
+      if (!exported.ok) return exported;
+      if (store.getState().unreadableKeys.some(holdsRecords)) return refused('partlyExported');
+      await change(async (book) => {
+        const unexportedSince = book.cover() === exportedCover ? null : lastExportAt;
+        return accepted(await book.writeCover({ ...book.cover(), lastExportAt, unexportedSince }));
       });
       return exported;
     },

@@ -28,13 +28,17 @@ export function createCore(device: Device) {
     results: null,
     undo: null,
     measurementForms: {},
+    typedNotes: {},
     listFilter: NO_FILTER,
     progress: null,
+    replacing: false,
     replacements: 0,
     lessons: 0,
   }));
   const vault = createVault(device.storage, (unreadableKeys) => store.setState({ unreadableKeys }));
   const inTurn = createQueue();
+  /** Long tasks take turns among themselves, so that none clears away what another is reading. */
+  const inLongTurn = createQueue();
   let opened: Logbook | undefined;
 
   function logbook(): Logbook {
@@ -102,19 +106,20 @@ export function createCore(device: Device) {
       }),
 
     /** Shows long work as it goes, and keeps the screen alive meanwhile. */
-    async withProgress<Result>(task: LongTask, work: (progress: Progress) => Promise<Result>) {
-      store.setState({ progress: { task, share: 0 } });
-      try {
-        return await work((done) => {
-          const share = Math.floor(done * 100) / 100;
-          if (share !== store.getState().progress?.share)
-            store.setState({ progress: { task, share } });
-          return device.pause();
-        });
-      } finally {
-        store.setState({ progress: null });
-      }
-    },
+    withProgress: <Result>(task: LongTask, work: (progress: Progress) => Promise<Result>) =>
+      inLongTurn(async () => {
+        store.setState({ progress: { task, share: 0 } });
+        try {
+          return await work((done) => {
+            const share = Math.floor(done * 100) / 100;
+            if (share !== store.getState().progress?.share)
+              store.setState({ progress: { task, share } });
+            return device.pause();
+          });
+        } finally {
+          store.setState({ progress: null });
+        }
+      }),
   };
 }
 

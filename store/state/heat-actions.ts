@@ -14,13 +14,15 @@ const withLesson = (cover: Cover, before: Heat): Cover =>
 
 export function heatActions({ store, device, change }: Core) {
   /** Changes the heat as it is stored when its turn comes; null deletes it. */
-  const amend = <Refusal = never>(
+  function amend<Refusal = never>(
     number: number,
     make: (heat: Heat, now: Date) => Outcome<Heat | null, Refusal>,
-  ) =>
-    change<null, Refusal | 'noSuchHeat'>(async (book) => {
+  ) {
+    const { replacements } = store.getState();
+    return change<null, Refusal | 'noSuchHeat'>(async (book) => {
       const before = await book.heats().numbered(number);
-      if (!before) return refused('noSuchHeat');
+      // After a restore, the number is another heat's.
+      if (!before || store.getState().replacements !== replacements) return refused('noSuchHeat');
       const now = device.now();
       const after = make(before, now);
       if (!after.ok) return after;
@@ -30,6 +32,7 @@ export function heatActions({ store, device, change }: Core) {
       if (teaches) store.setState(({ lessons }) => ({ lessons: lessons + 1 }));
       return accepted(null);
     });
+  }
 
   return {
     measure: (number: number, entry: MeasurementEntry) =>

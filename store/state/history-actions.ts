@@ -105,10 +105,12 @@ export function historyActions(core: Core) {
       ),
 
     removeImport: (id: string) =>
-      change(async (book) => {
-        const imports = book.cover().imports.filter((each) => each.id !== id);
-        await book.writeCover(withRefitDue({ ...book.cover(), imports }));
-        return accepted(await book.tidy(device.pause));
-      }),
+      withProgress('deleting', (progress) =>
+        change(async (book) => {
+          const imports = book.cover().imports.filter((each) => each.id !== id);
+          await book.writeCover(withRefitDue({ ...book.cover(), imports }));
+          return accepted(await book.tidy(progress));
+        }),
+      ),
   };
 }

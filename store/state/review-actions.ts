@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { LIST_STATUSES, NO_FILTER, type ListFilter } from './app-state';
+import { LIST_STATUSES, NO_FILTER, type ListFilter, type TypedNote } from './app-state';
 import type { Core } from './core';
 import { exportFile } from './files';
 import { heatHeadings, heatLines } from '../formats/csv/write-heats';
@@ -59,8 +59,19 @@ export function reviewActions(core: Core) {
       };
     },
 
-    writeNote: (note: Note) =>
-      core.write(async (book) => accepted(await book.notes().write([note]))),
+    /** Of the texts that are typed during a slow write, only the last is stored. */
+    async writeNote({ at, text }: Note) {
+      const show = (typed: TypedNote) =>
+        store.setState(({ typedNotes }) => ({ typedNotes: { ...typedNotes, [at]: typed } }));
+      const writing: TypedNote = { text, fate: 'writing' };
+      const isLast = () => store.getState().typedNotes[at] === writing;
+      show(writing);
+      const outcome = await core.write(async (book) =>
+        accepted(isLast() && (await book.notes().write([{ at, text }]))),
+      );
+      if (isLast()) show({ text, fate: outcome.ok ? 'stored' : 'failed' });
+      return outcome;
+    },
 
     shareReport: (shift: Shift, html: string) =>
       device

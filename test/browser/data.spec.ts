@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { operatorAt } from '@/dev/operator';
 import { asPlantLog, samplePlant } from '@/dev/sample-plant';
 
-import { storedValues, test } from './fixtures';
+import { holdStorage, storedValues, test } from './fixtures';
 
 const until = new Date('2027-01-07T08:00Z');
 
@@ -128,4 +128,44 @@ test('the dashboard reminds of an export after a week', async ({ ui, page }) => 
   await ui.tap('nav-start');
   await ui.download('export-backup');
   await expect(ui.control('export-reminder')).toBeHidden();
+});
+
+test('the browser’s Back gives no way to the heats that are being deleted', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('new-heat', 'save-heat');
+  await ui.expectWords('Heat 1 saved');
+  await ui.tap('nav-settings', 'delete-all');
+  const letGo = await holdStorage(page);
+  await ui.tap('confirm');
+  await page.goBack();
+  await expect(page.getByRole('main').getByRole('progressbar', { name: 'Deleting' })).toBeVisible();
+  await expect(ui.control('confirm').or(ui.control('heat-1'))).toBeHidden();
+  await letGo();
+  await ui.expectWords('No heats yet');
+});
+
+test('a slow save does not close the screen that was opened meanwhile', async ({ ui, page }) => {
+  await ui.tap('new-heat');
+  const letGo = await holdStorage(page);
+  await ui.tap('save-heat', 'nav-settings');
+  await letGo();
+  await ui.expectWords('Heat 1 saved');
+  await ui.settle();
+  await expect(page).toHaveURL(/settings/);
+});
+
+test('Shift tells when its shift has ended, and its tab then opens the new one', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('nav-shift');
+  await ui.type({ note: 'Lance 2 leaks' });
+  await page.clock.fastForward('04:30:00');
+  await expect(ui.control('shift-now')).toBeVisible();
+  await ui.expectValue('note', 'Lance 2 leaks');
+  await ui.tap('nav-shift');
+  await ui.expectWords('In progress');
+  await ui.expectValue('note', '');
 });

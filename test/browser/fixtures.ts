@@ -92,3 +92,15 @@ export const storedValues = (page) =>
         .getAll(),
     );
   });
+
+/** Keeps storage busy until the function that it gives is called. */
+export async function holdStorage(page) {
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('turndown');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const values = opening.result.transaction('values', 'readwrite').objectStore('values');
+    const hold = () => window.letGo || (values.count().onsuccess = hold);
+    hold();
+  });
+  return () => page.evaluate(() => (window.letGo = true));
+}

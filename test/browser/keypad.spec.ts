@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import * as fc from 'fast-check';
 
-import { storedValues, test } from './fixtures';
+import { holdStorage, storedValues, test } from './fixtures';
 
 test.beforeEach(({ ui }) => ui.tap('new-heat'));
 
@@ -83,17 +83,11 @@ test('turning the device keeps the field, the keypad and the number so far', asy
 test('a form takes no key while it is being saved', async ({ ui, page }) => {
   await ui.tap('save-heat', 'measure-1');
   await ui.type({ t: await ui.read('predicted-t'), c: '0.12' });
-  await page.evaluate(async () => {
-    const opening = indexedDB.open('turndown');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const values = opening.result.transaction('values', 'readwrite').objectStore('values');
-    const hold = () => window.letGo || (values.count().onsuccess = hold);
-    hold();
-  });
+  const letGo = await holdStorage(page);
   await ui.tap('save-measurement', 'key-9');
   await ui.control('input-c').press('8');
   await ui.expectValue('c', '0.12');
-  await page.evaluate(() => (window.letGo = true));
+  await letGo();
   await ui.expectText('heat-1', /Measured0\.120/);
 });
 

@@ -58,3 +58,13 @@ test('a double tap cannot pass a confirmation', async ({ ui, page }) => {
   await page.clock.runFor(400);
   await expect(ui.control('confirm')).toBeEnabled();
 });
+
+test('the time that a waiting form shows is the one that it stores', async ({ ui, page }) => {
+  await ui.tap('new-heat', 'save-heat', 'measure-1');
+  await ui.type({ c: await ui.read('predicted-c'), t: await ui.read('predicted-t') });
+  await page.clock.pauseAt('2027-01-07T10:25:01+02:00');
+  await page.clock.resume();
+  await ui.expectValue('time', '10:25');
+  await ui.tap('save-measurement', 'heat-1');
+  await ui.expectText('outcome', /7 Jan 2027 10:25/);
+});
