@@ -1,27 +1,17 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldMessage } from './field-message';
-import { useFocusState, useForm } from './form-focus';
-import { afterFirstKey, afterKey, caretAtEnd } from './key-edit';
-import { echo, entryIn, SELECT_ON_FOCUS, selectAll } from './selection';
 import { Text, useTextStyles } from './text';
 import { RADIUS, space, themed, TOUCH, useColours } from './theme';
 import { useHandler } from './use-handler';
 import { useLayout } from './use-layout';
+import { useTyping, type Typing } from './use-typing';
 
-type InputOptions = Pick<
-  TextInputProps,
-  'autoFocus' | 'inputMode' | 'maxLength' | 'multiline' | 'placeholder'
->;
+type InputOptions = Pick<TextInputProps, 'inputMode' | 'maxLength' | 'multiline' | 'placeholder'>;
 
-export interface FieldProps extends InputOptions {
-  /** Its testID is `input-` and this. Listed in the screen's `keypadFields`, it takes the keypad. */
-  id: string;
+export interface FieldProps extends Typing, InputOptions {
   label: string;
-  value: string;
-  onChange: (text: string) => void;
-  onLeave?: () => void;
   unit?: string;
   error?: string;
   warning?: string;
@@ -32,14 +22,13 @@ export interface FieldProps extends InputOptions {
   bare?: boolean;
 }
 
-const CARET_KEY = /^(Arrow|Home|End)/;
-
 const FieldView = memo(function FieldView({
   id,
   label,
   value,
   onChange,
   onLeave,
+  autoFocus,
   unit,
   error,
   warning,
@@ -52,43 +41,13 @@ const FieldView = memo(function FieldView({
   const type = useTextStyles();
   const colours = useColours();
   const { textScale } = useLayout();
-  const { focus, keypadFields } = useForm();
-  const keypad = keypadFields.includes(id);
-  const active = useFocusState((state) => state.active === id);
-  const [focused, setFocused] = useState(false);
-  const view = useRef<View>(null);
-  const box = useRef<TextInput>(null);
-  const [autoFocus] = useState(() => {
-    const current = focus.store.getState().active;
-    return current === null ? input.autoFocus : keypad && current === id;
+  const { view, box, keypad, current, inputProps, secondFinger } = useTyping({
+    id,
+    value,
+    onChange,
+    onLeave,
+    autoFocus,
   });
-  /** Turning the device may mount the field anew in the middle of a number. */
-  const resuming = useRef(active && focus.wasTyped(value));
-
-  function change(typed: string) {
-    if (focus.isLocked()) return;
-    focus.noteTyped(typed);
-    onChange(typed);
-  }
-
-  const press = useHandler((key: string) => {
-    if (focus.isLocked()) return;
-    const before = entryIn(box.current) ?? caretAtEnd(value);
-    const after = (keypad && !focus.wasTyped(before.text) ? afterFirstKey : afterKey)(before, key);
-    focus.noteTyped(after.text);
-    echo(box.current, after, () => onChange(after.text));
-  });
-
-  useEffect(
-    () =>
-      focus.register(id, {
-        focus: () => box.current?.focus(),
-        blur: () => box.current?.blur(),
-        view: () => view.current,
-        press,
-      }),
-    [focus, id, press],
-  );
 
   const tone = error ? 'danger' : warning ? 'warning' : 'muted';
   const message = error ?? warning ?? hint;
@@ -99,7 +58,7 @@ const FieldView = memo(function FieldView({
           {label}
         </Text>
       )}
-      <View style={styles.box}>
+      <View style={styles.box} {...(keypad && secondFinger)}>
         <TextInput
           ref={box}
           testID={`input-${id}`}
@@ -107,21 +66,6 @@ const FieldView = memo(function FieldView({
           aria-invalid={error !== undefined}
           aria-describedby={bare ? undefined : `message-${id}`}
           accessibilityHint={message}
-          value={value}
-          onChangeText={change}
-          onFocus={({ target }) => {
-            if (!resuming.current) {
-              focus.noteTyped(null);
-              if (keypad) selectAll(target);
-            }
-            resuming.current = false;
-            setFocused(true);
-            focus.activate(id, keypad);
-          }}
-          onBlur={() => {
-            setFocused(false);
-            onLeave?.();
-          }}
           autoComplete="off"
           autoCorrect={input.multiline ?? false}
           placeholderTextColor={colours.muted}
@@ -131,22 +75,11 @@ const FieldView = memo(function FieldView({
             styles.input,
             input.multiline && styles.multiline,
             unit ? { paddingRight: space.l + 8 * unit.length * textScale } : null,
-            (keypad ? active : focused) && styles.active,
+            current && styles.active,
             error !== undefined && styles.invalid,
           ]}
-          {...(keypad && {
-            inputMode: 'none',
-            ...SELECT_ON_FOCUS,
-            // Android leaves its keyboard up unless the field that has it is blurred first.
-            onPressIn: () => !focus.store.getState().keypad && focus.finish(),
-            // Once a keyboard has moved the caret, the keypad types there.
-            onKeyPress: ({ nativeEvent }) =>
-              CARET_KEY.test(nativeEvent.key) && focus.noteTyped(value),
-            blurOnSubmit: false,
-            onSubmitEditing: () => focus.next(keypadFields),
-          })}
+          {...inputProps}
           {...input}
-          autoFocus={autoFocus}
         />
         <Text aria-hidden variant="note" tone="muted" style={styles.unit}>
           {unit}

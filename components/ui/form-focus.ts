@@ -57,7 +57,9 @@ export function createFormFocus() {
 
     /** Moves to the next of `order` that is on screen, or finishes after the last. */
     next(order: readonly string[]) {
-      const after = order.slice(order.indexOf(store.getState().active ?? '') + 1);
+      const { active } = store.getState();
+      if (active !== null && !order.includes(active)) return finish();
+      const after = order.slice(order.indexOf(active ?? '') + 1);
       const following = after.map((id) => fields.get(id)).find(Boolean);
       if (following) following.focus();
       else finish();

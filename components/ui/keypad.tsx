@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFocusState, useForm } from './form-focus';
@@ -24,11 +24,16 @@ interface KeyProps extends TouchableProps {
 }
 
 function Key({ rollover, onPress, style, ...props }: KeyProps) {
+  const view = useRef<View>(null);
+  useLayoutEffect(() => (view.current ? rollover.add(view.current, onPress) : undefined));
   return (
     <Touchable
-      ref={(view) => (view ? rollover.add(view, onPress) : undefined)}
+      ref={view}
       tabIndex={-1}
-      onPress={(event) => rollover.handles(event) || onPress()}
+      onPress={() => view.current && rollover.press(view.current)}
+      onTouchStart={(event) => view.current && rollover.land(event, view.current)}
+      onTouchEnd={rollover.lift}
+      onTouchCancel={rollover.forget}
       style={[useStyles().key, style]}
       {...props}
     />
@@ -62,7 +67,6 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
       aria-label={t('keypad.name')}
       style={docked && styles.docked}
       {...KEEP_FOCUS}
-      {...rollover.listeners}
     >
       <Column gap="xs" style={docked && styles.digits}>
         {['789', '456', '123'].map((row) => (

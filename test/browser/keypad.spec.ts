@@ -91,31 +91,39 @@ test('a form takes no key while it is being saved', async ({ ui, page }) => {
   await ui.expectText('heat-1', /Measured0\.120/);
 });
 
-test.describe('with two fingers', () => {
+test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
-  for (const firstUp of [0, 1]) {
-    test(`keys count in the order touched when finger ${firstUp + 1} lifts first`, async ({
-      ui,
-      page,
-    }) => {
-      await ui.tap('input-ore', 'key-0');
-      const fingers = [];
-      for (const [id, key] of ['point', '2'].entries()) {
-        const { x, y } = await ui.control(`key-${key}`).boundingBox();
-        fingers.push({ id, x: x + 20, y: y + 20 });
-      }
-      const screen = await page.context().newCDPSession(page);
-      for (const [type, touchPoints] of [
-        ['touchStart', [fingers[0]]],
-        ['touchStart', fingers],
-        ['touchEnd', [fingers[firstUp]]],
-        ['touchEnd', []],
-      ])
-        await screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-      await ui.control('key-5').tap();
+  /** "key-1" touches that control, "~key-1" rolls the finger on it, and "-key-1" lets it go. */
+  async function play(page, script) {
+    const screen = await page.context().newCDPSession(page);
+    const fingers = {};
+    const events = [];
+    for (const [, sign, name] of script.matchAll(/([-~]?)(\w\S*)/g)) {
+      const { x, y } = await page.getByTestId(name).boundingBox();
+      if (sign === '') fingers[name] = { id: events.length, x: x + 20, y: y + 20 };
+      if (sign === '~') fingers[name] = { ...fingers[name], y: y + 39 };
+      const type = { '': 'touchStart', '~': 'touchMove', '-': 'touchEnd' }[sign];
+      events.push({ type, touchPoints: [fingers[name]] });
+    }
+    await Promise.all(events.map((event) => screen.send('Input.dispatchTouchEvent', event)));
+  }
+
+  for (const [how, script, lime, dolomite] of [
+    ['one finger', 'key-point -key-point key-2 -key-2 key-2 -key-2', '6.221', '0'],
+    ['a finger that rolls', 'key-point ~key-point -key-point key-2 -key-2', '6.21', '0'],
+    ['fingers that overlap', 'key-point key-2 -key-point -key-2 key-5 -key-5', '6.251', '0'],
+    ['a finger that lingers', 'key-point key-2 -key-2 -key-point key-5 -key-5', '6.251', '0'],
+    ['an overlap with Next', 'key-2 key-next -key-2 key-3 -key-next -key-3', '62', '31'],
+    ['an overlap with a field', 'key-2 input-dolomite -key-2 -input-dolomite', '62', '1'],
+  ]) {
+    test(`each key counts once and in order, with ${how}`, async ({ ui, page }) => {
+      await ui.tap('input-lime', 'key-6');
+      await ui.settle();
+      await play(page, script);
       await ui.tap('key-1');
-      await ui.expectValue('ore', '0.251');
+      await ui.expectValue('lime', lime);
+      await ui.expectValue('dolomite', dolomite);
     });
   }
 });

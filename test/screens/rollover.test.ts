@@ -1,14 +1,16 @@
 import { createRollover } from '@/components/ui/rollover';
 
 /**
- * Plays fingers on a row of keys 0 to 9, as a phone reports them: "1" touches key 1, "-1" lets it
+ * Plays fingers on a row of keys 0 to 9, as Android reports them: "1" touches key 1, "-1" lets it
  * go, and "~1" lets it go far from there. The first key's own press comes with the last lift.
  */
 function typed(script) {
   const rollover = createRollover();
   let text = '';
-  for (let key = 0; key <= 9; key++)
-    rollover.add({ measure: (take) => take(0, 0, 56, 56, 60 * key, 500) }, () => (text += key));
+  const views = Array.from({ length: 10 }, (_, key) => ({
+    measure: (take) => take(0, 0, 56, 56, 60 * key, 500),
+  }));
+  views.forEach((view, key) => rollover.add(view, () => (text += key)));
 
   let touches = [];
   let first;
@@ -16,11 +18,11 @@ function typed(script) {
     const key = Number(step.at(-1));
     const touch = { identifier: key, pageX: 60 * key + 20, pageY: step[0] === '~' ? 300 : 520 };
     const lands = step.length === 1;
-    if (touches.length === 0) first = key;
+    if (touches.length === 0) first = views[key];
     touches = lands ? [...touches, touch] : touches.filter(({ identifier }) => identifier !== key);
     const event = { nativeEvent: { touches, changedTouches: [touch] } };
-    if (touches.length === 0 && !rollover.handles(event)) text += first;
-    rollover.listeners[lands ? 'onTouchStart' : 'onTouchEnd'](event);
+    if (touches.length === 0) rollover.press(first);
+    rollover[lands ? 'land' : 'lift'](event, first);
   }
   return text;
 }
