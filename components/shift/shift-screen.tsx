@@ -30,21 +30,19 @@ export function ShiftScreen() {
   const words = useWords();
   const { t } = words;
   const { tablet } = useLayout();
-  const { now, readShift, shareReport } = useActions();
+  const { now, readReport, readNotes, shareReport } = useActions();
   const starts = useApp((state) => state.cover.settings.shiftStarts);
   const [opened] = useState(() => now().getTime());
   const time = Date.parse(useLocalSearchParams<{ at?: string }>().at ?? '') || opened;
   const shift = useMemo(() => shiftAt(time, starts), [time, starts]);
-  const stored = useStored(readShift, shift)?.value;
-  const [note = blankNote(shift), ...others] = stored?.notes ?? [];
-  const waiting = stored?.report?.waiting ?? [];
+  const stored = useStored(readReport, shift);
+  const notes = useStored(readNotes, shift)?.value;
+  const [note = blankNote(shift), ...others] = notes ?? [];
+  const waiting = stored?.value?.waiting ?? [];
 
   async function share() {
-    const { report, notes } = await readShift(shift);
-    return shareReport(
-      shift,
-      reportPage(words, shift, report, notes.map(({ text }) => text).join('\n')),
-    );
+    const text = (await readNotes(shift)).map((each) => each.text).join('\n');
+    return shareReport(shift, reportPage(words, shift, await readReport(shift), text));
   }
 
   const shareButton = (
@@ -57,8 +55,8 @@ export function ShiftScreen() {
       action={share}
     />
   );
-  const figures = stored?.report ? (
-    <ReportView report={stored.report} />
+  const figures = stored?.value ? (
+    <ReportView report={stored.value} />
   ) : (
     <Panel fill>
       <EmptyState icon={ClipboardList} title={t('shift.empty')} text={t('shift.emptyText')} />
@@ -66,7 +64,7 @@ export function ShiftScreen() {
   );
   const handover = (
     <Later>
-      <HandoverNote key={shift.start} note={note} others={others} />
+      {notes && <HandoverNote key={shift.start} note={note} others={others} />}
       {waiting.length > 0 && (
         <Panel
           flush

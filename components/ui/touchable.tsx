@@ -16,6 +16,9 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
   ref?: Ref<View>;
 };
 
+/** A browser then shows even a quick tap, as a phone does, and draws the answer to it first. */
+const LINGER: object = { delayPressOut: 60 };
+
 /** Large enough for a glove, and shows that it is pressed. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
   // In a browser only a button answers Space by itself.
@@ -26,6 +29,7 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps) 
   return (
     <Pressable
       role={role}
+      {...LINGER}
       {...(role !== 'button' && spaceBar)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}

@@ -48,16 +48,15 @@ export function reviewActions(core: Core) {
       }),
 
     /** A shift ends with the bias that the next heat was given, or else with today's. */
-    async readShift(shift: Shift) {
+    async readReport(shift: Shift) {
       const book = logbook();
       const heats = (await book.heats().find({ during: shift }, Infinity)).reverse();
       const next = await book.heats().firstSince(shift.end);
       const bias = next ? { c: next.biasC, t: next.biasT } : store.getState().overview.memory.bias;
-      return {
-        report: heats.length > 0 ? shiftReport(heats, bias) : null,
-        notes: await book.notes().during(shift),
-      };
+      return heats.length > 0 ? shiftReport(heats, bias) : null;
     },
+
+    readNotes: (shift: Shift) => logbook().notes().during(shift),
 
     /** Of the texts that are typed during a slow write, only the last is stored. */
     async writeNote({ at, text }: Note) {

@@ -70,6 +70,6 @@ test('a note that was not stored stays as typed, and quick keys share a write', 
 
   await Promise.all(['Lance ', 'Lance 2'].map((text) => app.writeNote({ at, text })));
   expect([app.storage.writes, app.state().typedNotes[at].fate]).toEqual([2, 'stored']);
-  const { notes } = await (await app.restart()).readShift(shiftAt(Date.parse(at), ['06:00']));
+  const notes = await (await app.restart()).readNotes(shiftAt(Date.parse(at), ['06:00']));
   expect(notes).toEqual([{ at, text: 'Lance 2' }]);
 });

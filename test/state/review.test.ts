@@ -69,7 +69,7 @@ test.each([
   }
   const shift = shiftAt(end - 1, app.state().cover.settings.shiftStarts);
   expect(shift).toEqual({ start, end });
-  expect(numbers((await app.readShift(shift)).report.waiting)).toEqual([2, 3, 4, 5]);
+  expect(numbers((await app.readReport(shift)).waiting)).toEqual([2, 3, 4, 5]);
 });
 
 test('an earlier shift ends with the bias that the next heat was given', async () => {
@@ -78,7 +78,7 @@ test('an earlier shift ends with the bias that the next heat was given', async (
   await app.addHeat(0, 10);
   app.clock.time = shift.end;
   await app.addHeat(0, 50);
-  expect((await app.readShift(shift)).report).toMatchObject({
+  expect(await app.readReport(shift)).toMatchObject({
     heats: 1,
     biasAtStart: { t: 0 },
     biasAtEnd: { t: 3 },

@@ -105,7 +105,7 @@ const ACTIONS = {
 
 async function bookOf(app) {
   const { cover } = app.state();
-  const { notes } = await app.readShift({
+  const notes = await app.readNotes({
     start: Date.parse(NOTE_AT),
     end: Date.parse(NOTE_AT) + 1,
   });
