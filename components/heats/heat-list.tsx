@@ -5,7 +5,7 @@ import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import type { Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
-import { scrolledTo, type useHeatList } from './use-heat-list';
+import { ROWS, scrolledTo, type useHeatList } from './use-heat-list';
 import { useWords } from '../i18n/use-words';
 import { HeatRow } from '../shared/heat-row';
 import { Button } from '../ui/button';
@@ -17,6 +17,8 @@ const KEEP_TOP = { disabled: true };
 
 /** [dp] About one row. */
 const DRAW_AHEAD = 100;
+
+const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: ROWS.first };
 
 const MOSTLY_IN_VIEW = { minimumViewTime: 0, itemVisiblePercentThreshold: 90 };
 
@@ -31,7 +33,8 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
   const list = useRef<FlashListRef<Heat>>(null);
   const filter = listed?.filter;
   useLayoutEffect(() => {
-    if (filter && scrolledTo.get(filter) === 0) list.current?.scrollToTop();
+    const scrolled = Boolean(list.current?.getAbsoluteLastScrollOffset());
+    if (scrolled && filter && scrolledTo.get(filter) === 0) list.current?.scrollToTop();
   }, [filter]);
   const renderRow = useCallback(
     ({ item }: { item: Heat }) => (
@@ -55,6 +58,7 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
     <FlashList
       ref={list}
       drawDistance={DRAW_AHEAD}
+      overrideProps={FIRST_ROWS_AT_ONCE}
       data={heats}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}

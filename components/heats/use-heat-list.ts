@@ -8,7 +8,7 @@ import { afterPaint } from '../ui/after-paint';
 import { useHandler } from '../ui/use-handler';
 
 /** The first rows are few, so that they come at once even from scattered pages. */
-const ROWS = { first: 4, more: 12 };
+export const ROWS = { first: 4, more: 12 };
 
 interface Listed {
   filter: ListFilter;

@@ -51,15 +51,13 @@ function StackedForm() {
 
 export function WideActions() {
   return (
-    <>
+    <Later>
       <View style={styles.grade}>
-        <Later>
-          <GradePicker />
-        </Later>
+        <GradePicker />
       </View>
       <ModeSwitch />
       <SaveHeat />
-    </>
+    </Later>
   );
 }
 
@@ -72,13 +70,13 @@ export function WideLayout() {
         </Scroller>
       </Panel>
       <View style={styles.middle}>
-        <Scroller style={styles.middleContent}>
-          <Later>
+        <Later>
+          <Scroller style={styles.middleContent}>
             <PlantNumberField />
             <Keypad />
             <DraftLog />
-          </Later>
-        </Scroller>
+          </Scroller>
+        </Later>
       </View>
       <ResultsPanel />
     </Row>

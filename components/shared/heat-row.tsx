@@ -31,14 +31,10 @@ export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat
   const lineBreak = cramped ? ' · ' : '\n';
 
   const cell = (label: string, bath: Bath, write: typeof f.change) => (
-    <View style={!cramped && styles.cell}>
-      <Text variant="small" tone="muted">
-        {label}
-      </Text>
-      <Text variant="note" align={cramped ? undefined : 'right'}>
-        {write('c', bath.c) + lineBreak + write('t', bath.t)}
-      </Text>
-    </View>
+    <Text variant="small" tone="muted" style={!cramped && styles.cell}>
+      {`${label}\n`}
+      <Text variant="note">{write('c', bath.c) + lineBreak + write('t', bath.t)}</Text>
+    </Text>
   );
 
   return (
@@ -93,7 +89,7 @@ const useStyles = themed((colours) => ({
   },
   across: { flexDirection: 'row' },
   time: { width: '25%' },
-  cell: { width: '25%', alignItems: 'flex-end' },
+  cell: { width: '25%', textAlign: 'right' },
   buttonBeside: { position: 'absolute', right: space.m, bottom: space.m, minWidth: 120 },
   buttonBelow: { margin: space.m, marginTop: 0 },
 }));

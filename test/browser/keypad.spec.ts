@@ -88,7 +88,7 @@ test('a form takes no key while it is being saved', async ({ ui, page }) => {
   await ui.control('input-c').press('8');
   await ui.expectValue('c', '0.12');
   await letGo();
-  await ui.expectText('heat-1', /Measured0\.120/);
+  await ui.expectText('heat-1', /Measured\s0\.120/);
 });
 
 test.describe('by touch', () => {
