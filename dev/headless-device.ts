@@ -10,6 +10,7 @@ export const headlessDevice = (storage: Device['storage']): Device => ({
   newId: randomUUID,
   language: () => 'en',
   pause: async () => {},
+  giveWay: async () => {},
   idle: async () => {},
   pickFile: async () => null,
   shareFile: async () => {},

@@ -1,17 +1,26 @@
-/** Work that has run this long lets a frame through. */
-const SLICE_MS = 10;
-
 /** Enough for a change of screen to be drawn. */
 const IDLE_MS = 250;
 
 const wait = (milliseconds: number) => new Promise<void>((done) => setTimeout(done, milliseconds));
 
-let sliceStart = 0;
+/** Safari cannot tell when it has nothing to do. */
+const spareTime = () =>
+  typeof requestIdleCallback === 'function'
+    ? new Promise((done) => requestIdleCallback(done, { timeout: IDLE_MS }))
+    : wait(0);
 
-export async function pause(): Promise<void> {
-  if (performance.now() - sliceStart < SLICE_MS) return;
-  await wait(0);
-  sliceStart = performance.now();
+/** Once work has run for `sliceMs`, it waits for `turn`. */
+function paced(sliceMs: number, turn: () => Promise<unknown>) {
+  let sliceStart = 0;
+  return async (): Promise<void> => {
+    if (performance.now() - sliceStart < sliceMs) return;
+    await turn();
+    sliceStart = performance.now();
+  };
 }
+
+export const pause = paced(10, () => wait(0));
+
+export const giveWay = paced(5, spareTime);
 
 export const idle = (): Promise<void> => wait(IDLE_MS);

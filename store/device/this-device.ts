@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { forgetFiles, pickFile, shareFile, sharePdf } from './files';
 import { newId } from './ids';
-import { idle, pause } from './pacing';
+import { giveWay, idle, pause } from './pacing';
 import { claimStorage, storage } from './storage';
 import { LANGUAGES } from '../logbook/settings';
 import type { Device } from '../state/device';
@@ -20,6 +20,7 @@ export const thisDevice: Device = {
   newId,
   language,
   pause,
+  giveWay,
   idle,
   pickFile,
   shareFile,

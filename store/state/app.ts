@@ -16,7 +16,7 @@ export function createApp(device: Device) {
 
   async function doChores() {
     await device.idle();
-    await core.logbook().heats().warmIndex(device.pause);
+    await core.logbook().heats().warmIndex(device.giveWay);
     await core.inTurn(() => core.logbook().tidy(device.pause));
   }
 

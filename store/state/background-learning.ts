@@ -33,13 +33,13 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
 
   async function learn() {
     const cover = logbook().cover();
-    const heats = await readObservations(logbook());
+    const heats = await readObservations(logbook(), device.giveWay);
     report(0.25);
 
     if (isRefitDue(cover, heats.length)) {
       const { calibration } = await runPaced(
         withFreshFit(cover, heats, device.now()),
-        device.pause,
+        device.giveWay,
       );
 
       await change(async (book) =>
@@ -53,9 +53,9 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
 
     const offer = cover.calibration
       ? null
-      : await runPaced(weighCalibration(cover.settings, heats), device.pause);
+      : await runPaced(weighCalibration(cover.settings, heats), device.giveWay);
     report(0.75);
-    const history = await runPaced(learnHistory(heats, null), device.pause);
+    const history = await runPaced(learnHistory(heats, null), device.giveWay);
     const learned = { heats: heats.length, offer, history };
     if (!wanted) store.setState((state) => withResults({ ...state, learned }));
   }

@@ -11,7 +11,10 @@ export function coverActions({ device, logbook, change }: Core) {
     change(async (book) => accepted(await book.writeCover(await make(book.cover()))));
 
   const refitted = async (cover: Cover) =>
-    runPaced(withFreshFit(cover, await readObservations(logbook()), device.now()), device.pause);
+    runPaced(
+      withFreshFit(cover, await readObservations(logbook(), device.pause), device.now()),
+      device.pause,
+    );
 
   return {
     /** A calibration belongs to one model, so a change of model and its new fit are one write. */

@@ -14,6 +14,8 @@ export interface Device {
   language: () => Language;
   /** Lets the screen draw if it is due to. Long work awaits this often. */
   pause: () => Promise<void>;
+  /** Likewise for work that nobody waits for, which goes on only when the screen has nothing to do. */
+  giveWay: () => Promise<void>;
   /** Resolves once the screen has drawn what the last action changed. */
   idle: () => Promise<void>;
   /** Null if the user picks none. */

@@ -6,10 +6,15 @@ import { observe } from '../logbook/measurement';
 import type { Logbook } from '../storage/logbook';
 
 /** What calibration and plant history learn from, oldest first: imported heats, then the device's. */
-export async function readObservations(logbook: Logbook): Promise<Observation[]> {
+export async function readObservations(
+  logbook: Logbook,
+  pause: () => Promise<void>,
+): Promise<Observation[]> {
   const { restart, imports } = logbook.cover();
   const filter = { standings: LIST_STATUSES.measured, above: restart?.afterNumber };
-  const own = (await logbook.heats().find(filter, HISTORY_WINDOW)).filter(isMeasured).reverse();
+  const own = (await logbook.heats().find(filter, HISTORY_WINDOW, pause))
+    .filter(isMeasured)
+    .reverse();
   const current = imports.filter(({ at }) => !restart || Date.parse(at) > Date.parse(restart.at));
   const past = await logbook.past().latest(current, HISTORY_WINDOW - own.length);
   return [...past, ...own.map((heat) => observe(heat, heat.measurement))];

@@ -13,7 +13,11 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
       .filter((block) => wants.block(block, tallies[block]));
 
   /** The newest `limit` heats that match, newest first. */
-  async function find(filter: HeatFilter, limit: number): Promise<Heat[]> {
+  async function find(
+    filter: HeatFilter,
+    limit: number,
+    pause?: () => Promise<void>,
+  ): Promise<Heat[]> {
     const wants = matcherFor(filter);
     const found: Heat[] = [];
     for (const block of blocksFor(wants).reverse()) {
@@ -22,6 +26,7 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
         if (!wants.page(page, index)) continue;
         found.push(...(await pages.heatsOn(page, journal)).filter(wants.heat).reverse());
         if (found.length >= limit) return found.slice(0, limit);
+        if (pause) await pause();
       }
     }
     return found;

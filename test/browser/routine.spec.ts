@@ -7,7 +7,7 @@ const keys = (text) => [...text].map((key) => `key-${key === '.' ? 'point' : key
 test.beforeEach(({ ui }) => ui.tap('new-heat', 'save-heat'));
 
 async function expectTheHeat(ui) {
-  await ui.expectText('heat-2', /Measured0\.118\s%\s1652\s°C/);
+  await ui.expectText('heat-2', /Measured\s0\.118\s%\s1652\s°C/);
   await ui.tap('heat-2');
   await ui.expectText('snapshot', /Mass129\.5t.*1362°C.*Si0\.62%/);
   await ui.expectText('change-log', /Lime.*Scrap 24\.5/);
