@@ -13,6 +13,8 @@ export class NotStored extends Error {}
 /** Checked JSON over a store. A key that failed to load is never written over. */
 export function createVault(store: KeyValueStore, onUnreadable: (keys: string[]) => void) {
   const unreadable = new Set<string>();
+  /** Background work may still ask for these, and their absence is no damage. */
+  const discarded = new Set<string>();
 
   function mark(key: string, failed: boolean) {
     if (unreadable.has(key) === failed) return;
@@ -43,7 +45,8 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
     async read<Value>(key: string, schema: z.ZodType<Value>, mustExist?: () => Promise<boolean>) {
       try {
         const text = await store.load(key).catch(() => store.load(key));
-        if (text === null && (await mustExist?.())) throw new Error('Missing');
+        if (text === null && (await mustExist?.()) && !discarded.has(key))
+          throw new Error('Missing');
         const value = text === null ? undefined : schema.parse(JSON.parse(text));
         mark(key, false);
         return value;
@@ -57,10 +60,12 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
       const text = JSON.stringify(value);
       if (unreadable.has(key) || text.length > LONGEST_VALUE) throw new NotStored(key);
       await save(key, text);
+      discarded.delete(key);
     },
 
     /** Only for what the user has given up: it removes unreadable keys too. */
     async discard(key: string): Promise<void> {
+      discarded.add(key);
       await save(key, null);
       mark(key, false);
     },

@@ -9,20 +9,31 @@ import { plantLog } from '../support/full-logbook';
 const PLANT = samplePlant(60, { until: new Date('2027-01-07T10:00Z'), calibrate: false });
 const at = '2027-01-07T08:00:00.000Z';
 
+const REMOVALS = [
+  ['Delete all data', (app) => app.deleteAllData()],
+  ['removing an import', (app) => app.removeImport(app.state().cover.imports[0].id)],
+];
+
+/** Starts some work, and holds its first read of imported heats until the given function is called. */
+async function stopAtImportedHeats({ storage }, start) {
+  const { load } = storage;
+  const goOn = await new Promise((stopped) => {
+    storage.load = (key) =>
+      key.includes('/past/') ? new Promise(stopped).then(() => load(key)) : load(key);
+    start();
+  });
+  storage.load = load;
+  return goOn;
+}
+
 /** An app whose export has begun, and stands still at the imported heats until `finish`. */
 async function exporting() {
   const app = await startApp();
   await app.restoreFrom(PLANT);
   await app.importLog(plantLog(6, { seed: 5 }));
   await app.settled();
-  const { load } = app.storage;
   let exported;
-  const goOn = await new Promise((stopped) => {
-    app.storage.load = (key) =>
-      key.includes('/past/') ? new Promise(stopped).then(() => load(key)) : load(key);
-    exported = app.exported();
-  });
-  app.storage.load = load;
+  const goOn = await stopAtImportedHeats(app, () => (exported = app.exported()));
   return { app, finish: () => (goOn(), exported.then(JSON.parse)) };
 }
 
@@ -39,10 +50,7 @@ test('a heat is saved and the next one typed during an export, and is still to b
   expect(app.state().cover.unexportedSince).toBe('2027-01-07T10:00:00.000Z');
 });
 
-test.each([
-  ['Delete all data', (app) => app.deleteAllData()],
-  ['removing an import', (app) => app.removeImport(app.state().cover.imports[0].id)],
-])('%s takes nothing from an export that has begun', async (_, act) => {
+test.each(REMOVALS)('%s takes nothing from an export that has begun', async (_, act) => {
   const { app, finish } = await exporting();
   const acting = act(app);
   await new Promise(setImmediate);
@@ -73,3 +81,17 @@ test('a note that was not stored stays as typed, and quick keys share a write', 
   const notes = await (await app.restart()).readNotes(shiftAt(Date.parse(at), ['06:00']));
   expect(notes).toEqual([{ at, text: 'Lance 2' }]);
 });
+
+test.each(REMOVALS)(
+  '%s while learning reads those heats is not taken for damage',
+  async (_, act) => {
+    const app = await startApp();
+    await app.importLog(plantLog(6, { seed: 5 }));
+    await app.settled();
+    const goOn = await stopAtImportedHeats(app, () => app.changeSettings({ alpha: 0.2 }));
+    await act(app);
+    goOn();
+    await app.settled();
+    expect(app.state()).toMatchObject({ unreadableKeys: [], learned: { heats: 0 } });
+  },
+);
