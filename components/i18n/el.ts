@@ -48,6 +48,10 @@ export const el: typeof en = {
     incomplete: 'Χρειάζονται άνθρακας και θερμοκρασία',
     tooLate: 'Πέρασαν οι 24 ώρες',
   },
+  replacing: {
+    title: 'Τα δεδομένα αλλάζουν',
+    text: 'Αφήστε το Turndown ανοιχτό. Η οθόνη θα επανέλθει μόνη της μόλις τελειώσει.',
+  },
   progress: {
     reading: 'Ανάγνωση αρχείου',
     exporting: 'Εγγραφή αρχείου',

@@ -46,6 +46,10 @@ export const en = {
     incomplete: 'Carbon and temperature are both needed',
     tooLate: 'The 24 hours have passed',
   },
+  replacing: {
+    title: 'The stored data is changing',
+    text: 'Keep Turndown open. This screen returns by itself when it is done.',
+  },
   progress: {
     reading: 'Reading the file',
     exporting: 'Writing the file',
