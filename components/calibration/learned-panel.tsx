@@ -39,13 +39,13 @@ function Uncalibrated() {
     );
   }
   const needed = FEWEST_CALIBRATION_HEATS;
-  const state = learned.heats < needed ? 'tooFew' : 'notNeeded';
+  const state = learned.heats.length < needed ? 'tooFew' : 'notNeeded';
   return (
     <Panel fill>
       <EmptyState
         icon={Crosshair}
         title={t(`calibration.${state}`)}
-        text={t(`calibration.${state}Text`, { heats: learned.heats, needed })}
+        text={t(`calibration.${state}Text`, { heats: learned.heats.length, needed })}
       />
     </Panel>
   );

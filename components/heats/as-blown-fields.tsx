@@ -37,7 +37,7 @@ export const AsBlownFields = memo(function AsBlownFields({ heat, onEdit, ...form
                 : t('measure.planned', { amount: f.amount(field, heat[field]) })
             }
             problem={blownProblem(field, form[field], heat)}
-            onChange={(text) => onEdit({ [field]: text })}
+            onEdit={(edit) => onEdit({ [field]: edit(form[field]) })}
           />
         );
       })}

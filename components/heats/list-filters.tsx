@@ -8,7 +8,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { useWords } from '../i18n/use-words';
 import { DamageNotice } from '../shared/damage-notice';
 import { LongTask } from '../shared/long-task';
-import { Field } from '../ui/field';
+import { Field } from '../ui/typing/field';
 import { Later } from '../ui/later';
 import { Picker } from '../ui/picker';
 import { Column, Grid } from '../ui/stack';

@@ -13,7 +13,7 @@ import { useActions } from '@/store/state/hooks';
 import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
-import { Field } from '../ui/field';
+import { Field } from '../ui/typing/field';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
@@ -49,7 +49,7 @@ function SampleValue({ quantity, heat, form, reading, onEdit }: Props & { quanti
             heat.measurement &&
             t('measure.was', { amount: f.amount(quantity, heat.measurement[quantity]) })
           }
-          onChange={(text) => onEdit({ [quantity]: text })}
+          onEdit={(edit) => onEdit({ [quantity]: edit(form[quantity]) })}
         />
       </Column>
       <Column grow>
@@ -109,7 +109,7 @@ export function SampleFields(props: Props) {
       value={taken[part]}
       faint={!form.taken}
       error={(timeProblem === 'notADate') === (part === 'date') ? error : undefined}
-      onChange={(text) => onEdit({ taken: { ...taken, [part]: text } })}
+      onEdit={(edit) => onEdit({ taken: { ...taken, [part]: edit(taken[part]) } })}
     />
   );
   return (

@@ -19,7 +19,8 @@ export function useNumbers<Name extends string>(
       quantity: name,
       value: textOf(name),
       problem: name in texts ? problemOf(name) : null,
-      onChange: (text: string) => setTexts((typed) => ({ ...typed, [name]: text })),
+      onEdit: (edit: (text: string) => string) =>
+        setTexts((typed) => ({ ...typed, [name]: edit(typed[name] ?? '') })),
     }),
   };
 }

@@ -13,6 +13,7 @@ export const el: typeof en = {
     tryAgain: 'Νέα προσπάθεια',
     loading: 'Φόρτωση',
     optional: 'Προαιρετικό',
+    search: 'Αναζήτηση',
     none: 'Καμία',
     saved: 'Αποθηκεύτηκε',
     nothingChanged: 'Το αρχείο απορρίφθηκε. Τίποτα δεν άλλαξε.',

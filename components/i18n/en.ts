@@ -11,6 +11,7 @@ export const en = {
     tryAgain: 'Try again',
     loading: 'Loading',
     optional: 'Optional',
+    search: 'Search',
     none: 'None',
     saved: 'Saved',
     nothingChanged: 'The file was refused. Nothing has changed.',

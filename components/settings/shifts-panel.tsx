@@ -6,7 +6,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { RetryButton, useAutosave } from '../shared/autosave';
-import { Field } from '../ui/field';
+import { Field } from '../ui/typing/field';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';

@@ -7,7 +7,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { DraftField } from './draft-field';
 import { useWords } from '../i18n/use-words';
 import { Disclosure } from '../ui/disclosure';
-import { useFocusState } from '../ui/form-focus';
+import { useTyping } from '../ui/typing/form';
 import { Later } from '../ui/later';
 import { Column, Columns, Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -45,7 +45,7 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
     MORE_ADDITIONS.some((field) => parseNumber(draft.text[field]) !== 0),
   );
   // However fast a keyboard is, Next must find every field there.
-  const movedOn = useFocusState(({ active }) => active !== null && active !== 'hmMass');
+  const movedOn = useTyping(({ active }) => active !== null && active !== 'hmMass');
   const columns = cramped ? 1 : roomy ? 3 : 2;
 
   const heading = (text: string) => (

@@ -26,7 +26,7 @@ export function DraftField({ field, autoFocus }: { field: InputField; autoFocus?
     <NumberField
       quantity={field}
       value={text}
-      onChange={(typed) => type(field, typed)}
+      onEdit={(typed) => type(field, typed)}
       problem={inputProblem(field, text, hmMassText)}
       warning={outsideWindow ? t('setup.outsideWindow') : undefined}
       hint={origin && t(`setup.${origin}`)}

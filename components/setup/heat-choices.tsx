@@ -5,7 +5,7 @@ import { gradeWindow } from '@/store/model/window';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
-import { Field } from '../ui/field';
+import { Field } from '../ui/typing/field';
 import { Picker } from '../ui/picker';
 import { Segmented } from '../ui/segmented';
 
@@ -32,13 +32,14 @@ export function GradePicker() {
   );
 }
 
-export function ModeSwitch() {
+export function ModeSwitch({ hug }: { hug?: boolean }) {
   const { t } = useWords();
   const { chooseMode } = useActions();
   const mode = useApp((state) => state.draft.mode);
   return (
     <Segmented
       testID="mode"
+      hug={hug}
       label={t('mode.name')}
       options={MODES}
       labelOf={(option) => t(`mode.${option}`)}

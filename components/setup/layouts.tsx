@@ -7,8 +7,8 @@ import { GradePicker, ModeSwitch, PlantNumberField } from './heat-choices';
 import { Results } from './results';
 import { SaveHeat } from './save-heat';
 import { SuggestionCards } from './suggestion-cards';
-import { useFocusState } from '../ui/form-focus';
-import { Keypad, KeypadDock } from '../ui/keypad';
+import { useTyping } from '../ui/typing/form';
+import { Keypad, KeypadDock } from '../ui/typing/keypad';
 import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Footer } from '../ui/screen';
@@ -55,8 +55,7 @@ export function WideActions() {
       <View style={styles.grade}>
         <GradePicker />
       </View>
-      <ModeSwitch />
-      <SaveHeat />
+      <ModeSwitch hug /> <SaveHeat />
     </Later>
   );
 }
@@ -86,7 +85,7 @@ export function WideLayout() {
 /** On a phone that lies on its side, the keypad takes the place of the results while typing. */
 export function TabletLayout() {
   const { short } = useLayout();
-  const typing = useFocusState((state) => state.keypad);
+  const typing = useTyping((state) => state.keypad);
   return (
     <Row grow gap="m" align="stretch" style={styles.columns}>
       <Panel flush grow>

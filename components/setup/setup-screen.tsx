@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { memo } from 'react';
 
 import { CHARGE_FIELDS } from '@/store/model/charge';
@@ -8,6 +7,7 @@ import { useApp } from '@/store/state/hooks';
 import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
 import { SaveHeat, SaveRemark } from './save-heat';
 import { ShownResults } from './shown-results';
+import { StayAwake } from './stay-awake';
 import { useWords } from '../i18n/use-words';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
@@ -24,7 +24,6 @@ const Form = memo(function Form() {
 });
 
 export function SetupScreen() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { t } = useWords();
   const { wide, tablet, cramped } = useLayout();
 
@@ -37,6 +36,7 @@ export function SetupScreen() {
       keypadFields={KEYPAD_FIELDS}
       actions={wide ? <WideActions /> : !cramped && <SaveHeat />}
     >
+      <StayAwake />
       <Form />
     </Screen>
   );

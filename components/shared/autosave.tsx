@@ -2,6 +2,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useRef, useState } from 'react';
 
 import { useWords } from '../i18n/use-words';
+import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 
 /** Stores each value as it is given. Of those that come during a slow write, only the last follows. */
@@ -29,12 +30,13 @@ export function useAutosave<Value>(store: (value: Value) => Promise<{ ok: boolea
 
 export function RetryButton({ failed, retry }: { failed: boolean; retry: () => void }) {
   const { t } = useWords();
+  const live = useLiveRegion(failed && t('refusal.notSaved'), 'assertive');
   return (
     failed && (
       <Button
         kind="danger"
         icon={OctagonAlert}
-        aria-live="assertive"
+        {...live}
         label={t('refusal.notSaved')}
         onPress={retry}
       />

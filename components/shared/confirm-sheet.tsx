@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useApp } from '@/store/state/hooks';
 
@@ -10,6 +10,7 @@ import type { IconShape } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
 import { Grid } from '../ui/stack';
 import { Text } from '../ui/text';
+import { useElapsed } from '../ui/use-elapsed';
 
 /** The button may slide in under the finger, so it waits out the second half of a double tap. */
 const DOUBLE_TAP_MS = 600;
@@ -37,11 +38,7 @@ export function ConfirmSheet({
 }: Question & { onClose: () => void }) {
   const { t } = useWords();
   const working = useApp((state) => state.progress !== null);
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const armed = useElapsed(DOUBLE_TAP_MS);
   return (
     <Sheet title={title} onClose={() => !working && onClose()}>
       <Text>{text}</Text>

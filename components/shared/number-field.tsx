@@ -5,7 +5,7 @@ import { roundDown } from '@/store/model/precision';
 import { UNITS, withUnit, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
-import { Field, type FieldProps } from '../ui/field';
+import { Field, type FieldProps } from '../ui/typing/field';
 
 export function allowedText({ t, f }: Words, quantity: Quantity, { min, max }: Range): string {
   const unit = UNITS[quantity];

@@ -5,8 +5,9 @@ import type { Outcome } from '@/store/logbook/outcome';
 import { useTask } from './use-task';
 import type { en } from '../i18n/en';
 import { useWords } from '../i18n/use-words';
+import { useLiveRegion } from '../ui/announce';
 import { Button, type ButtonProps } from '../ui/button';
-import { useFormLock } from '../ui/form-focus';
+import { useFormLock } from '../ui/typing/form';
 
 export interface Task<Value> {
   action: () => Promise<Outcome<Value, keyof typeof en.refusal> | null>;
@@ -25,6 +26,7 @@ export function TaskButton<Value>({ action, onDone, once, busyLabel, ...button }
   const { t } = useWords();
   const { run, busy, done, refusal } = useTask(action, onDone);
   useFormLock(Boolean(once && (busy || done)));
+  const live = useLiveRegion(refusal && t(`refusal.${refusal}`), 'assertive');
   return (
     <Button
       {...button}
@@ -35,7 +37,7 @@ export function TaskButton<Value>({ action, onDone, once, busyLabel, ...button }
         iconOnly: false,
         label: t(`refusal.${refusal}`),
       })}
-      aria-live="assertive"
+      {...live}
       aria-busy={busy}
       style={[button.style, busy && { opacity: 0.6 }]}
       onPress={() => !(busy || (once && done)) && run()}

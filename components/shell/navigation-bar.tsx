@@ -97,7 +97,7 @@ export function NavigationBar({ rail }: { rail?: boolean }) {
   return (
     <View role="navigation" style={rail ? styles.rail : styles.tabs}>
       {rail ? (
-        <ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.mark}>
             <VesselMark size={40} />
           </View>

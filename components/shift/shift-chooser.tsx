@@ -10,7 +10,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { useWords } from '../i18n/use-words';
 import { useNow } from '../shared/use-now';
 import { Button } from '../ui/button';
-import { Field } from '../ui/field';
+import { Field } from '../ui/typing/field';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { useLayout } from '../ui/use-layout';

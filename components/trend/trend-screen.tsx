@@ -15,6 +15,7 @@ import { BiasPanel } from '../shared/bias-panel';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { HeatRow } from '../shared/heat-row';
 import { HitRatePanel } from '../shared/hit-rate-panel';
+import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Later, usePainted } from '../ui/later';
@@ -28,12 +29,15 @@ import { useLayout } from '../ui/use-layout';
 
 /** The tapped heat is named where both charts can see it: under them, or between them. */
 function Charts({ points }: { points: TrendPoint[] }) {
+  const { t } = useWords();
   const { wide } = useLayout();
   const [tapped, setTapped] = useState(Infinity);
   const selected = Math.min(tapped, points.length - 1);
   const chart = { points, selected, onSelect: setTapped };
+  const { number } = points[selected].heat;
+  const live = useLiveRegion(tapped < Infinity && t('heat.title', { number }), 'polite');
   const named = (
-    <Panel flush testID="trend-selected" aria-live="polite" style={{ borderTopWidth: 0 }}>
+    <Panel flush testID="trend-selected" {...live} style={{ borderTopWidth: 0 }}>
       <HeatRow heat={points[selected].heat} />
     </Panel>
   );

@@ -1,10 +1,11 @@
-import { router, useNavigation, type Href } from 'expo-router';
+import { useNavigation, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './button';
-import { createFormFocus, FormContext, useFocusState } from './form-focus';
+import { goBack } from './go-back';
+import { createForm, FieldOrderContext, FormContext, useTyping } from './typing/form';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { space, themed } from './theme';
@@ -12,10 +13,6 @@ import { useLayout } from './use-layout';
 import { useWords } from '../i18n/use-words';
 
 const NONE: readonly string[] = [];
-
-/** Back, or to `parent` on a screen that was opened by its address. */
-export const goBack = (parent: Href) =>
-  router.canGoBack() ? router.back() : router.replace(parent);
 
 /** For moving on once a task has ended, unless the user has gone elsewhere meanwhile. */
 export function useIsStillHere(): () => boolean {
@@ -38,36 +35,37 @@ export function Screen({ title, subtitle, parent, actions, keypadFields = NONE, 
   const styles = useStyles();
   const { t } = useWords();
   const { cramped } = useLayout();
-  const [focus] = useState(createFormFocus);
-  const form = useMemo(() => ({ focus, keypadFields }), [focus, keypadFields]);
+  const [form] = useState(createForm);
   return (
     <FormContext value={form}>
-      <View role="main" style={styles.screen}>
-        <Row style={[styles.bar, parent !== undefined && styles.withBack]}>
-          {parent !== undefined && (
-            <Button
-              testID="back"
-              kind="quiet"
-              icon={ArrowLeft}
-              iconOnly
-              label={t('common.back')}
-              onPress={() => goBack(parent)}
-            />
-          )}
-          <Column gap="none" grow>
-            <Text variant={cramped ? 'label' : 'title'} heading={1}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="small" tone="muted">
-                {subtitle}
-              </Text>
+      <FieldOrderContext value={keypadFields}>
+        <View role="main" style={styles.screen}>
+          <Row style={[styles.bar, parent !== undefined && styles.withBack]}>
+            {parent !== undefined && (
+              <Button
+                testID="back"
+                kind="quiet"
+                icon={ArrowLeft}
+                iconOnly
+                label={t('common.back')}
+                onPress={() => goBack(parent)}
+              />
             )}
-          </Column>
-          {actions}
-        </Row>
-        {children}
-      </View>
+            <Column gap="none" grow>
+              <Text variant={cramped ? 'label' : 'title'} heading={1}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="small" tone="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {actions}
+          </Row>
+          {children}
+        </View>
+      </FieldOrderContext>
     </FormContext>
   );
 }
@@ -76,7 +74,7 @@ export function Screen({ title, subtitle, parent, actions, keypadFields = NONE, 
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { short } = useLayout();
-  const typing = useFocusState((state) => state.keypad);
+  const typing = useTyping((state) => state.keypad);
   return <View style={[styles.footer, short && typing && styles.hidden]}>{children}</View>;
 }
 

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useForm } from './form-focus';
+import { useForm } from './typing/form';
 import { space } from './theme';
 
 interface Props {
@@ -20,23 +20,26 @@ interface Props {
 
 /** Scrolls its content, and keeps the active field in view as a keypad or keyboard takes room. */
 export function Scroller({ narrow, style, children }: Props) {
-  const { focus } = useForm();
+  const form = useForm();
   const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const top = useRef<View>(null);
 
   const reveal = useCallback(async () => {
     const [field, window, content] = await Promise.all(
-      [focus.activeField()?.view(), frame.current, top.current].map(boxOf),
+      [form.activeField()?.view(), frame.current, top.current].map(boxOf),
     );
     if (!field || !window || !content || field.x < window.x || field.x >= window.x + window.width)
       return;
     const hiddenBelow = Math.max(0, field.y + field.height - window.y - window.height);
     const by = Math.min(field.y - window.y, hiddenBelow);
     if (by !== 0) scroll.current?.scrollTo({ y: window.y - content.y + by, animated: false });
-  }, [focus]);
+  }, [form]);
 
-  useEffect(() => focus.store.subscribe(reveal), [focus, reveal]);
+  useEffect(
+    () => form.store.subscribe((now, before) => now.field !== before.field && reveal()),
+    [form, reveal],
+  );
 
   return (
     <View ref={frame} collapsable={false} onLayout={reveal} style={styles.frame}>

@@ -11,6 +11,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
   /** Each option gets this, a hyphen and its value. */
   testID: string;
+  /** Only as wide as its words. In a row it must be: there Yoga gives growing options all the width. */
+  hug?: boolean;
 }
 
 export function Segmented<Value extends string>({
@@ -20,6 +22,7 @@ export function Segmented<Value extends string>({
   value,
   onChange,
   testID,
+  hug,
 }: Props<Value>) {
   const styles = useStyles();
   return (
@@ -31,7 +34,7 @@ export function Segmented<Value extends string>({
           aria-checked={option === value}
           testID={`${testID}-${option}`}
           onPress={() => onChange(option)}
-          style={[styles.option, option === value && styles.chosen]}
+          style={[styles.option, !hug && styles.growing, option === value && styles.chosen]}
         >
           <Text variant="label" tone={option === value ? 'accent' : 'muted'} align="center">
             {labelOf(option)}
@@ -44,8 +47,8 @@ export function Segmented<Value extends string>({
 
 const useStyles = themed((colours) => ({
   group: { backgroundColor: colours.raised, borderRadius: RADIUS, maxWidth: '100%' },
+  growing: { flexGrow: 1 },
   option: {
-    flexGrow: 1,
     paddingHorizontal: space.m,
     borderRadius: RADIUS,
     borderWidth: 1,

@@ -54,6 +54,7 @@ export function Sheet({ title, onClose, width = 560, children }: Props) {
           containerStyle={{ marginHorizontal: margin }}
         >
           <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
             style={styles.sheet}
             contentContainerStyle={[styles.content, { paddingBottom: space.xl + insets.bottom }]}
           >

@@ -1,19 +1,21 @@
+import { useNavigation } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 
-import { useFocusState, useForm } from './form-focus';
-import { Icon } from './icon';
-import { BACKSPACE } from './key-edit';
+import { FieldOrderContext, useForm, useTyping } from './form';
+import { BACKSPACE } from './reducer';
 import { createRollover, type Rollover } from './rollover';
-import { Column, Row } from './stack';
-import { Text } from './text';
-import { RADIUS, space, themed } from './theme';
-import { dismissToast } from './toast';
-import { Touchable, type TouchableProps } from './touchable';
-import { useWords } from '../i18n/use-words';
+import { useWords } from '../../i18n/use-words';
+import { Icon } from '../icon';
+import { Column, Row } from '../stack';
+import { Text } from '../text';
+import { RADIUS, space, themed } from '../theme';
+import { dismissToast } from '../toast';
+import { Touchable, type TouchableProps } from '../touchable';
+import { useElapsed } from '../use-elapsed';
 
 /** In a browser, pressing a key would otherwise take the focus from the field. */
 const KEEP_FOCUS: object = { onMouseDown: (event: Event) => event.preventDefault() };
@@ -30,6 +32,7 @@ function Key({ rollover, onPress, style, ...props }: KeyProps) {
     <Touchable
       ref={view}
       tabIndex={-1}
+      keepsTyping
       onPress={() => view.current && rollover.press(view.current)}
       onTouchStart={(event) => view.current && rollover.land(event, view.current)}
       onTouchEnd={rollover.lift}
@@ -41,20 +44,20 @@ function Key({ rollover, onPress, style, ...props }: KeyProps) {
 }
 
 /** Types into the active field. Docked, its Next stands at the side and it can be put away. */
-export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
+export function Keypad({ docked }: { docked?: boolean }) {
   const styles = useStyles();
   const { t, f } = useWords();
-  const { focus, keypadFields } = useForm();
+  const form = useForm();
+  const order = use(FieldOrderContext);
   const [rollover] = useState(createRollover);
-  useEffect(() => void (docked && dismissToast()), [docked]);
-  const press = (key: string) => focus.activeField()?.press(key);
+
   const character = (key: string, name = key, label?: string) => (
     <Key
       key={key}
       testID={`key-${name}`}
       rollover={rollover}
       aria-label={label}
-      onPress={() => press(key)}
+      onPress={() => form.press(key)}
     >
       <Text variant="key">{key}</Text>
     </Key>
@@ -81,7 +84,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
             testID="key-backspace"
             rollover={rollover}
             aria-label={t('keypad.backspace')}
-            onPress={() => press(BACKSPACE)}
+            onPress={() => form.press(BACKSPACE)}
           >
             <Icon shape={Delete} tone="text" size={24} />
           </Key>
@@ -93,7 +96,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
             testID="key-hide"
             rollover={rollover}
             aria-label={t('keypad.hide')}
-            onPress={focus.finish}
+            onPress={form.finish}
           >
             <Icon shape={ChevronsDown} tone="text" size={24} />
           </Key>
@@ -101,7 +104,7 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
         <Key
           testID="key-next"
           rollover={rollover}
-          onPress={() => focus.next(keypadFields)}
+          onPress={() => form.next(order)}
           style={styles.next}
         >
           <Icon shape={ArrowRight} tone="accent" size={24} />
@@ -112,19 +115,37 @@ export const Keypad = memo(function Keypad({ docked }: { docked?: boolean }) {
       </Column>
     </Column>
   );
-});
+}
 
-/** Shows the keypad along the bottom while a field wants it. */
-export function KeypadDock() {
+/** The dock may open under the finger, so it lets the second half of a double tap pass. */
+const DOUBLE_TAP_MS = 400;
+
+function OpenDock() {
   const styles = useStyles();
-  const wanted = useFocusState((state) => state.keypad);
+  const form = useForm();
+  const navigation = useNavigation();
+  const armed = useElapsed(DOUBLE_TAP_MS);
+  useEffect(dismissToast, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      form.finish();
+      return navigation.isFocused();
+    });
+    return () => back.remove();
+  }, [form, navigation]);
+
   return (
-    wanted && (
-      <View style={styles.dock}>
-        <Keypad docked />
-      </View>
-    )
+    <View style={[styles.dock, !armed && styles.deaf]} {...KEEP_FOCUS}>
+      <Keypad docked />
+    </View>
   );
+}
+
+/** Shows the keypad along the bottom while a field wants it. Android's Back puts it away. */
+export function KeypadDock() {
+  return useTyping((state) => state.keypad) && <OpenDock />;
 }
 
 const useStyles = themed((colours) => ({
@@ -141,6 +162,7 @@ const useStyles = themed((colours) => ({
   tall: { height: 68 },
   docked: { flexDirection: 'row' },
   digits: { flex: 3 },
+  deaf: { pointerEvents: 'box-only' },
   dock: {
     padding: space.s,
     backgroundColor: colours.panel,

@@ -1,16 +1,17 @@
-import { memo } from 'react';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FieldMessage } from './field-message';
-import { Text, useTextStyles } from './text';
-import { RADIUS, space, themed, TOUCH, useColours } from './theme';
-import { useHandler } from './use-handler';
-import { useLayout } from './use-layout';
-import { useTyping, type Typing } from './use-typing';
+import { useLiveRegion } from '../announce';
+import { Icon } from '../icon';
+import { Row } from '../stack';
+import { Text, useTextStyles } from '../text';
+import { RADIUS, space, themed, TOUCH, useColours } from '../theme';
+import { useLayout } from '../use-layout';
+import { useField, type FieldText } from './use-field';
 
-type InputOptions = Pick<TextInputProps, 'inputMode' | 'maxLength' | 'multiline' | 'placeholder'>;
+type InputOptions = Pick<TextInputProps, 'maxLength' | 'multiline' | 'placeholder'>;
 
-export interface FieldProps extends Typing, InputOptions {
+export interface FieldProps extends FieldText, InputOptions {
   label: string;
   unit?: string;
   error?: string;
@@ -22,33 +23,27 @@ export interface FieldProps extends Typing, InputOptions {
   bare?: boolean;
 }
 
-const FieldView = memo(function FieldView({
-  id,
+export function Field({
   label,
-  value,
-  onChange,
-  onLeave,
-  autoFocus,
   unit,
   error,
   warning,
   hint,
   faint,
   bare,
-  ...input
+  maxLength,
+  multiline,
+  placeholder,
+  ...text
 }: FieldProps) {
   const styles = useStyles();
   const type = useTextStyles();
   const colours = useColours();
   const { textScale } = useLayout();
-  const { view, box, keypad, current, inputProps, secondFinger } = useTyping({
-    id,
-    value,
-    onChange,
-    onLeave,
-    autoFocus,
-  });
+  const { view, input, keypad, active, inputProps, secondFinger } = useField(text);
+  const live = useLiveRegion(active && error, 'polite');
 
+  const { id } = text;
   const tone = error ? 'danger' : warning ? 'warning' : 'muted';
   const message = error ?? warning ?? hint;
   return (
@@ -58,41 +53,54 @@ const FieldView = memo(function FieldView({
           {label}
         </Text>
       )}
-      <View style={styles.box} {...(keypad && secondFinger)}>
+      <View style={styles.box} {...secondFinger}>
         <TextInput
-          ref={box}
+          ref={input}
           testID={`input-${id}`}
           aria-label={unit ? `${label}, ${unit}` : label}
           aria-invalid={error !== undefined}
           aria-describedby={bare ? undefined : `message-${id}`}
           accessibilityHint={message}
           autoComplete="off"
-          autoCorrect={input.multiline ?? false}
+          autoCorrect={multiline ?? false}
+          maxLength={maxLength}
+          multiline={multiline}
+          placeholder={placeholder}
           placeholderTextColor={colours.muted}
           style={[
             keypad ? type.title : type.body,
             faint ? type.muted : type.text,
             styles.input,
-            input.multiline && styles.multiline,
+            multiline && styles.multiline,
             unit ? { paddingRight: space.l + 8 * unit.length * textScale } : null,
-            current && styles.active,
+            active && styles.active,
             error !== undefined && styles.invalid,
           ]}
           {...inputProps}
-          {...input}
         />
-        <Text aria-hidden variant="note" tone="muted" style={styles.unit}>
-          {unit}
-        </Text>
+        {unit ? (
+          <Text aria-hidden variant="note" tone="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
       </View>
-      {!bare && <FieldMessage id={`message-${id}`} tone={tone} text={message} />}
+      {/* The line keeps its height when it is empty, so that the form holds still. */}
+      {!bare && (
+        <Row gap="xs" {...(error !== undefined && live)}>
+          {tone !== 'muted' && <Icon shape={CircleAlert} tone={tone} size={13} />}
+          <Text
+            id={`message-${id}`}
+            variant="small"
+            tone={tone}
+            grow
+            align={tone === 'muted' ? 'right' : undefined}
+          >
+            {message ?? '\u00A0'}
+          </Text>
+        </Row>
+      )}
     </View>
   );
-});
-
-/** Redraws only when what it shows has changed, so a key press in a long form costs one field. */
-export function Field({ onChange, ...shown }: FieldProps) {
-  return <FieldView onChange={useHandler(onChange)} {...shown} />;
 }
 
 const useStyles = themed((colours) => ({
