@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { medianBath } from '@/store/learning/accuracy';
+import { errorRange } from '@/store/learning/learn';
 import { isUnlike, secondOpinion } from '@/store/learning/plant-history';
 import { BASELINE_HEATS } from '@/store/learning/track-record';
 import { blankCover } from '@/store/logbook/cover';
@@ -9,7 +10,7 @@ import { predict } from '@/store/model/prediction';
 import { windowMiddle } from '@/store/model/window';
 
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
-import { createLearner } from './learner';
+import { createLearner } from './plant-run';
 import { readLog } from './read-log';
 
 const USAGE = 'usage: replay HEATS.csv [--model balance|linear] [--no-calibration]';
@@ -39,8 +40,21 @@ run(async () => {
     const history = learner.history();
     const opinion = history && { ...secondOpinion(history, heat), unlike: isUnlike(history, heat) };
 
+    const range = errorRange(learner.learned(), conditions);
+    const ranges = range && {
+      modelRangeC: [Math.max(0, predC + range.c.min), predC + range.c.max],
+      modelRangeT: [predT + range.t.min, predT + range.t.max],
+    };
     const { outlier } = learner.learn(heat, new Date());
-    return JSON.stringify({ heat: names[i], predC, predT, outlier, advisedO2, ...opinion });
+    return JSON.stringify({
+      heat: names[i],
+      predC,
+      predT,
+      outlier,
+      advisedO2,
+      ...ranges,
+      ...opinion,
+    });
   });
   console.log(lines.join('\n'));
 });

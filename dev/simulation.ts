@@ -16,7 +16,7 @@ import { round, roundCarbon, roundTemperature } from '@/store/model/precision';
 import { typicalHeat } from '@/store/model/typical-heat';
 import { windowMiddle } from '@/store/model/window';
 
-import { createLearner } from './learner';
+import { createLearner } from './plant-run';
 import { seededRandom } from './random';
 
 export const MINUTES_PER_HEAT = 48;

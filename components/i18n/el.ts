@@ -267,6 +267,7 @@ export const el: typeof en = {
       lime: 'άσβεστο',
       scrap: 'σκραπ',
       ore: 'μετάλλευμα',
+      o2Volume: 'οξυγόνο',
     },
     cools: 'Ψύχει στους {{temperature}}',
     oxygen: 'Οξυγόνο {{change}}',

@@ -261,6 +261,7 @@ export const en = {
       lime: 'lime',
       scrap: 'scrap',
       ore: 'ore',
+      o2Volume: 'oxygen',
     },
     cools: 'Cools the heat to {{temperature}}',
     oxygen: 'Oxygen {{change}}',

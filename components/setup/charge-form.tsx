@@ -45,7 +45,7 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
     MORE_ADDITIONS.some((field) => parseNumber(draft.text[field]) !== 0),
   );
   // However fast a keyboard is, Next must find every field there.
-  const movedOn = useTyping(({ active }) => active !== null && active !== 'hmMass');
+  const movedOn = useTyping(({ field }) => field !== null && field !== 'hmMass');
   const columns = cramped ? 1 : roomy ? 3 : 2;
 
   const heading = (text: string) => (

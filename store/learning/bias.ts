@@ -17,9 +17,20 @@ export const beyond = (error: Bath, limit: Bath): (keyof Bath)[] =>
 
 export const isOutlier = (error: Bath): boolean => beyond(error, OUTLIER_LIMIT).length > 0;
 
-/** The last ten that are no outliers, of heats given oldest first. */
-export const remembered = <Lesson extends { error: Bath }>(lessons: Lesson[]): Lesson[] =>
-  lessons.filter(({ error }) => !isOutlier(error)).slice(-MEMORY_SIZE);
+/**
+ * Of heats given oldest first, the last ten that are no outliers, with their errors; and how many
+ * outliers have come since the last of them.
+ */
+export function latestInMemory<Heat>(heats: Heat[], errorOn: (heat: Heat) => Bath) {
+  const memory: { heat: Heat; error: Bath }[] = [];
+  let outliersSince = 0;
+  for (let i = heats.length - 1; i >= 0 && memory.length < MEMORY_SIZE; i--) {
+    const error = errorOn(heats[i]);
+    if (!isOutlier(error)) memory.unshift({ heat: heats[i], error });
+    else if (memory.length === 0) outliersSince += 1;
+  }
+  return { memory, outliersSince };
+}
 
 /** Folds the memory from zero, oldest first, clamping at each step. */
 export function biasFrom(memory: { error: Bath }[], alpha: number): Bath {

@@ -19,9 +19,9 @@ export const CALIBRATION_WINDOW = 300;
 /** The scatter that a sample alone brings: a share of the oxygen, and °C. Assumed. */
 const LEAST_NOISE = { oxygen: 0.01, heat: 8 };
 
-/** Heats until the next fit: every ten, and sooner while each heat still tells much. */
+/** Heats until the next fit: every five, and sooner while each heat still tells much. */
 export const refitInterval = (heatsFitted: number): number =>
-  clamp(Math.floor(heatsFitted / 5), 1, 10);
+  clamp(Math.floor(heatsFitted / 5), 1, 5);
 
 /** Each heat stores its calibration, so digits that mean nothing are dropped. */
 const trimmed = (value: number) => Number(value.toPrecision(5)) + 0;

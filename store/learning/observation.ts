@@ -9,6 +9,8 @@ export interface Observation extends Charge, Bath {
   /** Any name, or none: a plant's log has its own grades. */
   grade: string;
   o2Volume: number;
+  /** It comes from the plant's log, and so never gave a bias. */
+  imported?: boolean;
 }
 
 /** Measured minus predicted, free of floating-point noise. */

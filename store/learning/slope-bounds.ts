@@ -11,7 +11,7 @@ import { ADDITIONS, chargeTonnes, type Charge } from '../model/charge';
 import type { Range } from '../model/limits';
 
 /** How far an effect may stray from physics: just inside ±50 %, to hold on other charges too. */
-const LEEWAY = 0.43;
+const LEEWAY = 0.45;
 
 /** Ore's net cooling varies most along the blow, so it gets only this share of the leeway. */
 const ORE_CAUTION = 0.8;
@@ -67,7 +67,7 @@ export function slopeBounds(model: Model, charge: Charge) {
   const priorOf = ({ min, max }: Range, scale: number): Prior => ({
     min: min * scale,
     max: max * scale,
-    spread: Math.max(-min, max) * scale,
+    spread: 2 * Math.max(-min, max) * scale,
   });
 
   return {

@@ -1,6 +1,8 @@
 import mean from 'lodash/mean';
 
 import type { Span } from '../model/calibration';
+import type { Range } from '../model/limits';
+import { clamp } from '../model/precision';
 
 /** Interpolates between neighbours. `values` must not be empty. */
 export function quantile(values: number[], share: number): number {
@@ -11,6 +13,12 @@ export function quantile(values: number[], share: number): number {
 }
 
 export const median = (values: number[]): number => quantile(values, 0.5);
+
+/** Where the next value falls 8 times in 10. That is wider than the middle 80 % of a few values. */
+export function likelyRange(values: number[]): Range {
+  const tail = clamp((0.1 * (values.length + 1) - 1) / (values.length - 1), 0, 0.5);
+  return { min: quantile(values, tail), max: quantile(values, 1 - tail) };
+}
 
 /** A normal distribution's standard deviation over its median absolute deviation. */
 const SIGMA_PER_MAD = 1.4826;

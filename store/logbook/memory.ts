@@ -4,7 +4,7 @@ import { choiceOf, type Cover } from './cover';
 import { savedError, type MeasuredHeat } from './heat';
 import { observe, predictionError } from './measurement';
 import { hitRate } from '../learning/accuracy';
-import { biasFrom, isOutlier, MEMORY_SIZE, remembered } from '../learning/bias';
+import { biasFrom, latestInMemory } from '../learning/bias';
 import { modelError } from '../learning/observation';
 import type { Bath } from '../model/grades';
 import type { ModelChoice } from '../model/models';
@@ -30,17 +30,14 @@ function errorUnder(choice: ModelChoice, heat: MeasuredHeat): Bath {
 export function memoryOf(heats: MeasuredHeat[], cover: Cover): Memory {
   const resetAfter = cover.resets.at(-1)?.afterNumber ?? 0;
   const choice = choiceOf(cover);
-  const lessons: { id: string; error: Bath }[] = [];
-  for (const heat of [...heats].reverse()) {
-    if (heat.number <= resetAfter || remembered(lessons).length === MEMORY_SIZE) break;
-    lessons.unshift({ id: heat.id, error: errorUnder(choice, heat) });
-  }
-  const memory = remembered(lessons);
-  const latestOutliers = lessons.slice(-OUTLIERS_IN_A_ROW).filter(({ error }) => isOutlier(error));
+  const { memory, outliersSince } = latestInMemory(
+    heats.filter(({ number }) => number > resetAfter),
+    (heat) => errorUnder(choice, heat),
+  );
   return {
     bias: biasFrom(memory, cover.settings.alpha),
-    heatIds: memory.map(({ id }) => id),
-    notLearning: latestOutliers.length === OUTLIERS_IN_A_ROW,
+    heatIds: memory.map(({ heat }) => heat.id),
+    notLearning: outliersSince >= OUTLIERS_IN_A_ROW,
   };
 }
 

@@ -3,7 +3,7 @@ import { targetOf, type HeatPlan } from './heat-plan';
 import { maxScrapTonnes } from './limits';
 import type { Conditions } from './models';
 import { clamp, round, roundDown } from './precision';
-import { predict } from './prediction';
+import { predict, recharger } from './prediction';
 import { solve } from './solve';
 
 /** [°C] Nearer than this to the target, the charge is left alone. */
@@ -43,6 +43,7 @@ export function withCoolant(
   const target = targetOf(start).t;
   const excessOf = (plan: HeatPlan) => predict(plan, conditions).predT - target;
 
+  const recharged = recharger(start, conditions);
   let plan = start;
   let excess = excessOf(plan);
   const hot = excess > 0;
@@ -51,10 +52,18 @@ export function withCoolant(
   function move(coolant: Coolant, towards: number) {
     const from = plan[coolant];
     if (!stillOff() || from === towards || (coolant === 'scrap' && scrapCharged)) return;
-    const exact = solve((tonnes) => excessOf({ ...plan, [coolant]: tonnes }), from, towards, 0.01);
+    const exact = solve(
+      (tonnes) => excessOf(recharged({ ...plan, [coolant]: tonnes })),
+      from,
+      towards,
+      0.01,
+    );
     if (exact === from) return;
     const weighed = round(exact, COOLANT_DECIMALS[coolant]);
-    plan = { ...plan, [coolant]: clamp(weighed, Math.min(from, towards), Math.max(from, towards)) };
+    plan = recharged({
+      ...plan,
+      [coolant]: clamp(weighed, Math.min(from, towards), Math.max(from, towards)),
+    });
     excess = excessOf(plan);
   }
 

@@ -43,11 +43,18 @@ const MAX_SCRAP_SHARE = 0.35;
 export const maxScrapTonnes = (hmMass: number): number =>
   (hmMass * MAX_SCRAP_SHARE) / (1 - MAX_SCRAP_SHARE);
 
-/** Scrap's limit follows the hot metal; while that is invalid, scrap is not blamed for it. */
-export function limitOf(field: InputField, hmMass: number | undefined): Range {
-  if (field !== 'scrap') return INPUT_LIMITS[field];
-  const known = hmMass !== undefined && within(hmMass, INPUT_LIMITS.hmMass);
-  return { min: 0, max: maxScrapTonnes(known ? hmMass : INPUT_LIMITS.hmMass.max) };
+/** Of hot metal plus scrap. More of any other addition is a slipped decimal, or kilograms. */
+const MAX_ADDITION_SHARE = 0.25;
+
+/** An addition's limit follows the metal charged; while that is invalid, it is not blamed for it. */
+export function limitOf(field: InputField, hmMass: number | undefined, scrap?: number): Range {
+  if (INPUT_LIMITS[field].max < Infinity) return INPUT_LIMITS[field];
+  const hotMetal =
+    hmMass !== undefined && within(hmMass, INPUT_LIMITS.hmMass) ? hmMass : INPUT_LIMITS.hmMass.max;
+  const scrapRange = { min: 0, max: maxScrapTonnes(hotMetal) };
+  if (field === 'scrap') return scrapRange;
+  const charged = scrap !== undefined && within(scrap, scrapRange) ? scrap : scrapRange.max;
+  return { min: 0, max: MAX_ADDITION_SHARE * (hotMetal + charged) };
 }
 
 /** Those of `fields` that are missing or outside their limits. */
@@ -55,5 +62,7 @@ export function invalidFields<Field extends InputField>(
   values: Partial<Record<InputField, number>>,
   fields: readonly Field[],
 ): Field[] {
-  return fields.filter((field) => !within(values[field] ?? NaN, limitOf(field, values.hmMass)));
+  return fields.filter(
+    (field) => !within(values[field] ?? NaN, limitOf(field, values.hmMass, values.scrap)),
+  );
 }

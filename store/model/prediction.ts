@@ -6,6 +6,7 @@ import {
   type Blow,
   type BlowCurve,
 } from './blow';
+import type { Charge } from './charge';
 import type { Bath } from './grades';
 import type { HeatPlan } from './heat-plan';
 import { INPUT_LIMITS } from './limits';
@@ -27,6 +28,11 @@ export function recipeOxygen(curve: BlowCurve, targetC: number, bias: Bath): num
   return oxygenFor(curve, Math.max(aim, CARBON_FLOOR_PCT));
 }
 
+export function biased(blow: Blow, charge: Charge, bias: Bath): Bath {
+  const { c, t } = bathAfter(blow, charge);
+  return { c: boundedCarbon(c + bias.c, charge), t: t + bias.t };
+}
+
 /** Where the charge as entered ends: on the recipe's oxygen, or on the oxygen given. */
 export function predict(plan: HeatPlan, conditions: Conditions): Prediction {
   const { bias } = conditions;
@@ -45,4 +51,17 @@ export function predict(plan: HeatPlan, conditions: Conditions): Prediction {
     beforeBias,
     blow,
   };
+}
+
+/** The plan with other additions. Ore brings oxygen, so a forecast's follows them, and its carbon holds. */
+export function recharger(plan: HeatPlan, conditions: Conditions): (changed: HeatPlan) => HeatPlan {
+  if (plan.mode === 'recipe') return (changed) => changed;
+  const model = modelOf(conditions);
+  const carbonPct = Math.max(model(plan)(plan.o2Volume).carbonPct, CARBON_FLOOR_PCT);
+  const overblowNm3 = plan.o2Volume - oxygenFor(model(plan), carbonPct);
+  const { min, max } = INPUT_LIMITS.o2Volume;
+  return (changed) => ({
+    ...changed,
+    o2Volume: clamp(Math.round(oxygenFor(model(changed), carbonPct) + overblowNm3), min, max),
+  });
 }

@@ -2,12 +2,12 @@ import { withCoolant, type Cooled, type CoolantLimit } from './coolant';
 import { GRADES } from './grades';
 import { targetOf, type HeatPlan } from './heat-plan';
 import type { Conditions } from './models';
-import { below, roundUp } from './precision';
+import { below, roundCarbon, roundTemperature, roundUp } from './precision';
 import { predict, type Prediction } from './prediction';
 import { basicity, limeFor } from './slag';
 import { overheats } from './warnings';
 
-const ADVISED_FIELDS = ['lime', 'scrap', 'ore'] as const;
+const ADVISED_FIELDS = ['lime', 'scrap', 'ore', 'o2Volume'] as const;
 
 export interface Change {
   field: (typeof ADVISED_FIELDS)[number];
@@ -46,20 +46,22 @@ export function suggest(
   conditions: Conditions,
   scrapCharged: boolean,
 ): Suggestions {
-  /** A recipe is steered both ways. A forecast is only cooled, and only if it overheats. */
+  /** A forecast is steered only out of a warning, and one that is cold for lack of oxygen not at all. */
   function cool(from: HeatPlan): Cooled {
+    const { cMax, tMin } = GRADES[plan.gradeCode];
+    const { predC, predT } = from === plan ? prediction : predict(from, conditions);
     const wanted =
       plan.mode === 'recipe' ||
-      (overheats(plan.gradeCode, prediction.predT) &&
-        predict(from, conditions).predT > targetOf(plan).t);
+      (overheats(plan.gradeCode, prediction.predT) && predT > targetOf(plan).t) ||
+      (roundTemperature(predT) < tMin && roundCarbon(predC) <= cMax);
     return wanted ? withCoolant(from, conditions, scrapCharged) : { plan: from, limit: null };
   }
 
   function suggestionOf(changed: HeatPlan): Suggestion | null {
     const changes = ADVISED_FIELDS.map((field) => ({
       field,
-      from: plan[field],
-      to: changed[field],
+      from: { o2Volume: 0, ...plan }[field],
+      to: { o2Volume: 0, ...changed }[field],
     })).filter(({ from, to }) => from !== to);
     if (changes.length === 0) return null;
     return {

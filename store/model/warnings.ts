@@ -3,7 +3,7 @@ import { chargeTonnes, type Charge, type Plant } from './charge';
 import { GRADES, type GradeCode } from './grades';
 import type { HeatPlan } from './heat-plan';
 import { within, type Range } from './limits';
-import { above, below, roundCarbon, roundTemperature } from './precision';
+import { above, below, round, roundCarbon, roundTemperature } from './precision';
 import type { Prediction } from './prediction';
 import { basicity } from './slag';
 import { gradeWindow } from './window';
@@ -42,7 +42,7 @@ export function warningsFor(plan: HeatPlan, prediction: Prediction, plant: Plant
   const { blow } = prediction;
   const predC = roundCarbon(prediction.predC);
   const predT = roundTemperature(prediction.predT);
-  const b = basicity(plan, plant);
+  const b = round(basicity(plan, plant), 2);
   const { always, unlessGradeAllows } = OVER_OXIDISED_PCT;
   const lowestSoundC = below(grade.cMin, unlessGradeAllows) ? always : unlessGradeAllows;
 

@@ -1,8 +1,7 @@
 import type { Overview } from './overview';
 import type { Draft } from '../formats/draft';
 import type { MeasurementForm } from '../formats/measurement-form';
-import type { CalibrationOffer } from '../learning/calibration-offer';
-import type { PlantHistory } from '../learning/plant-history';
+import type { Learned } from '../learning/learn';
 import type { Cover } from '../logbook/cover';
 import type { Assessment } from '../logbook/new-heat';
 import type { GradeCode } from '../model/grades';
@@ -20,13 +19,6 @@ export interface ListFilter {
 }
 
 export const NO_FILTER: ListFilter = { grade: 'all', status: 'all', search: '' };
-
-interface Learned {
-  /** Measured and imported heats at hand, up to what plant history looks at. */
-  heats: number;
-  offer: CalibrationOffer | null;
-  history: PlantHistory | null;
-}
 
 export interface TypedNote {
   text: string;

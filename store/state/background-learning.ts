@@ -4,8 +4,7 @@ import type { AppState } from './app-state';
 import { withResults } from './assess';
 import type { Core } from './core';
 import { readObservations } from './observations';
-import { weighCalibration } from '../learning/calibration-offer';
-import { learnHistory } from '../learning/plant-history';
+import { learn } from '../learning/learn';
 import { runPaced } from '../learning/steps';
 import { isRefitDue, withFreshFit } from '../logbook/calibrating';
 import { accepted, refused } from '../logbook/outcome';
@@ -31,7 +30,7 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
   let wanted = false;
   const report = (learning: number | null) => store.setState({ learning });
 
-  async function learn() {
+  async function learnOnce() {
     const cover = logbook().cover();
     const heats = await readObservations(logbook(), device.giveWay);
     report(0.25);
@@ -51,12 +50,10 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
     if (wanted) return;
     report(0.5);
 
-    const offer = cover.calibration
-      ? null
-      : await runPaced(weighCalibration(cover.settings, heats), device.giveWay);
-    report(0.75);
-    const history = await runPaced(learnHistory(heats, null), device.giveWay);
-    const learned = { heats: heats.length, offer, history };
+    const learned = await runPaced(
+      learn(cover.settings, heats, store.getState().learned),
+      device.giveWay,
+    );
     if (!wanted) store.setState((state) => withResults({ ...state, learned }));
   }
 
@@ -66,7 +63,7 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
         report(0);
         await device.idle();
         wanted = false;
-        await learn();
+        await learnOnce();
       }
     } finally {
       running = null;

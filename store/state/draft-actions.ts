@@ -57,7 +57,10 @@ export function draftActions({ store, device, logbook, inTurn, change }: Core) {
   }
 
   return {
-    type: (field: InputField, text: string) => edit((draft) => withText(draft, field, text)),
+    type: (field: InputField, text: string | ((text: string) => string)) =>
+      edit((draft) =>
+        withText(draft, field, typeof text === 'string' ? text : text(draft.text[field])),
+      ),
     typePlantNumber: (plantNumber: string) => edit((draft) => ({ ...draft, plantNumber })),
     chooseGrade: (code: GradeCode) => choose((draft) => withGrade(draft, code, language())),
     setScrapCharged: (scrapCharged: boolean) => choose((draft) => ({ ...draft, scrapCharged })),

@@ -17,5 +17,8 @@ export async function readObservations(
     .reverse();
   const current = imports.filter(({ at }) => !restart || Date.parse(at) > Date.parse(restart.at));
   const past = await logbook.past().latest(current, HISTORY_WINDOW - own.length);
-  return [...past, ...own.map((heat) => observe(heat, heat.measurement))];
+  return [
+    ...past.map((heat) => ({ ...heat, imported: true })),
+    ...own.map((heat) => observe(heat, heat.measurement)),
+  ];
 }

@@ -13,6 +13,7 @@ export class NotStored extends Error {}
 /** Checked JSON over a store. A key that failed to load is never written over. */
 export function createVault(store: KeyValueStore, onUnreadable: (keys: string[]) => void) {
   const unreadable = new Set<string>();
+  const unanswered = new Set<string>();
   /** Background work may still ask for these, and their absence is no damage. */
   const discarded = new Set<string>();
 
@@ -21,6 +22,16 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
     if (failed) unreadable.add(key);
     else unreadable.delete(key);
     onUnreadable([...unreadable]);
+  }
+
+  /** After one failed read, iOS says that there is no such key for as long as the app runs. */
+  async function load(key: string) {
+    const text = await store.load(key).catch((error: unknown) => {
+      unanswered.add(key);
+      throw error;
+    });
+    if (text === null && unanswered.has(key)) throw new Error('Dropped');
+    return text;
   }
 
   async function save(key: string, text: string | null) {
@@ -36,7 +47,7 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
 
     /** False while storage itself turns the read down, which unlike damage may pass. */
     answers: (key: string) =>
-      store.load(key).then(
+      load(key).then(
         () => true,
         () => false,
       ),
@@ -44,7 +55,7 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
     /** Undefined if there is no such key, unless `mustExist` then says that there has to be. */
     async read<Value>(key: string, schema: z.ZodType<Value>, mustExist?: () => Promise<boolean>) {
       try {
-        const text = await store.load(key).catch(() => store.load(key));
+        const text = await load(key).catch(() => load(key));
         if (text === null && (await mustExist?.()) && !discarded.has(key))
           throw new Error('Missing');
         const value = text === null ? undefined : schema.parse(JSON.parse(text));
@@ -66,6 +77,7 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
     /** Only for what the user has given up: it removes unreadable keys too. */
     async discard(key: string): Promise<void> {
       discarded.add(key);
+      unanswered.delete(key);
       await save(key, null);
       mark(key, false);
     },
