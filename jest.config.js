@@ -11,10 +11,18 @@ const common = {
 
 const screensOn = (platform) => ({
   ...common,
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/*.test.*'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // The screens as Metro builds them, React Compiler included.
+    '^(?!.*node_modules).*/components/.*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${SHIPPED_AS_ESM}))`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
+  workers: '100%',
   timeout: 240_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

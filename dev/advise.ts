@@ -5,6 +5,8 @@ import { z } from 'zod';
 
 import { FEWEST_CALIBRATION_HEATS, fitCalibration } from '@/store/learning/fit-calibration';
 import { runAtOnce } from '@/store/learning/steps';
+import { observePast } from '@/store/logbook/past-heat';
+import { STANDARD_MATERIALS } from '@/store/model/materials';
 import type { ModelId } from '@/store/model/models';
 
 import { adviseCase } from './advise-case';
@@ -18,7 +20,12 @@ async function calibrateOn(path: string, model: ModelId) {
   if (heats.length < FEWEST_CALIBRATION_HEATS) {
     fail(`Calibration needs ${FEWEST_CALIBRATION_HEATS} heats; ${path} has ${heats.length}`);
   }
-  return runAtOnce(fitCalibration(model, heats));
+  return runAtOnce(
+    fitCalibration(
+      model,
+      heats.map((heat) => observePast(heat, STANDARD_MATERIALS)),
+    ),
+  );
 }
 
 run(async () => {

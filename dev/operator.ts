@@ -41,6 +41,10 @@ export function operatorAt(page: Page) {
     pick,
     confirm,
     settle,
+    open: (path: string) => page.goto(path),
+    find: (id: string) => control(id).scrollIntoViewIfNeeded().then(settle),
+    hideKeypad: async () => (await control('key-hide').isVisible()) && tap('key-hide'),
+    chartsDrawn: () => page.locator('canvas').nth(1).waitFor(),
 
     async type(values: Record<string, string | number>) {
       for (const [field, value] of Object.entries(values))

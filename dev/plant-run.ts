@@ -1,38 +1,52 @@
-import { learn, type Learned } from '@/store/learning/learn';
+import type { Learned } from '@/store/learning/learn';
 import { HISTORY_WINDOW } from '@/store/learning/plant-history';
 import { runAtOnce } from '@/store/learning/steps';
-import { afterMeasurement, isRefitDue, withFreshFit } from '@/store/logbook/calibrating';
-import { choiceOf, type Cover } from '@/store/logbook/cover';
-import { biasFrom, isOutlier, latestInMemory } from '@/store/learning/bias';
-import { modelError, type Observation } from '@/store/learning/observation';
-import { plantOf } from '@/store/logbook/settings';
+import {
+  afterMeasurement,
+  isCalibrated,
+  keepLearning,
+  withFreshFit,
+} from '@/store/logbook/calibrating';
+import { conditionsOf, converterOf, withConverter, type Header } from '@/store/logbook/header';
+import { isMeasured, type Heat, type MeasuredHeat } from '@/store/logbook/heat';
+import { measure, observe } from '@/store/logbook/measurement';
+import { memoryOf } from '@/store/logbook/memory';
+import type { Bath, Sample } from '@/store/model/quantities';
 
-export function createLearner(start: Cover, { calibrate }: { calibrate: boolean }) {
-  let cover = start;
-  let learned: Learned | null = null;
+/** One converter's heats, saved, measured and learned from as the app does it, but without storage. */
+export function createPlantRun(start: Header, { calibrate }: { calibrate: boolean }) {
+  let header = start;
+  let learned: Learned | undefined;
+  let measured: MeasuredHeat[] = [];
+
   return {
-    cover: () => cover,
+    header: () => header,
     learned: () => learned,
-    history: () => learned?.history ?? null,
-    conditions() {
-      const choice = choiceOf(cover);
-      const { memory } = latestInMemory(learned?.heats ?? [], (heat) => modelError(heat, choice));
-      return {
-        ...choice,
-        plant: plantOf(cover.settings),
-        bias: biasFrom(memory, cover.settings.alpha),
-      };
-    },
-    learn(heat: Observation, now: Date) {
-      const outlier = isOutlier(modelError(heat, choiceOf(cover)));
-      const heats = [...(learned?.heats ?? []), heat].slice(-HISTORY_WINDOW);
-      learned = runAtOnce(learn(cover.settings, heats, learned));
-      cover = afterMeasurement(cover);
-      const due = cover.calibration
-        ? isRefitDue(cover, heats.length)
-        : calibrate && learned.offer?.clearGain;
-      if (due) cover = runAtOnce(withFreshFit(cover, heats, now));
-      return { outlier };
+    conditions: () => conditionsOf(header, memoryOf(measured, header).bias),
+
+    /** Its operator accepts calibration as soon as Start prompts for it. */
+    measure(heat: Heat, sample: Sample & Bath, now: Date): MeasuredHeat {
+      const outcome = measure(
+        heat,
+        { source: 'sublance', takenAt: now.toISOString(), ...sample },
+        now,
+      );
+      if (!outcome.ok || !isMeasured(outcome.value)) throw new Error('The measurement was refused');
+      measured = [...measured, outcome.value].slice(-HISTORY_WINDOW);
+
+      const { settings } = header;
+      const heats = [...(learned?.heats ?? []), observe(heat, sample)].slice(-HISTORY_WINDOW);
+      const round = runAtOnce(
+        keepLearning(afterMeasurement(converterOf(header)), settings, heats, learned, now),
+      );
+      learned = round.learned;
+      const accepts = calibrate && !isCalibrated(round.converter) && learned.offer?.clearGain;
+      header = withConverter(header, () =>
+        accepts
+          ? runAtOnce(withFreshFit(round.converter, settings.model, heats, now))
+          : round.converter,
+      );
+      return outcome.value;
     },
   };
 }

@@ -1,22 +1,27 @@
 import { parseArgs } from 'node:util';
 
 import { medianBath } from '@/store/learning/accuracy';
-import { errorRange } from '@/store/learning/learn';
-import { isUnlike, secondOpinion } from '@/store/learning/plant-history';
 import { BASELINE_HEATS } from '@/store/learning/track-record';
-import { blankCover } from '@/store/logbook/cover';
-import { planOf } from '@/store/model/heat-plan';
+import { FIRST_CONVERTER } from '@/store/logbook/converter';
+import { blankHeader } from '@/store/logbook/header';
+import { statusOf } from '@/store/logbook/heat';
+import { assessPlan, newHeat } from '@/store/logbook/new-heat';
+import { hotMetalOf } from '@/store/model/charge';
+import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
+import { planOf, type Mode } from '@/store/model/heat-plan';
 import { predict } from '@/store/model/prediction';
-import { windowMiddle } from '@/store/model/window';
+import type { Range } from '@/store/model/range';
 
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
-import { createLearner } from './plant-run';
+import { createPlantRun } from './plant-run';
 import { readLog } from './read-log';
 
 const USAGE = 'usage: replay HEATS.csv [--model balance|linear] [--no-calibration]';
 
 /** A prediction does not depend on the grade. Its window gives the very first heat an aim. */
-const GRADE = 'DC01';
+const GRADE = STANDARD_GRADES[1];
+
+const ends = ({ min, max }: Range) => [min, max];
 
 run(async () => {
   const { positionals, values } = parseArgs({
@@ -24,35 +29,47 @@ run(async () => {
     options: { ...MODEL_OPTION, 'no-calibration': { type: 'boolean', default: false } },
   });
   const { heats, names } = await readLog(typedPath(positionals[0] ?? fail(USAGE)));
-  const cover = blankCover('en');
-  cover.settings.model = modelNamed(values.model);
-  const learner = createLearner(cover, { calibrate: !values['no-calibration'] });
+  const header = blankHeader('en');
+  header.settings.model = modelNamed(values.model);
+  const plant = createPlantRun(header, { calibrate: !values['no-calibration'] });
 
   const lines = heats.map((heat, i) => {
     const before = heats.slice(Math.max(0, i - BASELINE_HEATS), i);
     const aim = i > 0 ? medianBath(before) : windowMiddle(GRADE);
-    const inputs = { ...heat, targetC: aim.c, targetT: aim.t };
-    const conditions = learner.conditions();
-    const { predC, predT } = predict(planOf(GRADE, 'forecast', inputs), conditions);
-    const advisedO2 = predict(planOf(GRADE, 'recipe', inputs), conditions).o2Volume;
-
-    // The screen gives no figure for an unlike heat. Here it is scored all the same, and flagged.
-    const history = learner.history();
-    const opinion = history && { ...secondOpinion(history, heat), unlike: isUnlike(history, heat) };
-
-    const range = errorRange(learner.learned(), conditions);
-    const ranges = range && {
-      modelRangeC: [Math.max(0, predC + range.c.min), predC + range.c.max],
-      modelRangeT: [predT + range.t.min, predT + range.t.max],
+    const inputs = {
+      ...hotMetalOf(heat),
+      ...heat.additions,
+      o2Volume: heat.o2Volume,
+      targetC: aim.c,
+      targetT: aim.t,
     };
-    const { outlier } = learner.learn(heat, new Date());
+    const planIn = (mode: Mode) =>
+      planOf({ ...GRADE, code: heat.grade }, mode, header.settings.materials, inputs);
+    const assessment = assessPlan(planIn('forecast'), plant.conditions(), plant.learned());
+    const {
+      advice,
+      conditions,
+      outlook: { range, opinion },
+    } = assessment;
+
+    const now = new Date();
+    const identity = {
+      id: names[i],
+      number: i + 1,
+      converterId: FIRST_CONVERTER.id,
+      plantNumber: '',
+      createdAt: now.toISOString(),
+      changeLog: [],
+    };
+    const measured = plant.measure(newHeat(identity, assessment), { c: heat.c, t: heat.t }, now);
     return JSON.stringify({
       heat: names[i],
-      predC,
-      predT,
-      outlier,
-      advisedO2,
-      ...ranges,
+      predC: advice.predC,
+      predT: advice.predT,
+      outlier: statusOf(measured) === 'outlier',
+      advisedO2: predict(planIn('recipe'), conditions).o2Volume,
+      ...(range && { modelRangeC: ends(range.c), modelRangeT: ends(range.t) }),
+      // The screen gives no figure for an unlike heat. Here it is scored all the same, and flagged.
       ...opinion,
     });
   });

@@ -3,12 +3,13 @@ import { closeSync, openSync, writeSync } from 'node:fs';
 import chunk from 'lodash/chunk';
 
 import { backupOf } from '@/store/formats/backup/write-backup';
-import { heatHeadings, heatLines } from '@/store/formats/csv/write-heats';
+import { heatsCsv } from '@/store/formats/csv/write-heats';
 import type { FileContent } from '@/store/formats/file';
 import { emptyContents, type Contents } from '@/store/logbook/contents';
+import { withFacts, withSettings } from '@/store/logbook/header';
 import { isMeasured, type Heat } from '@/store/logbook/heat';
 import { memoryOf, RETRIED_HEATS } from '@/store/logbook/memory';
-import type { Language } from '@/store/logbook/settings';
+import { materialsInUse, type Language } from '@/store/logbook/settings';
 
 import { MINUTES_PER_HEAT, simulate, type Converter } from './simulation';
 
@@ -44,7 +45,7 @@ export function samplePlant(
   count: number,
   { language = 'en', until = new Date(), ...converter }: Options = {},
 ): Contents {
-  const { cover, heats: run } = simulate(Math.min(count, SIMULATED_HEATS), until, converter);
+  const { header, heats: run } = simulate(Math.min(count, SIMULATED_HEATS), until, converter);
   const heats = Array.from({ length: count }, (_, i) => {
     const age = count - 1 - i;
     const heat = renumbered(
@@ -55,24 +56,26 @@ export function samplePlant(
     return age === 0 ? { ...heat, measurement: undefined } : heat;
   });
   return {
-    ...emptyContents({ ...cover, lastNumber: count, settings: { ...cover.settings, language } }),
+    ...emptyContents(withSettings(withFacts(header, { lastNumber: count }), { language })),
     heats,
   };
 }
 
-export const asBackup = ({ cover, heats, notes }: Contents): FileContent =>
+export const asBackup = ({ header, heats, notes }: Contents): FileContent =>
   backupOf({
-    cover,
+    header,
     notes,
-    memory: memoryOf(heats.slice(-RETRIED_HEATS).filter(isMeasured), cover),
+    memory: memoryOf(heats.slice(-RETRIED_HEATS).filter(isMeasured), header),
     exportedAt: heats.at(-1)?.createdAt ?? new Date().toISOString(),
     eachHeats: async (take) => chunk(heats, 100).forEach((page) => take(page)),
     eachPastHeats: async () => {},
     pause: async () => {},
   });
 
-export const asPlantLog = ({ cover: { settings }, heats }: Contents): string =>
-  heatHeadings(settings.language) + heatLines(heats, settings.language);
+export function asPlantLog({ header: { settings }, heats }: Contents): string {
+  const csv = heatsCsv(materialsInUse(settings), settings.language);
+  return csv.headings + csv.lines(heats);
+}
 
 export async function writeFile(path: string, content: FileContent): Promise<void> {
   const file = openSync(path, 'w');

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { CAPACITY } from '@/store/logbook/cover';
+import { CAPACITY } from '@/store/logbook/facts';
 
 import { fail, run, typedPath } from './command';
 import { asBackup, samplePlant, writeFile } from './sample-plant';

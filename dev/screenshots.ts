@@ -3,8 +3,9 @@
 import { parseArgs } from 'node:util';
 
 import { run, typedPath } from './command';
+import { operatorAt } from './operator';
 import { openBuild } from './serve';
-import { tour } from './tour';
+import { NOW, tour } from './tour';
 
 const GUIDE = [
   'start',
@@ -37,7 +38,8 @@ run(async () => {
     { viewport: { width, height }, locale: language, colorScheme: values.light ? 'light' : 'dark' },
     values['large-text'] ? ['--blink-settings=defaultFontSize=32'] : [],
   );
-  await tour(page, language, async (name) => {
+  await page.clock.install({ time: NOW });
+  await tour(operatorAt(page), language, async (name) => {
     if (!values.all && !GUIDE.includes(name)) return;
     await page.clock.fastForward(WAIT_MS.toast);
     await page.waitForTimeout(WAIT_MS.drawing);

@@ -1,35 +1,35 @@
 // A made-up converter whose operator follows the app's advice.
 
-import { loggedChanges } from '@/store/formats/draft';
-import { secondOpinion } from '@/store/learning/plant-history';
-import { blankCover, type Cover } from '@/store/logbook/cover';
+import { FIRST_CONVERTER } from '@/store/logbook/converter';
+import { blankHeader, withFacts, type Header } from '@/store/logbook/header';
 import type { Heat } from '@/store/logbook/heat';
-import { measure, observe } from '@/store/logbook/measurement';
-import { newHeat } from '@/store/logbook/new-heat';
+import { assessPlan, newHeat } from '@/store/logbook/new-heat';
+import { materialsInUse } from '@/store/logbook/settings';
 import { advise } from '@/store/model/advice';
 import { balance } from '@/store/model/balance/balance';
 import { bathAfter } from '@/store/model/blow';
-import { DEFAULT_PLANT } from '@/store/model/charge';
-import type { Bath, GradeCode } from '@/store/model/grades';
+import { withField } from '@/store/model/charge';
+import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
 import { planOf } from '@/store/model/heat-plan';
-import { round, roundCarbon, roundTemperature } from '@/store/model/precision';
-import { typicalHeat } from '@/store/model/typical-heat';
-import { windowMiddle } from '@/store/model/window';
+import { round } from '@/store/model/precision';
+import { asShown, type Bath } from '@/store/model/quantities';
 
-import { createLearner } from './plant-run';
+import { createPlantRun } from './plant-run';
 import { seededRandom } from './random';
 
 export const MINUTES_PER_HEAT = 48;
 
-const GRADE_RUN: GradeCode[] = ['S235JR', 'DD11', 'S355J2', 'DC01', 'S420MC', '16MnCr5'];
+const GRADE_RUN = ['S235JR', 'DD11', 'S355J2', 'DC01', 'S420MC', '16MnCr5'].flatMap((code) =>
+  STANDARD_GRADES.filter((grade) => grade.code === code),
+);
 
 const DEFAULTS = {
   seed: 1,
   /** How the converter differs from the heat balance, unknown to the app. */
-  offsetC: -35,
+  offsetCelsius: -35,
   oxygenFactor: 1.04,
   /** [°C] The swing of a slow wave, as of a lining that wears. */
-  driftC: 12,
+  driftCelsius: 12,
   /** Every so many heats, the temperature is typed 100 °C wrong. */
   typoEvery: 37,
   calibrate: true,
@@ -42,19 +42,21 @@ export function simulate(
   count: number,
   until: Date,
   converter: Converter = {},
-): { cover: Cover; heats: Heat[]; ends: Bath[] } {
-  const { seed, offsetC, oxygenFactor, driftC, typoEvery, calibrate } = {
+): { header: Header; heats: Heat[]; ends: Bath[] } {
+  const { seed, offsetCelsius, oxygenFactor, driftCelsius, typoEvery, calibrate } = {
     ...DEFAULTS,
     ...converter,
   };
   const { normal } = seededRandom(seed);
-  const learner = createLearner(blankCover('en'), { calibrate });
+  const plant = createPlantRun(blankHeader('en'), { calibrate });
+  const materials = materialsInUse(plant.header().settings);
   const ends: Bath[] = [];
 
   function setUp(number: number, createdAt: string): Heat {
     const grade = GRADE_RUN[Math.floor(number / 4) % GRADE_RUN.length];
-    const entered = planOf(grade, 'recipe', {
-      ...typicalHeat(DEFAULT_PLANT),
+    const entered = planOf(grade, 'recipe', materials, {
+      scrap: 28,
+      hmP: 0.08,
       hmMass: round(normal(127, 2), 1),
       hmTemp: round(normal(1345, 18), 0),
       hmC: round(normal(4.5, 0.1), 2),
@@ -66,26 +68,24 @@ export function simulate(
       targetC: windowMiddle(grade).c,
       targetT: windowMiddle(grade).t,
     });
-    const conditions = learner.conditions();
+    const conditions = plant.conditions();
     const changes = advise(entered, conditions).suggestions.all?.changes ?? [];
-    const plan = changes.reduce((changed, { field, to }) => ({ ...changed, [field]: to }), entered);
-    const advice = advise(plan, conditions);
-    const history = learner.history();
-    const opinion =
-      history && secondOpinion(history, { ...plan, grade, o2Volume: advice.o2Volume });
+    const plan = changes.reduce((changed, { field, to }) => withField(changed, field, to), entered);
+
     const identity = {
       id: `simulated-${number}`,
       number,
+      converterId: FIRST_CONVERTER.id,
       plantNumber: '',
       createdAt,
-      changeLog: loggedChanges(changes, createdAt),
+      changeLog: changes.map((change) => ({ ...change, at: createdAt })),
     };
-    return newHeat(identity, { plan, conditions, advice, opinion });
+    return newHeat(identity, assessPlan(plan, conditions, plant.learned()));
   }
 
   function blow(heat: Heat): Bath {
     const { c, t } = bathAfter(balance(heat)(heat.o2Volume / normal(oxygenFactor, 0.006)), heat);
-    return { c, t: normal(t + offsetC + driftC * Math.sin(heat.number / 40), 5) };
+    return { c, t: normal(t + offsetCelsius + driftCelsius * Math.sin(heat.number / 40), 5) };
   }
 
   const heats = Array.from({ length: count }, (_, i) => {
@@ -94,19 +94,11 @@ export function simulate(
     const end = blow(heat);
     const typo = heat.number % typoEvery === 0 ? 100 : 0;
     const sample = {
-      c: roundCarbon(normal(end.c, 0.004)),
-      t: roundTemperature(normal(end.t + typo, 3)),
+      c: asShown('c', normal(end.c, 0.004)),
+      t: asShown('t', normal(end.t + typo, 3)),
     };
-    const sampled = new Date(created + 20 * 60_000);
-    const measured = measure(
-      heat,
-      { source: 'sublance', takenAt: sampled.toISOString(), ...sample },
-      sampled,
-    );
-    if (!measured.ok) throw new Error(measured.refusal);
-    learner.learn(observe(heat, sample), sampled);
     ends.push(end);
-    return measured.value;
+    return plant.measure(heat, sample, new Date(created + 20 * 60_000));
   });
-  return { cover: { ...learner.cover(), lastNumber: count }, heats, ends };
+  return { header: withFacts(plant.header(), { lastNumber: count }), heats, ends };
 }

@@ -4,11 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { samplePlant } from '@/dev/sample-plant';
-import { CHARGE_FIELDS } from '@/store/model/charge';
+import { fieldOf } from '@/store/model/charge';
+import { chargeFields } from '@/store/model/heat-plan';
 
 import { startApp } from './support/app';
 import { plantLog } from './support/full-logbook';
-import { BASE } from './support/heats';
+import { INPUTS } from './support/heats';
 
 const folder = mkdtempSync(join(tmpdir(), 'turndown-test-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -26,8 +27,8 @@ test('advise answers each case, names invalid fields, and calibrates on a histor
   const cases = file(
     'cases.json',
     JSON.stringify([
-      { ...BASE, sample: { c: 0.06, t: 1660 } },
-      { ...BASE, hmC: 6, gradeCode: 'X', lime: '5' },
+      { ...INPUTS, sample: { c: 0.06, t: 1660 } },
+      { ...INPUTS, hmC: 6, gradeCode: 'X', lime: '5' },
     ]),
   );
   const [plain, invalid] = JSON.parse(command('advise', cases));
@@ -57,7 +58,8 @@ test('replay predicts what the app does when the same heats are typed into it', 
     .heats.slice(0, 40)
     .entries()) {
     app.chooseMode('forecast');
-    for (const field of [...CHARGE_FIELDS, 'o2Volume']) app.type(field, String(heat[field]));
+    for (const field of chargeFields(heat.materials)) app.type(field, String(fieldOf(heat, field)));
+    app.type('o2Volume', String(heat.o2Volume));
     const { number, predC, predT, createdAt } = await app.readHeat(await app.addHeat());
     expect(lines[i]).toMatchObject({
       heat: String(number),
@@ -72,7 +74,7 @@ test('replay predicts what the app does when the same heats are typed into it', 
       t: heat.measurement.t,
     });
     await app.settled();
-    if (app.state().learned.offer) await app.calibrate();
+    if (app.learned().offer?.clearGain && !app.calibration()) await app.calibrate();
   }
-  expect(app.state().cover.calibration).not.toBeNull();
+  expect(app.calibration()).not.toBeNull();
 });

@@ -1,6 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
-import { choiceOf } from '@/store/logbook/cover';
+import { choiceOf, converterOf } from '@/store/logbook/header';
+import { learnedOf } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { ImportsPanel } from './imports-panel';
@@ -19,8 +20,8 @@ import { useLayout } from '../ui/use-layout';
 function RestartPanel() {
   const { t, f } = useWords();
   const { restartCalibration } = useActions();
-  const restart = useApp((state) => state.cover.restart);
-  const nothingLearned = useApp((state) => !state.learned?.heats);
+  const restart = useApp((state) => converterOf(state.header).restart);
+  const nothingLearned = useApp((state) => !learnedOf(state)?.heats.length);
   return (
     <Panel title={t('calibration.processChange')} fill>
       <Hint>{t('calibration.processChangeText')}</Hint>
@@ -46,7 +47,7 @@ function RestartPanel() {
 export function CalibrationScreen() {
   const words = useWords();
   const { tablet } = useLayout();
-  const name = useApp((state) => modelName(words, choiceOf(state.cover)));
+  const name = useApp((state) => modelName(words, choiceOf(state.header)));
   return (
     <Screen
       title={words.t('nav.calibration')}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { COLUMN_NAMES, LOG_FIELDS, type LogField } from '@/store/formats/csv/column-names';
 import {
   isMass,
@@ -35,7 +33,7 @@ interface Props {
   onChange: (field: LogField, source: FieldSource) => void;
 }
 
-const FieldColumn = memo(function FieldColumn({
+function FieldColumn({
   field,
   source,
   table,
@@ -81,7 +79,7 @@ const FieldColumn = memo(function FieldColumn({
       </Row>
       {source.column === null && field !== 'grade' && (
         <NumberField
-          quantity={field}
+          field={field}
           inputMode="decimal"
           label={t('history.oneValue', { name })}
           value={source.value}
@@ -91,12 +89,9 @@ const FieldColumn = memo(function FieldColumn({
       )}
     </Column>
   );
-});
+}
 
-export const ColumnsPanel = memo(function ColumnsPanel({
-  mapping,
-  ...props
-}: Props & { mapping: Mapping }) {
+export function ColumnsPanel({ mapping, ...props }: Props & { mapping: Mapping }) {
   const { t } = useWords();
   const { tablet, wide, roomy } = useLayout();
   return (
@@ -109,4 +104,4 @@ export const ColumnsPanel = memo(function ColumnsPanel({
       </Columns>
     </Panel>
   );
-});
+}

@@ -3,19 +3,18 @@ import { useCallback, useState } from 'react';
 import type { LogField } from '@/store/formats/csv/column-names';
 import { matchColumns, unmappedFields, type FieldSource } from '@/store/formats/csv/mapping';
 import type { OpenLog } from '@/store/state/history-actions';
-import { useActions } from '@/store/state/hooks';
+import { useActions, useQuery } from '@/store/state/hooks';
 
 import { ColumnsPanel, logFieldName } from './columns-panel';
 import { Preview } from './preview';
-import { usePreview } from './use-preview';
 import { useWords } from '../i18n/use-words';
+import { Awaited } from '../shared/awaited';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
 import { Button } from '../ui/button';
+import { goBack } from '../ui/go-back';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
-import { ProgressBar } from '../ui/progress-bar';
-import { goBack } from '../ui/go-back';
 import { useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
@@ -24,10 +23,11 @@ import { confirmDone } from '../ui/toast';
 export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => void }) {
   const words = useWords();
   const { t } = words;
-  const { importHistory } = useActions();
+  const { importHistory, previewImport } = useActions();
   const isStillHere = useIsStillHere();
   const [mapping, setMapping] = useState(() => matchColumns(log.table.headings));
-  const { preview, share } = usePreview(log, mapping);
+  const answer = useQuery(previewImport, { log, mapping });
+  const preview = answer.found?.value;
   const unmapped = unmappedFields(mapping);
   const heats = preview?.heats ?? [];
   const remap = useCallback(
@@ -55,11 +55,7 @@ export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => 
               />
             )}
             {unmapped.length === 0 &&
-              (preview ? (
-                <Preview {...preview} />
-              ) : (
-                <ProgressBar label={t('progress.reading')} share={share} />
-              ))}
+              (preview ? <Preview {...preview} /> : <Awaited {...answer} />)}
             <LongTask />
             <Grid cell={240} gap="s">
               <TaskButton

@@ -15,7 +15,7 @@ import { Text } from '../ui/text';
 export function ImportsPanel() {
   const { t, f } = useWords();
   const { removeImport } = useActions();
-  const imports = useApp((state) => state.cover.imports);
+  const imports = useApp((state) => state.header.facts.imports);
   return (
     <Panel title={t('history.imported')} fill>
       <Hint>{t('history.text')}</Hint>

@@ -2,10 +2,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { summarise } from '@/store/learning/calibration-summary';
-import { FEWEST_CALIBRATION_HEATS } from '@/store/learning/fit-calibration';
+import { converterOf } from '@/store/logbook/header';
+import { learnedOf } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
-import { UNITS } from '../i18n/format';
+import { quantityOf, UNITS } from '../i18n/format';
+import { fieldName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import { CalibrationOffer } from '../shared/calibration-offer';
 import { ConfirmButton } from '../shared/confirm-sheet';
@@ -28,7 +30,7 @@ function LearningProgress() {
 
 function Uncalibrated() {
   const { t } = useWords();
-  const learned = useApp((state) => state.learned);
+  const learned = useApp(learnedOf);
   const learning = useIsLearning();
   if (learned?.offer) return <CalibrationOffer />;
   if (!learned || learning) {
@@ -38,35 +40,36 @@ function Uncalibrated() {
       </Panel>
     );
   }
-  const needed = FEWEST_CALIBRATION_HEATS;
-  const state = learned.heats.length < needed ? 'tooFew' : 'notNeeded';
+
   return (
     <Panel fill>
       <EmptyState
         icon={Crosshair}
-        title={t(`calibration.${state}`)}
-        text={t(`calibration.${state}Text`, { heats: learned.heats.length, needed })}
+        title={t('calibration.tooFew')}
+        text={t('calibration.tooFewText', { heats: learned.heats.length })}
       />
     </Panel>
   );
 }
 
 export function LearnedPanel() {
-  const { t, f } = useWords();
+  const words = useWords();
+  const { t, f } = words;
   const { removeCalibration } = useActions();
-  const { settings, calibration } = useApp((state) => state.cover);
+  const settings = useApp((state) => state.header.settings);
+  const calibration = useApp(({ header }) => converterOf(header).calibrations[settings.model]);
+  const standsIn = useApp((state) => learnedOf(state)?.offer === null);
   const learning = useIsLearning();
   if (!calibration) return <Uncalibrated />;
 
-  const { oxygenFactor, shiftC, effects } = summarise(
-    settings.model,
-    calibration.fit,
-    calibration.typical,
-  );
-  const rows = effects.map(({ trait, step, here, uncalibrated }) => ({
+  const { oxygenFactor, shiftCelsius, effects } = summarise(settings.model, calibration.fit, {
+    ...calibration.typical,
+    materials: settings.materials,
+  });
+  const rows = effects.map(({ field, step, here, uncalibrated }) => ({
     cells: [
       t(here > 0 ? 'calibration.heats' : 'calibration.cools', {
-        cause: t(`calibration.cause.${trait}`, { step: f.amount(trait, step) }),
+        cause: `${fieldName(words, settings.materials, field)} ${f.change(quantityOf(field), step)}`,
         effect: f.amount('t', Math.abs(here)),
       }),
       f.amount('t', Math.abs(uncalibrated)),
@@ -74,7 +77,7 @@ export function LearnedPanel() {
   }));
   return (
     <Panel title={t('calibration.learned')} testID="learned">
-      {calibration.heats > 0 ? (
+      {!standsIn ? (
         <Hint>
           {t('calibration.basis', {
             heats: calibration.heats,
@@ -82,7 +85,7 @@ export function LearnedPanel() {
           })}
         </Hint>
       ) : (
-        <Notice text={t('calibration.standingIn', { needed: FEWEST_CALIBRATION_HEATS })} />
+        <Notice text={t('calibration.standingIn')} />
       )}
       <Grid cell={140}>
         <Figure
@@ -96,7 +99,7 @@ export function LearnedPanel() {
           size="figure"
           testID="learned-heat"
           label={t('calibration.temperature')}
-          value={f.signed('t', shiftC)}
+          value={f.signed('t', shiftCelsius)}
           unit={UNITS.t}
         />
       </Grid>

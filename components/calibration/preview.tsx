@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import type { ImportPreview } from '@/store/state/history-actions';
 
 import { logFieldName } from './columns-panel';
-import { UNITS } from '../i18n/format';
+import { quantityOf, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { allowedText } from '../shared/number-field';
 import { Figure } from '../ui/figure';
@@ -66,7 +66,7 @@ export function Preview({ heats, leftOut, misaligned, alreadyHeld }: ImportPrevi
 
         const why = t(`history.cause.${cause}`, {
           cell: cell.slice(0, SHOWN.characters),
-          range: allowedText(words, field, range),
+          range: allowedText(words, quantityOf(field), range),
         });
 
         return (

@@ -1,11 +1,13 @@
-import { EXPORT_EVERY_DAYS, isExportOverdue } from '@/store/logbook/cover';
-import { useActions, useApp } from '@/store/state/hooks';
+import { isExportOverdue } from '@/store/logbook/facts';
+import { choiceOf } from '@/store/logbook/header';
+import { useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { CalibrationOffer, useOffer } from '../shared/calibration-offer';
 import { DamageNotice } from '../shared/damage-notice';
 import { ExportButton } from '../shared/export-button';
 import { LongTask } from '../shared/long-task';
+import { useNow } from '../shared/use-now';
 import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
@@ -14,27 +16,28 @@ import { Panel } from '../ui/panel';
 export function Attention() {
   const { t } = useWords();
   const notLearning = useApp((state) => state.overview.memory.notLearning);
-  const calibrated = useApp((state) => state.cover.calibration !== null);
-  const cure = useOffer() ? 'accept' : calibrated ? 'restart' : 'wait';
+  const calibrated = useApp((state) => choiceOf(state.header).calibration !== null);
+  const offer = useOffer();
+  const cure = offer?.clearGain ? 'accept' : calibrated ? 'restart' : 'wait';
   return (
     <>
       <DamageNotice />
       {notLearning && (
         <Notice tone="warning" title={t('notLearning.title')} text={t(`notLearning.${cure}`)} />
       )}
-      <CalibrationOffer />
+      {offer?.clearGain && <CalibrationOffer />}
     </>
   );
 }
 
 export function ExportReminder() {
   const { t } = useWords();
-  const { now } = useActions();
-  const overdue = useApp((state) => isExportOverdue(state.cover, now()));
+  const now = useNow();
+  const overdue = useApp((state) => isExportOverdue(state.header.facts, now));
   return (
     overdue && (
       <Panel testID="export-reminder">
-        <Hint>{t('data.overdue', { days: EXPORT_EVERY_DAYS })}</Hint>
+        <Hint>{t('data.overdue')}</Hint>
         <ExportButton />
         <LongTask />
       </Panel>

@@ -6,7 +6,6 @@ import { useWords } from '../i18n/use-words';
 import { BiasPanel } from '../shared/bias-panel';
 import { CalibrationLink } from '../shared/calibration-link';
 import { HitRatePanel } from '../shared/hit-rate-panel';
-import { Later } from '../ui/later';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
@@ -31,14 +30,13 @@ export function DashboardScreen() {
           second={
             <>
               {wide && <Attention />}
-              <Later>
-                <Grid cell={300}>
-                  <BiasPanel />
-                  <HitRatePanel />
-                </Grid>
-                <CalibrationLink />
-                <ExportReminder />
-              </Later>
+
+              <Grid cell={300}>
+                <BiasPanel />
+                <HitRatePanel />
+              </Grid>
+              <CalibrationLink />
+              <ExportReminder />
             </>
           }
         />

@@ -1,10 +1,11 @@
-import { memo } from 'react';
+import partition from 'lodash/partition';
 
-import { blownProblem, type MeasurementForm } from '@/store/formats/measurement-form';
 import { parseNumber } from '@/store/formats/numbers';
-import type { BlownField, Heat } from '@/store/logbook/heat';
-import { MAIN_ADDITIONS, MORE_ADDITIONS } from '@/store/model/charge';
+import { blownValue } from '@/store/logbook/measurement';
+import { idsOf, MAIN_MATERIALS } from '@/store/model/materials';
 
+import type { FieldsProps } from './sample-fields';
+import { quantityOf } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 import { Disclosure } from '../ui/disclosure';
@@ -13,31 +14,30 @@ import { Panel } from '../ui/panel';
 import { Column, Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
 
-interface Props extends Pick<MeasurementForm, BlownField> {
-  heat: Heat;
-  onEdit: (changes: Partial<MeasurementForm>) => void;
-}
-
-export const AsBlownFields = memo(function AsBlownFields({ heat, onEdit, ...form }: Props) {
+export function AsBlownFields({ heat, form, onEdit }: FieldsProps) {
+  const [main, more] = partition(idsOf(heat.materials), (id) => MAIN_MATERIALS.includes(id));
   const { t, f } = useWords();
   const { cramped, tablet, roomy } = useLayout();
-  const fields = (names: readonly BlownField[]) => (
+  const fields = (names: string[]) => (
     <Columns count={cramped ? 1 : roomy ? 5 : tablet ? 3 : 2} gap="xs">
       {names.map((field) => {
-        const asPlanned = parseNumber(form[field]) === heat[field];
+        const asPlanned = parseNumber(form.text[field]) === blownValue(heat, field);
         return (
           <NumberField
             key={field}
-            quantity={field}
-            value={form[field]}
+            field={field}
+            materials={heat.materials}
+            value={form.text[field]}
             faint={asPlanned}
             hint={
               asPlanned
                 ? t('measure.asPlanned')
-                : t('measure.planned', { amount: f.amount(field, heat[field]) })
+                : t('measure.planned', {
+                    amount: f.amount(quantityOf(field), blownValue(heat, field)),
+                  })
             }
-            problem={blownProblem(field, form[field], heat)}
-            onEdit={(edit) => onEdit({ [field]: edit(form[field]) })}
+            problem={form.problems[field]}
+            onEdit={(edit) => onEdit(field, form.text[field], edit)}
           />
         );
       })}
@@ -47,15 +47,15 @@ export const AsBlownFields = memo(function AsBlownFields({ heat, onEdit, ...form
     <Panel title={t('measure.asBlown')}>
       <Hint>{t('measure.asBlownText')}</Hint>
       <Column gap="none">
-        {fields(['o2Volume', ...MAIN_ADDITIONS])}
+        {fields(['o2Volume', ...main])}
         <Disclosure
           testID="more-additions"
           label={t('setup.moreAdditions')}
-          pinned={MORE_ADDITIONS.some((field) => parseNumber(form[field]) !== 0)}
+          pinned={more.some((field) => parseNumber(form.text[field]) !== 0)}
         >
-          {fields(MORE_ADDITIONS)}
+          {fields(more)}
         </Disclosure>
       </Column>
     </Panel>
   );
-});
+}

@@ -1,9 +1,9 @@
 import { finishFrom } from '@/store/logbook/blow-log';
 import type { Heat } from '@/store/logbook/heat';
 import { lowestFinishCarbon } from '@/store/model/finish';
-import { GRADES, type Bath } from '@/store/model/grades';
 import { targetOf } from '@/store/model/heat-plan';
-import { below, roundCarbon } from '@/store/model/precision';
+import { below } from '@/store/model/precision';
+import { asShown, type Bath } from '@/store/model/quantities';
 
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
@@ -20,7 +20,7 @@ export function FinishAdvice({ heat, sample }: { heat: Heat; sample: Bath }) {
   const target = targetOf(heat);
   const bath = ({ c, t: celsius }: Bath) => `${f.amount('c', c)}\u00A0C, ${f.amount('t', celsius)}`;
   const nothing = finish.o2Volume < 0.5 && finish.ore === 0;
-  const overblown = below(roundCarbon(finish.predC), GRADES[heat.gradeCode].cMin);
+  const overblown = below(asShown('c', finish.predC), heat.grade.cMin);
   return (
     <>
       <Hint>{t('finish.from', { sample: bath(sample), target: bath(target) })}</Hint>
@@ -49,8 +49,8 @@ export function FinishAdvice({ heat, sample }: { heat: Heat; sample: Bath }) {
               size="figure"
               testID="finish-ore"
               label={t('finish.ore')}
-              value={f.figure('ore', finish.ore)}
-              unit={UNITS.ore}
+              value={f.figure('mass', finish.ore)}
+              unit={UNITS.mass}
             />
           </Row>
           <Text variant="label">

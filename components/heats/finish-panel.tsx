@@ -1,10 +1,9 @@
 import { sampleToFinish } from '@/store/logbook/blow-log';
 import type { Heat } from '@/store/logbook/heat';
-import { isClosed } from '@/store/logbook/measurement';
-import { useActions } from '@/store/state/hooks';
 
 import { FinishAdvice } from './finish-advice';
 import { openForm } from './heat-form';
+import { useIsClosed } from './use-heat';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Panel } from '../ui/panel';
@@ -12,9 +11,9 @@ import { Row } from '../ui/stack';
 
 export function FinishPanel({ heat }: { heat: Heat }) {
   const { t } = useWords();
-  const { now } = useActions();
+  const closed = useIsClosed(heat);
   const sample = sampleToFinish(heat);
-  if (!sample || isClosed(heat, now())) return null;
+  if (!sample || closed) return null;
   return (
     <Panel title={t('finish.title')} testID="finish">
       <FinishAdvice heat={heat} sample={sample} />

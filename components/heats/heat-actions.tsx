@@ -3,11 +3,10 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { Heat } from '@/store/logbook/heat';
-import { isClosed } from '@/store/logbook/measurement';
-import { inWindow } from '@/store/model/window';
-import { useActions } from '@/store/state/hooks';
+import { inWindow } from '@/store/model/grades';
 
 import { openForm } from './heat-form';
+import { useIsClosed } from './use-heat';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
@@ -15,10 +14,10 @@ import { Grid } from '../ui/stack';
 
 export function HeatActions({ heat }: { heat: Heat }) {
   const { t } = useWords();
-  const { now } = useActions();
+  const closed = useIsClosed(heat);
   const open = (form: 'measure' | 'reading') => () => openForm(heat, form);
-  const done = heat.measurement && inWindow(heat.gradeCode, heat.measurement);
-  if (isClosed(heat, now())) return <Hint>{t('measure.closed')}</Hint>;
+  const done = heat.measurement && inWindow(heat.grade, heat.measurement);
+  if (closed) return <Hint>{t('measure.closed')}</Hint>;
   return (
     <Grid cell={220} gap="s">
       {heat.measurement ? (

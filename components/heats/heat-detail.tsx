@@ -1,5 +1,4 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo } from 'react';
 
 import { useActions } from '@/store/state/hooks';
 
@@ -11,10 +10,9 @@ import { OutcomePanel } from './outcome-panel';
 import { SnapshotPanel } from './snapshot-panel';
 import { useHeat } from './use-heat';
 import { useWords } from '../i18n/use-words';
+import { Awaited } from '../shared/awaited';
 import { ConfirmButton } from '../shared/confirm-sheet';
-import { StandingLabel } from '../shared/standing-label';
-import { Loading } from '../ui/empty-state';
-import { Later } from '../ui/later';
+import { StatusLabel } from '../shared/status-label';
 import { useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column, Row } from '../ui/stack';
@@ -28,17 +26,17 @@ interface Props {
   onDeleted: () => void;
 }
 
-export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }: Props) {
+export function HeatDetail({ number, titled, onDeleted }: Props) {
   const { t, f } = useWords();
   const { deleteHeat } = useActions();
   const isStillHere = useIsStillHere();
   const stored = useHeat(number);
-  const heat = stored?.value;
-  if (!heat) return stored ? <NoSuchHeat /> : <Loading />;
+  const heat = stored.found?.value;
+  if (!heat) return stored.found ? <NoSuchHeat /> : <Awaited {...stored} />;
 
   const facts = [
     heat.plantNumber,
-    heat.gradeCode,
+    heat.grade.code,
     t(`mode.${heat.mode}`),
     f.dateTime(heat.createdAt),
   ];
@@ -52,31 +50,30 @@ export const HeatDetail = memo(function HeatDetail({ number, titled, onDeleted }
         )}
         <Row wrap spread>
           <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
-          <StandingLabel heat={heat} />
+          <StatusLabel heat={heat} />
         </Row>
       </Column>
       <HeatActions heat={heat} />
-      <Later>
-        <FinishPanel heat={heat} />
-        <OutcomePanel heat={heat} />
-        <SnapshotPanel heat={heat} />
-        <LogPanel heat={heat} />
-        <Row>
-          <ConfirmButton
-            testID="delete-heat"
-            icon={Trash2}
-            label={t('heat.delete')}
-            title={t('heat.deleteTitle', { number })}
-            text={t('heat.deleteText')}
-            confirm={t('common.delete')}
-            action={() => deleteHeat(number)}
-            onDone={() => {
-              confirmDone(t('heat.deleted', { number }));
-              if (isStillHere()) onDeleted();
-            }}
-          />
-        </Row>
-      </Later>
+
+      <FinishPanel heat={heat} />
+      <OutcomePanel heat={heat} />
+      <SnapshotPanel heat={heat} />
+      <LogPanel heat={heat} />
+      <Row>
+        <ConfirmButton
+          testID="delete-heat"
+          icon={Trash2}
+          label={t('heat.delete')}
+          title={t('heat.deleteTitle', { number })}
+          text={t('heat.deleteText')}
+          confirm={t('common.delete')}
+          action={() => deleteHeat(number)}
+          onDone={() => {
+            confirmDone(t('heat.deleted', { number }));
+            if (isStillHere()) onDeleted();
+          }}
+        />
+      </Row>
     </Scroller>
   );
-});
+}

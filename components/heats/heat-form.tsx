@@ -7,20 +7,19 @@ import type { Heat } from '@/store/logbook/heat';
 import { NoSuchHeat } from './no-such-heat';
 import { useHeat, useHeatNumber } from './use-heat';
 import { useWords } from '../i18n/use-words';
-import { Loading } from '../ui/empty-state';
-import { Keypad, KeypadDock } from '../ui/typing/keypad';
-import { Later } from '../ui/later';
+import { Awaited } from '../shared/awaited';
 import { goBack } from '../ui/go-back';
 import { Footer, Screen, useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column } from '../ui/stack';
 import { space } from '../ui/theme';
 import { confirmDone } from '../ui/toast';
+import { Keypad, KeypadDock } from '../ui/typing/keypad';
 import { useLayout } from '../ui/use-layout';
 
 interface ScreenProps {
   title: string;
-  keypadFields: readonly string[];
+  keypadFields: (heat: Heat) => readonly string[];
   form: ComponentType<{ heat: Heat }>;
 }
 
@@ -29,19 +28,25 @@ export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps)
   const { t } = useWords();
   const { cramped } = useLayout();
   const stored = useHeat(useHeatNumber());
-  const heat = stored?.value;
+  const heat = stored.found?.value;
   const names = heat && [
     t('heat.title', { number: heat.number }),
-    ...(cramped ? [] : [heat.plantNumber, heat.gradeCode]),
+    ...(cramped ? [] : [heat.plantNumber, heat.grade.code]),
   ];
   return (
     <Screen
       title={title}
       subtitle={names?.filter(Boolean).join(' · ')}
       parent="/heats"
-      keypadFields={keypadFields}
+      keypadFields={heat && keypadFields(heat)}
     >
-      {heat ? <Form key={heat.id} heat={heat} /> : stored ? <NoSuchHeat /> : <Loading />}
+      {heat ? (
+        <Form key={heat.id} heat={heat} />
+      ) : stored.found ? (
+        <NoSuchHeat />
+      ) : (
+        <Awaited {...stored} />
+      )}
     </Screen>
   );
 }
@@ -69,10 +74,8 @@ export function HeatFormLayout({ save, children }: { save: ReactNode; children: 
       {tablet ? (
         <View style={styles.side}>
           <Scroller style={[styles.sideContent, !short && styles.apart]}>
-            <Later>
-              <Keypad docked={short} />
-              {save}
-            </Later>
+            <Keypad docked={short} />
+            {save}
           </Scroller>
         </View>
       ) : (

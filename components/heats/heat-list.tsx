@@ -1,15 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import type { Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
-import { ROWS, scrolledTo, type useHeatList } from './use-heat-list';
+import { ROWS_AT_ONCE, scrolledTo, useHeatList } from './use-heat-list';
 import { useWords } from '../i18n/use-words';
+import { Awaited } from '../shared/awaited';
 import { HeatRow } from '../shared/heat-row';
 import { Button } from '../ui/button';
-import { EmptyState, Loading } from '../ui/empty-state';
+import { EmptyState } from '../ui/empty-state';
 import { Scroller } from '../ui/scroller';
 
 /** A new heat should come into view at the top, not be scrolled out of it. */
@@ -18,7 +19,7 @@ const KEEP_TOP = { disabled: true };
 /** [dp] About one row. */
 const DRAW_AHEAD = 100;
 
-const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: ROWS.first };
+const FIRST_ROWS_AT_ONCE = { initialDrawBatchSize: ROWS_AT_ONCE };
 
 const MOSTLY_IN_VIEW = { minimumViewTime: 0, itemVisiblePercentThreshold: 90 };
 
@@ -27,7 +28,7 @@ interface Props extends ReturnType<typeof useHeatList> {
   onOpen?: (number: number) => void;
 }
 
-export const HeatList = memo(function HeatList({ listed, readMore, selected, onOpen }: Props) {
+export function HeatList({ answer, listed, readMore, selected, onOpen }: Props) {
   const { t } = useWords();
   const { clearFilter } = useActions();
   const list = useRef<FlashListRef<Heat>>(null);
@@ -36,13 +37,8 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
     const scrolled = Boolean(list.current?.getAbsoluteLastScrollOffset());
     if (scrolled && filter && scrolledTo.get(filter) === 0) list.current?.scrollToTop();
   }, [filter]);
-  const renderRow = useCallback(
-    ({ item }: { item: Heat }) => (
-      <HeatRow heat={item} selected={item.number === selected} onOpen={onOpen} />
-    ),
-    [selected, onOpen],
-  );
-  if (!filter) return <Loading />;
+
+  if (!filter) return <Awaited {...answer} />;
 
   const { heats } = listed;
   if (heats.length === 0) {
@@ -61,7 +57,9 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
       overrideProps={FIRST_ROWS_AT_ONCE}
       data={heats}
       keyExtractor={({ id }) => id}
-      renderItem={renderRow}
+      renderItem={({ item }) => (
+        <HeatRow heat={item} selected={item.number === selected} onOpen={onOpen} />
+      )}
       initialScrollIndex={Math.min(scrolledTo.get(filter), heats.length - 1) || undefined}
       onViewableItemsChanged={({ viewableItems: [first] }) =>
         first && scrolledTo.set(filter, first.index ?? 0)
@@ -73,4 +71,4 @@ export const HeatList = memo(function HeatList({ listed, readMore, selected, onO
       keyboardShouldPersistTaps="handled"
     />
   );
-});
+}

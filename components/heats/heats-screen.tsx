@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useActions, useApp } from '@/store/state/hooks';
@@ -13,7 +12,6 @@ import { useHeatList } from './use-heat-list';
 import { useWords } from '../i18n/use-words';
 import { NoHeats } from '../shared/no-heats';
 import { TaskButton } from '../shared/task-button';
-import { Later } from '../ui/later';
 import { goBack } from '../ui/go-back';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -34,7 +32,6 @@ function ListScreen({ number }: { number: number | undefined }) {
   const total = useApp((state) => state.overview.heats);
   const list = useHeatList();
   const selected = number ?? list.listed?.heats.at(0)?.number;
-  const [cameForList] = useState(number === undefined);
 
   if (total === 0) {
     return (
@@ -67,18 +64,15 @@ function ListScreen({ number }: { number: number | undefined }) {
           style={tablet ? [styles.side, { width: (wide ? 400 : 340) * textScale }] : styles.whole}
         >
           <ListFilters />
-          <Later needed={cameForList}>
-            <HeatList
-              {...list}
-              selected={tablet ? selected : undefined}
-              onOpen={tablet ? select : undefined}
-            />
-          </Later>
+
+          <HeatList
+            {...list}
+            selected={tablet ? selected : undefined}
+            onOpen={tablet ? select : undefined}
+          />
         </View>
         {tablet && selected !== undefined && (
-          <Later key={selected} needed={number !== undefined}>
-            <HeatDetail number={selected} titled onDeleted={unselect} />
-          </Later>
+          <HeatDetail key={selected} number={selected} titled onDeleted={unselect} />
         )}
       </Row>
     </Screen>

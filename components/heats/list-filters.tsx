@@ -1,18 +1,15 @@
-import { memo } from 'react';
-
 import { PLANT_NUMBER_LENGTH } from '@/store/logbook/plant-number';
-import { GRADE_CODES } from '@/store/model/grades';
+import { gradesOf } from '@/store/logbook/settings';
 import type { ListFilter } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { DamageNotice } from '../shared/damage-notice';
 import { LongTask } from '../shared/long-task';
-import { Field } from '../ui/typing/field';
-import { Later } from '../ui/later';
 import { Picker } from '../ui/picker';
 import { Column, Grid } from '../ui/stack';
-import { space, TOUCH } from '../ui/theme';
+import { space } from '../ui/theme';
+import { Field } from '../ui/typing/field';
 
 const STATUSES: ListFilter['status'][] = ['all', 'predicted', 'measured', 'outlier'];
 
@@ -41,13 +38,14 @@ function SearchField() {
 
 function GradeFilter() {
   const { t } = useWords();
+  const grades = gradesOf(useApp((state) => state.header.settings));
   return (
     <Picker<ListFilter['grade']>
       testID="filter-grade"
       label={t('heat.grade')}
       options={[
         { value: 'all', label: t('list.allGrades') },
-        ...GRADE_CODES.map((code) => ({ value: code, label: code })),
+        ...grades.map(({ code }) => ({ value: code, label: code })),
       ]}
       {...useFilter('grade')}
     />
@@ -66,20 +64,17 @@ function StatusFilter() {
   );
 }
 
-export const ListFilters = memo(function ListFilters() {
+export function ListFilters() {
   return (
     <Column gap="s" style={{ padding: space.m }}>
       <SearchField />
-      <Column style={{ minHeight: TOUCH }}>
-        <Later>
-          <Grid cell={140} gap="s">
-            <GradeFilter />
-            <StatusFilter />
-          </Grid>
-        </Later>
-      </Column>
+
+      <Grid cell={140} gap="s">
+        <GradeFilter />
+        <StatusFilter />
+      </Grid>
       <LongTask />
       <DamageNotice />
     </Column>
   );
-});
+}

@@ -18,7 +18,11 @@ export function LogPanel({ heat }: { heat: Heat }) {
   const last = heat.blowLog.at(-1);
   return (
     <Panel title={t('log.title')}>
-      {entries.length > 0 ? <LogLines entries={entries} /> : <Hint>{t('log.empty')}</Hint>}
+      {entries.length > 0 ? (
+        <LogLines entries={entries} materials={heat.materials} />
+      ) : (
+        <Hint>{t('log.empty')}</Hint>
+      )}
       {last && (
         <Row>
           <ConfirmButton

@@ -1,55 +1,48 @@
 import Check from 'lucide-react-native/icons/check';
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import {
-  measurementFormFor,
-  readMeasurementForm,
-  type MeasurementForm,
-} from '@/store/formats/measurement-form';
+import { readMeasurementForm } from '@/store/formats/measurement-form';
 import { isOutlier } from '@/store/learning/bias';
-import { BLOWN_FIELDS, type Heat } from '@/store/logbook/heat';
-import { correctableUntil, isClosed, modelErrorOf } from '@/store/logbook/measurement';
+import { correctableUntil } from '@/store/logbook/clock';
+import { isMeasured, type Heat } from '@/store/logbook/heat';
+import { blownFields, modelErrorOf } from '@/store/logbook/measurement';
 import { refused } from '@/store/logbook/outcome';
-import { byField } from '@/store/model/charge';
-import { inWindow } from '@/store/model/window';
-import { useActions } from '@/store/state/hooks';
+import { inWindow } from '@/store/model/grades';
+import { BATH } from '@/store/model/quantities';
+import { useActions, useApp } from '@/store/state/hooks';
 
 import { AsBlownFields } from './as-blown-fields';
 import { FinishAdvice } from './finish-advice';
 import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
 import { outlierCause } from './outlier-cause';
-import { SampleFields } from './sample-fields';
+import { SampleFields, type FieldsProps } from './sample-fields';
+import { useIsClosed } from './use-heat';
 import { useWords } from '../i18n/use-words';
 import { ConfirmSheet } from '../shared/confirm-sheet';
 import { TaskButton } from '../shared/task-button';
 import { useNow } from '../shared/use-now';
-import { Later } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Scroller } from '../ui/scroller';
 
-const KEYPAD_FIELDS = ['c', 't', 'time', 'date', ...BLOWN_FIELDS];
+const KEYPAD_FIELDS = (heat: Heat) => [...BATH, 'time', 'date', ...blownFields(heat)];
 
 function MeasureForm(props: { heat: Heat }) {
   const words = useWords();
   const { t, f } = words;
-  const { now, measure, keptMeasurementForm, keepMeasurementForm } = useActions();
+  const { now, measure, typeMeasurement } = useActions();
   // As it was opened, so that the form does not turn into a correction while it leaves.
   const [heat] = useState(props.heat);
-  const [form, setForm] = useState(
-    () => keptMeasurementForm(heat.id) ?? measurementFormFor(heat, words.language),
-  );
+  const typed = useApp((state) => state.measurementForms[heat.id]) ?? {};
+  const closed = useIsClosed(heat);
   const [asking, setAsking] = useState(false);
   const time = useNow();
   const leaveForm = useLeaveForm(heat);
 
-  const edit = useCallback(
-    (changes: Partial<MeasurementForm>) => setForm((typed) => ({ ...typed, ...changes })),
-    [],
-  );
-  useEffect(() => keepMeasurementForm(heat.id, form), [keepMeasurementForm, heat, form]);
+  const edit: FieldsProps['onEdit'] = (field, untyped, make) =>
+    typeMeasurement(heat.id, (text) => ({ ...text, [field]: make(text[field] ?? untyped) }));
 
-  if (isClosed(heat, time)) {
+  if (closed) {
     return (
       <Scroller narrow>
         <Notice text={t('measure.closed')} />
@@ -57,14 +50,14 @@ function MeasureForm(props: { heat: Heat }) {
     );
   }
 
-  const reading = readMeasurementForm(form, heat, time);
-  const { entry } = reading;
+  const form = readMeasurementForm(typed, heat, words.language, time);
+  const { entry } = form;
   const sample =
     entry?.c !== undefined && entry.t !== undefined ? { ...entry, c: entry.c, t: entry.t } : null;
   const error = sample && modelErrorOf(heat, sample);
 
   async function save() {
-    const atTheTap = readMeasurementForm(form, heat, now()).entry;
+    const atTheTap = readMeasurementForm(typed, heat, words.language, now()).entry;
     return atTheTap ? measure(heat.number, atTheTap) : refused('invalid');
   }
 
@@ -74,7 +67,7 @@ function MeasureForm(props: { heat: Heat }) {
   }
 
   function leave() {
-    keepMeasurementForm(heat.id, undefined);
+    typeMeasurement(heat.id, () => ({}));
     leaveForm(t(sample ? 'measure.saved' : 'measure.savedHalf'));
   }
 
@@ -95,24 +88,20 @@ function MeasureForm(props: { heat: Heat }) {
       {heat.blowLog.length > 0 && !heat.measurement && (
         <Notice tone="warning" text={t('measure.afterReading')} />
       )}
-      <SampleFields heat={heat} form={form} reading={reading} onEdit={edit} />
-      {heat.measurement && (
+      <SampleFields heat={heat} form={form} onEdit={edit} />
+      {isMeasured(heat) && (
         <Notice
-          text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat.measurement)) })}
+          text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat, [], time)) })}
         />
       )}
-      {sample && !heat.measurement && !inWindow(heat.gradeCode, sample) && (
+      {sample && !heat.measurement && !inWindow(heat.grade, sample) && (
         <Panel title={t('finish.outside')}>
           <FinishAdvice heat={{ ...heat, pending: sample }} sample={sample} />
         </Panel>
       )}
-      <Later>
-        <AsBlownFields
-          heat={heat}
-          onEdit={edit}
-          {...byField(BLOWN_FIELDS, (field) => form[field])}
-        />
-      </Later>
+
+      <AsBlownFields heat={heat} onEdit={edit} form={form} />
+
       {asking && error && (
         <ConfirmSheet
           harmless

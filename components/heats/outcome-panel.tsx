@@ -1,15 +1,16 @@
 import {
   isMeasured,
   savedError,
-  standingOf,
+  statusOf,
   type Heat,
   type MeasuredHeat,
 } from '@/store/logbook/heat';
-import { predictionError, predictionOf } from '@/store/logbook/measurement';
-import type { Bath } from '@/store/model/grades';
+import { predictionError } from '@/store/logbook/measurement';
+import { gradeWindow } from '@/store/model/grades';
 import { targetOf } from '@/store/model/heat-plan';
-import type { Range } from '@/store/model/limits';
-import { gradeWindow } from '@/store/model/window';
+import { predictedBath } from '@/store/model/prediction';
+import type { Bath } from '@/store/model/quantities';
+import type { Range } from '@/store/model/range';
 import { useApp } from '@/store/state/hooks';
 
 import { outlierCause } from './outlier-cause';
@@ -33,7 +34,7 @@ function MeasurementNotes({ heat }: { heat: MeasuredHeat }) {
     <>
       <Hint>{taken.join(' · ')}</Hint>
       {measurement.asBlown && <Hint>{t('heat.errorAsBlown')}</Hint>}
-      {standingOf(heat) === 'outlier' && (
+      {statusOf(heat) === 'outlier' && (
         <Notice
           tone="warning"
           text={`${outlierCause(words, savedError(measurement))} ${t(inMemory ? 'outlier.cleared' : 'outlier.means')}`}
@@ -49,7 +50,7 @@ const spanOf = ([min, max]: [number, number]): Range => ({ min, max });
 export function OutcomePanel({ heat }: { heat: Heat }) {
   const { t, f } = useWords();
   const { secondOpinion } = heat;
-  const window = gradeWindow(heat.gradeCode);
+  const window = gradeWindow(heat.grade);
   const level = (name: string, bath: Partial<Bath> = {}, strong = false) => ({
     cells: [name, f.amount('c', bath.c), f.amount('t', bath.t)],
     strong,
@@ -71,7 +72,7 @@ export function OutcomePanel({ heat }: { heat: Heat }) {
           heat.mode === 'recipe' && level(t('heat.target'), targetOf(heat)),
           level(t('heat.modelValue'), { c: heat.modelC, t: heat.modelT }),
           change(t('heat.biasApplied'), { c: heat.biasC, t: heat.biasT }),
-          level(t('heat.predicted'), predictionOf(heat), true),
+          level(t('heat.predicted'), predictedBath(heat), true),
           level(t('heat.measured'), heat.measurement ?? heat.pending, true),
           isMeasured(heat) && change(t('heat.predictionError'), predictionError(heat)),
           heat.measurement && change(t('heat.modelError'), savedError(heat.measurement)),

@@ -1,5 +1,5 @@
 import { beyond, OUTLIER_LIMIT } from '@/store/learning/bias';
-import type { Bath } from '@/store/model/grades';
+import type { Bath } from '@/store/model/quantities';
 
 import type { Words } from '../i18n/words';
 

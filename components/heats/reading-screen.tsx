@@ -1,5 +1,5 @@
 import type { Heat } from '@/store/logbook/heat';
-import { SAMPLE_LIMITS } from '@/store/model/limits';
+import { byBath, MEASURED } from '@/store/model/quantities';
 import { useActions } from '@/store/state/hooks';
 
 import { FinishAdvice } from './finish-advice';
@@ -12,7 +12,8 @@ import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
 
-const KEYPAD_FIELDS = Object.keys(SAMPLE_LIMITS);
+const SAMPLE_LIMITS = byBath((quantity) => MEASURED[quantity].limits);
+const KEYPAD_FIELDS = () => Object.keys(SAMPLE_LIMITS);
 
 /** The advice follows the typing, since the lance is still blowing. */
 function ReadingForm({ heat }: { heat: Heat }) {

@@ -11,7 +11,7 @@ import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
 
-const KEYPAD_FIELDS = Object.keys(REBLOW_LIMITS);
+const KEYPAD_FIELDS = () => Object.keys(REBLOW_LIMITS);
 
 function ReblowForm({ heat }: { heat: Heat }) {
   const { t, f } = useWords();
@@ -21,7 +21,7 @@ function ReblowForm({ heat }: { heat: Heat }) {
   const advised = sample ? finishFrom(heat, sample) : { o2Volume: 0, ore: 0 };
   const { values, field } = useNumbers(REBLOW_LIMITS, {
     o2Volume: f.figure('o2Volume', advised.o2Volume),
-    ore: f.figure('ore', advised.ore),
+    ore: f.figure('mass', advised.ore),
   });
   const save = (
     <TaskButton

@@ -1,55 +1,49 @@
-import { memo } from 'react';
-
-import {
-  shownTime,
-  type MeasurementForm,
-  type readMeasurementForm,
-} from '@/store/formats/measurement-form';
+import type { MeasurementForm } from '@/store/formats/measurement-form';
 import { parseNumber } from '@/store/formats/numbers';
-import { SOURCES, type Heat, type Source } from '@/store/logbook/heat';
-import { predictionOf } from '@/store/logbook/measurement';
-import { useActions } from '@/store/state/hooks';
+import { SOURCES, type Heat } from '@/store/logbook/heat';
+import { predictedBath } from '@/store/model/prediction';
+import type { Bath } from '@/store/model/quantities';
 
 import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
-import { Field } from '../ui/typing/field';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Picker } from '../ui/picker';
 import { Column, Grid, Row } from '../ui/stack';
-import { Text } from '../ui/text';
+import { Field } from '../ui/typing/field';
+import type { Edit } from '../ui/typing/form';
 import { useLayout } from '../ui/use-layout';
 
-interface Props {
+export interface FieldsProps {
   heat: Heat;
   form: MeasurementForm;
-  reading: ReturnType<typeof readMeasurementForm>;
-  onEdit: (changes: Partial<MeasurementForm>) => void;
+  /** `untyped` is what the field shows until it is typed in. */
+  onEdit: (field: string, untyped: string, edit: Edit) => void;
 }
 
-function SampleValue({ quantity, heat, form, reading, onEdit }: Props & { quantity: 'c' | 't' }) {
+function SampleValue({ quantity, heat, form, onEdit }: FieldsProps & { quantity: keyof Bath }) {
   const { t, f } = useWords();
   const { cramped } = useLayout();
-  const predicted = predictionOf(heat)[quantity];
-  const problem = reading.problems[quantity];
-  const error = problem ? NaN : parseNumber(form[quantity]) - predicted;
+  const predicted = predictedBath(heat)[quantity];
+  const problem = form.problems[quantity];
+  const error = problem ? NaN : parseNumber(form.text[quantity]) - predicted;
   const first = heat.pending?.c === undefined ? 'c' : 't';
   const unit = UNITS[quantity];
   return (
     <Row wrap={cramped} gap="m">
       <Column style={cramped ? { width: '100%' } : { flex: 1.5 }}>
         <NumberField
-          quantity={quantity}
+          field={quantity}
           autoFocus={quantity === first}
-          value={form[quantity]}
+          value={form.text[quantity]}
           problem={problem}
           hint={
             heat.measurement &&
             t('measure.was', { amount: f.amount(quantity, heat.measurement[quantity]) })
           }
-          onEdit={(edit) => onEdit({ [quantity]: edit(form[quantity]) })}
+          onEdit={(edit) => onEdit(quantity, form.text[quantity], edit)}
         />
       </Column>
       <Column grow>
@@ -72,33 +66,10 @@ function SampleValue({ quantity, heat, form, reading, onEdit }: Props & { quanti
   );
 }
 
-const SourcePicker = memo(function SourcePicker({
-  value,
-  onEdit,
-}: Pick<Props, 'onEdit'> & { value: Source }) {
-  const { t } = useWords();
-  return (
-    <Column style={{ rowGap: 2 }}>
-      <Text variant="small" tone="muted">
-        {t('measure.source')}
-      </Text>
-      <Picker
-        testID="source"
-        label={t('measure.source')}
-        options={SOURCES.map((source) => ({ value: source, label: t(`source.${source}`) }))}
-        value={value}
-        onChange={(source) => onEdit({ source })}
-      />
-    </Column>
-  );
-});
-
-export function SampleFields(props: Props) {
-  const { heat, form, reading, onEdit } = props;
+export function SampleFields(props: FieldsProps) {
+  const { heat, form, onEdit } = props;
   const { t, f } = useWords();
-  const { now } = useActions();
-  const taken = shownTime(form, heat, now());
-  const { timeProblem } = reading;
+  const { taken, timeProblem } = form;
   const error = timeProblem
     ? t(`measure.timeProblem.${timeProblem}`, { created: f.dateTime(heat.createdAt) })
     : undefined;
@@ -107,9 +78,9 @@ export function SampleFields(props: Props) {
       id={part}
       label={label}
       value={taken[part]}
-      faint={!form.taken}
+      faint={!form.timeTyped}
       error={(timeProblem === 'notADate') === (part === 'date') ? error : undefined}
-      onEdit={(edit) => onEdit({ taken: { ...taken, [part]: edit(taken[part]) } })}
+      onEdit={(edit) => onEdit(part, taken[part], edit)}
     />
   );
   return (
@@ -120,7 +91,14 @@ export function SampleFields(props: Props) {
         <Grid cell={146} gap="s">
           {timeField('time', t('measure.takenAt'))}
           {timeField('date', t('measure.date'))}
-          <SourcePicker value={form.source} onEdit={onEdit} />
+          <Picker
+            labelled
+            testID="source"
+            label={t('measure.source')}
+            options={SOURCES.map((source) => ({ value: source, label: t(`source.${source}`) }))}
+            value={form.source}
+            onChange={(source) => onEdit('source', '', () => source)}
+          />
         </Grid>
       </Column>
       {!heat.measurement && <Hint>{t('measure.mayWait')}</Hint>}

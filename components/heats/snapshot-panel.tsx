@@ -1,7 +1,10 @@
-import { BLOWN_FIELDS, type Heat } from '@/store/logbook/heat';
-import { HOT_METAL_FIELDS, MAIN_ADDITIONS, MORE_ADDITIONS, steelYield } from '@/store/model/charge';
+import type { Heat } from '@/store/logbook/heat';
+import { blownFields, blownValue } from '@/store/logbook/measurement';
+import { HOT_METAL_FIELDS, steelYield, tonnesOf } from '@/store/model/charge';
+import { idsOf, MAIN_MATERIALS } from '@/store/model/materials';
 
-import { UNITS, type Quantity } from '../i18n/format';
+import { quantityOf, UNITS } from '../i18n/format';
+import { fieldName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import { modelName } from '../shared/model-name';
 import { WarningChips } from '../shared/warning-chips';
@@ -18,12 +21,15 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
   const { t, f } = words;
   const { cramped, wide, roomy } = useLayout();
   const asBlown = (heat.measurement ?? heat.pending)?.asBlown;
-  const extras = MORE_ADDITIONS.filter((field) => heat[field] > 0);
+  const charged = idsOf(heat.materials).filter(
+    (id) => MAIN_MATERIALS.includes(id) || tonnesOf(heat, id) > 0,
+  );
+  const figures = { ...heat, steelYield: steelYield(heat) };
 
-  const group = (
+  const group = <Field extends string>(
     title: string,
-    names: readonly Quantity[],
-    values: Partial<Record<Quantity, number>>,
+    names: readonly Field[],
+    valueOf: (field: Field) => number,
   ) => (
     <Column gap="xs">
       <Text variant="label">{title}</Text>
@@ -31,9 +37,9 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
         {names.map((name) => (
           <Figure
             key={name}
-            label={t(`quantity.${name}`)}
-            value={f.figure(name, values[name])}
-            unit={UNITS[name]}
+            label={fieldName(words, heat.materials, name)}
+            value={f.figure(quantityOf(name), valueOf(name))}
+            unit={UNITS[quantityOf(name)]}
           />
         ))}
       </Columns>
@@ -46,17 +52,20 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
       testID="snapshot"
       aside={<Hint>{modelName(words, heat)}</Hint>}
     >
-      {group(t('setup.hotMetal'), HOT_METAL_FIELDS, heat)}
-      {group(t('setup.charge'), [...MAIN_ADDITIONS, ...extras], heat)}
-      {group(t('heat.blow'), ['o2Volume', 'blowTimeMin', 'basicity', 'slagMass', 'steelYield'], {
-        ...heat,
-        steelYield: steelYield(heat),
-      })}
+      {group(t('setup.hotMetal'), HOT_METAL_FIELDS, (field) => heat[field])}
+      {group(t('setup.charge'), charged, (id) => tonnesOf(heat, id))}
+      {group(
+        t('heat.blow'),
+        ['o2Volume', 'blowTimeMin', 'basicity', 'slagMass', 'steelYield'],
+        (field) => figures[field],
+      )}
       {asBlown &&
         group(
           t('measure.asBlown'),
-          BLOWN_FIELDS.filter((field) => asBlown[field] !== heat[field]),
-          asBlown,
+          blownFields(heat).filter(
+            (field) => blownValue(asBlown, field) !== blownValue(heat, field),
+          ),
+          (field) => blownValue(asBlown, field),
         )}
       {heat.warnings.length > 0 && (
         <WarningChips warnings={heat.warnings} plan={heat} plant={heat.plant} />

@@ -1,20 +1,10 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import type { Heat } from '@/store/logbook/heat';
 import type { ListFilter } from '@/store/state/app-state';
-import { useActions, useApp } from '@/store/state/hooks';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
 
-import { afterPaint } from '../ui/after-paint';
-import { useHandler } from '../ui/use-handler';
-
-/** The first rows are few, so that they come at once even from scattered pages. */
-export const ROWS = { first: 4, more: 12 };
-
-interface Listed {
-  filter: ListFilter;
-  heats: Heat[];
-  complete: boolean;
-}
+/** About a screenful. */
+export const ROWS_AT_ONCE = 10;
 
 let place: { filter: ListFilter; row: number } | undefined;
 
@@ -24,38 +14,18 @@ export const scrolledTo = {
   set: (filter: ListFilter, row: number) => void (place = { filter, row }),
 };
 
-/** The filtered heats, read a screenful at a time, and again after every change. */
+/** The filtered heats, read a screenful at a time. */
 export function useHeatList() {
-  const { readList } = useActions();
   const filter = useApp((state) => state.listFilter);
-  const overview = useApp((state) => state.overview);
-  const [listed, setListed] = useState<Listed | null>(null);
-  const extending = useRef<Listed | null>(null);
+  const first = () => ({ filter, rows: scrolledTo.get(filter) + ROWS_AT_ONCE });
+  const [query, setQuery] = useState(first);
+  if (query.filter !== filter) setQuery(first);
+  const answer = useQuery(useActions().readList, query, { keepLast: true });
+  const listed = answer.found?.value;
 
-  useEffect(() => {
-    let current = true;
-    const row = scrolledTo.get(filter);
-    const count = row > 0 ? row + ROWS.more : ROWS.first;
-    void readList(filter, [], count).then(
-      (heats) => current && setListed({ filter, heats, complete: heats.length < count }),
-    );
-    return () => {
-      current = false;
-    };
-  }, [readList, filter, overview]);
-
-  async function readMore() {
-    if (!listed || listed.complete || extending.current === listed) return;
-    extending.current = listed;
-    await afterPaint();
-    const more = await readList(listed.filter, listed.heats, ROWS.more);
-    const extended = {
-      ...listed,
-      heats: [...listed.heats, ...more],
-      complete: more.length < ROWS.more,
-    };
-    startTransition(() => setListed((now) => (now === listed ? extended : now)));
+  function readMore() {
+    if (listed?.heats.length === query.rows) setQuery({ filter, rows: query.rows + ROWS_AT_ONCE });
   }
 
-  return { listed, readMore: useHandler(readMore) };
+  return { answer, listed, readMore };
 }

@@ -1,6 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useActions, useStored } from '@/store/state/hooks';
+import { isClosed } from '@/store/logbook/clock';
+import type { Heat } from '@/store/logbook/heat';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
+
+import { useNow } from '../shared/use-now';
 
 /** The heat number in the route, if it has one. */
 export function useHeatNumber(): number | undefined {
@@ -8,7 +12,12 @@ export function useHeatNumber(): number | undefined {
   return number === undefined ? undefined : Number(number);
 }
 
-/** Null while it loads; its `value` is undefined if there is no such heat. */
+/** Its `value` is undefined if there is no such heat. */
 export function useHeat(number: number | undefined) {
-  return useStored(useActions().readHeat, number ?? NaN);
+  return useQuery(useActions().readHeat, number ?? NaN);
+}
+
+export function useIsClosed(heat: Heat): boolean {
+  const now = useNow();
+  return useApp((state) => isClosed(heat, state.overview.latest, now));
 }

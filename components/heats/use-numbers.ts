@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { numberProblem, parseNumber } from '@/store/formats/numbers';
-import { byField } from '@/store/model/charge';
-import type { Range } from '@/store/model/limits';
+import { byField } from '@/store/model/by-field';
+import type { Range } from '@/store/model/range';
 
 /** A small form of numbers. `values` is null until all are valid; an untouched field shows no error. */
 export function useNumbers<Name extends string>(
@@ -16,7 +16,7 @@ export function useNumbers<Name extends string>(
   return {
     values: names.some(problemOf) ? null : byField(names, (name) => parseNumber(textOf(name))),
     field: (name: Name) => ({
-      quantity: name,
+      field: name,
       value: textOf(name),
       problem: name in texts ? problemOf(name) : null,
       onEdit: (edit: (text: string) => string) =>

@@ -45,7 +45,7 @@ export const en = {
     beforeHeat: 'The time is before the heat',
     inFuture: 'The time is in the future',
     incomplete: 'Carbon and temperature are both needed',
-    tooLate: 'The 24 hours have passed',
+    tooLate: 'The {{correctionHours}} hours have passed',
   },
   replacing: {
     title: 'The stored data is changing',
@@ -58,6 +58,7 @@ export const en = {
     importing: 'Importing',
     deleting: 'Deleting',
     learning: 'Learning from the measured heats',
+    upgrading: 'Converting the heats',
   },
   quantity: {
     hmMass: 'Mass',
@@ -67,13 +68,6 @@ export const en = {
     hmMn: 'Manganese Mn',
     hmP: 'Phosphorus P',
     hmS: 'Sulphur S',
-    scrap: 'Scrap',
-    lime: 'Lime',
-    dolomite: 'Dolomite',
-    ore: 'Iron ore',
-    limestone: 'Limestone',
-    rawDolomite: 'Raw dolomite',
-    coal: 'Coal',
     targetC: 'Target carbon',
     targetT: 'Target temperature',
     o2Volume: 'Oxygen',
@@ -90,12 +84,12 @@ export const en = {
     load: 'Load',
     biasC: 'Bias C',
     biasT: 'Bias T',
+    mass: 'Mass',
   },
   problem: {
     empty: 'Enter {{range}}',
     notANumber: 'Not a number. Enter {{range}}',
     outOfRange: 'Only {{range}}',
-    atLeast: '{{min}} or more',
   },
   mode: {
     name: 'Mode',
@@ -123,9 +117,9 @@ export const en = {
     sublance: 'Sublance',
     lab: 'Lab',
   },
-  standing: {
+  status: {
     predicted: 'Awaiting',
-    sound: 'Measured',
+    measured: 'Measured',
     outlier: 'Outlier',
     needsC: 'Awaiting carbon',
     needsT: 'Awaiting temperature',
@@ -156,20 +150,27 @@ export const en = {
   },
   notLearning: {
     title: 'Turndown is not learning',
-    accept: 'The last three measurements were too far off to teach the bias. Calibrate, below.',
-    wait: 'The last three measurements were too far off to teach the bias. Check the probe and the inputs, and keep measuring: calibration can be offered from five heats on, or at once if you import past heats.',
+    accept:
+      'The last {{outliersInARow}} measurements were too far off to teach the bias. Calibrate, below.',
+    wait: 'The last {{outliersInARow}} measurements were too far off to teach the bias. Check the probe and the inputs. From {{calibrationHeats}} heats on, measured or imported, you can calibrate.',
     restart:
-      'The last three measurements were too far off to teach the bias. Check the probe and the inputs. If the process has changed, restart the calibration.',
+      'The last {{outliersInARow}} measurements were too far off to teach the bias. Check the probe and the inputs. If the process has changed, restart the calibration.',
   },
   offer: {
-    title: 'Turndown can fit your converter',
-    text: 'Calibrated, it would have come clearly closer on your last {{heats}} heats. Each was tested on a fit made without it.',
     error: 'Typical error',
     before: 'Before',
     after: 'After',
     accept: 'Calibrate',
     accepting: 'Calibrating…',
     accepted: 'Calibration is on',
+    clear: {
+      title: 'Turndown can fit your converter',
+      text: 'Calibrated, it would have come clearly closer on your last {{heats}} heats. Each was predicted from the heats before it.',
+    },
+    unclear: {
+      title: 'No clear gain from calibration yet',
+      text: 'These are the errors on your last {{heats}} heats, each predicted from the heats before it. You can calibrate all the same.',
+    },
   },
   setup: {
     title: 'Heat setup',
@@ -184,6 +185,8 @@ export const en = {
     saved: 'Heat {{number}} saved',
     unapplied: 'Advice not applied',
     fixFirst: 'A field is invalid',
+    afresh: 'Start afresh',
+    check: 'Check: {{names}}',
   },
   results: {
     oxygen: 'Oxygen to blow',
@@ -191,12 +194,12 @@ export const en = {
     endCarbon: 'End carbon',
     tapTemperature: 'Tap temperature',
     window: 'Window {{range}}',
-    history: 'History {{range}}',
-    historyMeans: 'Second opinion: 8 in 10 heats like this ended in the history’s range.',
-    unlike: 'No second opinion: the plant’s history has no heat like this one.',
     invalid: 'No results until these are valid',
     warnings: 'Warnings',
     noWarnings: 'No warnings',
+    likely: '8 in 10: {{range}}',
+    checkWeights: 'Check the weights',
+    farFrom: 'This is far from any heat here. They end at {{range}}.',
   },
   warning: {
     overload: {
@@ -207,7 +210,7 @@ export const en = {
     overheating: {
       name: 'Overheating',
       short: 'well over {{tMax}}',
-      long: 'The heat ends more than 10 °C above {{tMax}}, which wears the lining. Add coolant.',
+      long: 'The heat ends more than {{overheatingMargin}} above {{tMax}}, which wears the lining. Add coolant.',
     },
     coldCharge: {
       name: 'Cold charge',
@@ -227,7 +230,7 @@ export const en = {
     pReversion: {
       name: 'P reversion',
       short: 'hot, and short of lime',
-      long: 'Above 1670 °C a slag with basicity under 3.0 gives phosphorus back to the steel. Add lime or cool.',
+      long: 'Above {{reversionTemperature}} a slag with basicity under {{reversionBasicity}} gives phosphorus back to the steel. Add lime or cool.',
     },
     basicity: {
       name: 'Basicity',
@@ -242,12 +245,15 @@ export const en = {
   },
   unreachable: {
     title: 'Target not reachable',
-    coolantFull: 'Scrap and ore are at their limits. The nearest is {{nearest}}.',
-    noCoolantLeft: 'Too cold even with no scrap or ore. The nearest is {{nearest}}.',
-    noOreLeft: 'Too cold with no ore, and the scrap is charged. The nearest is {{nearest}}.',
-    carbonFloor: 'The model blows no lower than 0.02 % before bias. The nearest is {{nearest}}.',
-    mostOxygen: 'It needs more than the limit of 20000 Nm³. The nearest is {{nearest}} carbon.',
-    leastOxygen: 'It needs less than the limit of 1000 Nm³. The nearest is {{nearest}} carbon.',
+    coolantFull: 'Scrap and ore are at their limits.',
+    noCoolantLeft: 'Too cold even with no scrap or ore.',
+    noOreLeft: 'Too cold with no ore, and the scrap is charged.',
+    carbonFloor: 'The model blows no lower than {{carbonFloor}} before bias.',
+    mostOxygen: 'That carbon needs more than the limit of {{mostOxygen}}.',
+    leastOxygen: 'That carbon needs less than the limit of {{leastOxygen}}.',
+    oreFull: 'The ore is at its limit, and the scrap is charged.',
+    nearest: 'The nearest is {{nearest}}.',
+    nearestAdvised: 'With all advice applied, the nearest is {{nearest}}.',
   },
   oddBlow: {
     tooShort: 'This blow is far too short',
@@ -257,22 +263,16 @@ export const en = {
   suggestion: {
     add: 'Add {{amount}} {{material}}',
     remove: 'Take out {{amount}} {{material}}',
-    material: {
-      lime: 'lime',
-      scrap: 'scrap',
-      ore: 'ore',
-      o2Volume: 'oxygen',
-    },
     cools: 'Cools the heat to {{temperature}}',
-    oxygen: 'Oxygen {{change}}',
-    carbon: 'Carbon then {{carbon}}',
-    none: {
-      lime: 'Flux: enough for the slag',
-      coolant: 'Coolant: no change advised',
+    oxygen: {
+      recipe: 'Oxygen {{change}}',
+      forecast: 'With oxygen {{change}}, so carbon holds',
     },
     apply: 'Apply',
     applyAll: 'Apply all',
     undo: 'Undo',
+    raises: 'Then warns: {{warnings}}',
+    done: 'Done',
   },
   why: {
     title: 'Why this number',
@@ -290,6 +290,12 @@ export const en = {
       calibration: 'Calibration',
       bias: 'Bias',
     },
+    range:
+      'The bracket under a gauge is the prediction, plus where 8 in 10 of the model’s recent errors fell.',
+    history:
+      '8 in 10 heats like this one ended at {{carbon}} carbon and {{temperature}}. That includes what the blowers corrected on the way, so it barely moves with a wrong charge, and drives no advice.',
+    unlike:
+      'It has no heat with a charge, target and prediction like these, so it gives no figure.',
   },
   log: {
     title: 'Change log',
@@ -305,6 +311,7 @@ export const en = {
       reblow: 'Remove the last reblow',
       text: 'It is taken out of this heat’s log and of the shift report.',
     },
+    holdCarbon: 'to hold the carbon',
   },
   heat: {
     title: 'Heat {{number}}',
@@ -370,7 +377,8 @@ export const en = {
     saved: 'Measurement saved',
     savedHalf: 'Saved. It waits for its other value.',
     correcting: 'It can be corrected until {{until}}. The old values go to the change log.',
-    closed: 'This measurement was entered over 24 hours ago and can no longer be corrected.',
+    closed:
+      'This measurement was entered over {{correctionHours}} hours ago and can no longer be corrected.',
     timeProblem: {
       beforeHeat: 'Before the heat was saved, {{created}}',
       inFuture: 'In the future',
@@ -453,15 +461,15 @@ export const en = {
     title: 'Track record',
     model: 'Model',
     history: 'Plant history',
-    median: 'Median of last 20',
+    median: 'Median of last {{baselineHeats}}',
     errorC: 'C error',
     errorT: 'T error',
     hits: 'Hits',
     basis:
       'Mean errors on the same {{heats}} heats, outliers included. Only the model can give a recipe.',
     needs:
-      'From four measured heats on, this compares the model with simply repeating recent results.',
-    noHistory: 'Plant history joins in once it has 30 heats to go on.',
+      'From {{recordHeats}} measured heats on, this compares the model with simply repeating recent results.',
+    noHistory: 'Plant history joins in once it has {{historyHeats}} heats to go on.',
   },
   shift: {
     title: 'Shift report',
@@ -500,31 +508,18 @@ export const en = {
     learned: 'What Turndown has learned',
     basis: 'From the last {{heats}} heats, as of {{date}}. It keeps itself current.',
     standingIn:
-      'This is the calibration from before the restart. It stands in until {{needed}} new heats are measured.',
+      'This is the earlier calibration. It stands in until there are {{calibrationHeats}} heats to fit a new one on.',
     oxygen: 'Oxygen against the model',
     temperature: 'Temperature against the model',
     here: 'On your typical heat',
     inModel: 'Model alone',
     cools: '{{cause}} cools {{effect}} here',
     heats: '{{cause}} adds {{effect}} here',
-    cause: {
-      scrap: '{{step}} of scrap',
-      ore: '{{step}} of ore',
-      lime: '{{step}} of lime',
-      dolomite: '{{step}} of dolomite',
-      limestone: '{{step}} of limestone',
-      rawDolomite: '{{step}} of raw dolomite',
-      coal: '{{step}} of coal',
-      hmSi: '{{step}} more silicon',
-      hmTemp: '{{step}} hotter metal',
-    },
-    bounded: 'Each coolant keeps 50–150 % of its physical effect, so recipes stay sound.',
+    bounded:
+      'Each coolant keeps {{physicalShare}} of its physical effect, so recipes stay true to the physics.',
     tooFew: 'Too few heats to learn from',
     tooFewText:
-      'Calibration needs {{needed}} measured heats and has {{heats}}. Keep measuring, or import past heats.',
-    notNeeded: 'No calibration is called for',
-    notNeededText:
-      'It would not clearly have done better on your recent heats. Turndown checks after every measurement, and offers it when it would.',
+      'Calibration needs {{calibrationHeats}} measured heats and has {{heats}}. Keep measuring, or import past heats.',
     remove: 'Remove calibration',
     removeTitle: 'Remove the calibration?',
     removeText:
@@ -607,7 +602,8 @@ export const en = {
     text: 'This device holds the only copy. An export is your backup.',
     lastExport: 'Last export: {{date}}',
     neverExported: 'Never exported',
-    overdue: 'Some heats have been on this device alone for over {{days}} days.',
+    overdue:
+      'Some heats are on this device alone. Export a backup at least every {{exportDays}} days.',
     export: 'Export backup',
     exported: 'Backup written',
     import: 'Import backup',
@@ -680,12 +676,25 @@ export const en = {
       text: 'The address may be mistyped.',
       way: 'Go to Start',
     },
+    upgrading: {
+      title: 'Bringing your data up to date',
+      text: 'This happens once. If it is cut off, nothing is lost and it starts again next time.',
+    },
+    upgradeUnwritten: {
+      title: 'The data could not be brought up to date',
+      text: 'Nothing is lost. For a moment it needs room for a second copy: free some space on the device, then try again.',
+    },
+    upgradeUnread: {
+      title: 'Part of the data could not be read',
+      text: 'Nothing has been changed, and the fault may pass: restart the device and try again. If it stays, you can carry on without that part. It is kept as it is.',
+      insist: 'Carry on without it',
+    },
   },
   help: {
     summary: 'Models, terms and version',
     balance: {
       title: 'Heat balance',
-      text: 'Counts the heat from burning carbon, silicon and iron against what scrap, ore and fluxes take. Under 0.3 % carbon leaves ever more slowly, and spare oxygen burns iron. It assumes clean scrap, a hot vessel and usual lance practice.',
+      text: 'Counts the heat from burning carbon, silicon and iron against what scrap, ore and fluxes take. Under {{criticalCarbon}} carbon leaves ever more slowly, and spare oxygen burns iron. It assumes clean scrap, a hot vessel and usual lance practice.',
     },
     linear: {
       title: 'Shop formula',
@@ -693,23 +702,23 @@ export const en = {
     },
     bias: {
       title: 'Bias',
-      text: 'The model’s recent error, added to the next heat. It comes from the last 10 measured heats, the newest counting most, and stops at ±0.03 % carbon and ±25 °C. A saved prediction never changes.',
+      text: 'The model’s recent error, added to the next heat. It comes from the last {{memoryHeats}} measured heats, the newest counting most, and stops at ±{{biasCarbon}} carbon and ±{{biasTemperature}}. A saved prediction never changes.',
     },
     outlier: {
       title: 'Outlier',
-      text: 'A measurement more than 0.10 % carbon or 60 °C from the model. It is stored, but moves neither the bias nor the hit rate. Many in a row call for calibration.',
+      text: 'A measurement more than {{outlierCarbon}} carbon or {{outlierTemperature}} from the model. It is stored, but moves neither the bias nor the hit rate. Many in a row call for calibration.',
     },
     hitRate: {
       title: 'Hit rate',
-      text: 'The share of the last 20 measured heats, outliers aside, that came within 0.015 % carbon and 12 °C. “Model alone” leaves the bias out. “With correction” judges what you were shown.',
+      text: 'The share of the last {{hitRateHeats}} measured heats, outliers aside, that came within {{hitCarbon}} carbon and {{hitTemperature}}. “Model alone” leaves the bias out. “With correction” judges what you were shown.',
     },
     calibration: {
       title: 'Calibration',
-      text: 'Moves the model to your converter’s level of oxygen and temperature, and keeps its physics. It is offered from five heats on if it clearly helps, starts only when you accept it, and then keeps itself current. The bias works on top.',
+      text: 'Moves the model to your converter’s level of oxygen and temperature, and keeps its physics. You can switch it on from {{calibrationHeats}} heats, and it then keeps itself current. The bias works on top.',
     },
     history: {
       title: 'Plant history',
-      text: 'From 30 heats on, a bracket under the gauges shows where 8 in 10 heats run like this one ended. It includes what operators did during those blows, so it is a second opinion and drives no advice.',
+      text: 'From {{historyHeats}} heats on, “Why this number” tells where 8 in 10 heats run like this one ended. It includes what operators did during those blows, so it drives no advice. The bracket under a gauge is the model’s own range.',
     },
     finish: {
       title: 'Finishing the blow',
@@ -719,5 +728,35 @@ export const en = {
     version: 'Version {{version}}',
     aboutText:
       'Advice only: it does not replace sampling. There is no account and no network, and all data stays on this device.',
+  },
+  material: {
+    scrap: {
+      name: 'Scrap',
+      object: 'scrap',
+    },
+    lime: {
+      name: 'Lime',
+      object: 'lime',
+    },
+    dolomite: {
+      name: 'Dolomite',
+      object: 'dolomite',
+    },
+    ore: {
+      name: 'Iron ore',
+      object: 'ore',
+    },
+    limestone: {
+      name: 'Limestone',
+      object: 'limestone',
+    },
+    rawDolomite: {
+      name: 'Raw dolomite',
+      object: 'raw dolomite',
+    },
+    coal: {
+      name: 'Coal',
+      object: 'coal',
+    },
   },
 };

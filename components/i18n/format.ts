@@ -3,8 +3,10 @@ import dayjs from 'dayjs';
 import { DECIMAL_MARK, MOST_DECIMALS, writeNumber } from '@/store/formats/numbers';
 import { writeTime } from '@/store/formats/times';
 import type { Language } from '@/store/logbook/settings';
-import type { Range } from '@/store/model/limits';
+import { byField } from '@/store/model/by-field';
 import { round } from '@/store/model/precision';
+import { ALL_MEASURED, MEASURED } from '@/store/model/quantities';
+import type { Range } from '@/store/model/range';
 
 /** Stands for a figure that there is none of. */
 export const NO_FIGURE = '–';
@@ -18,18 +20,12 @@ export const UNITS = {
   hmMn: '%',
   hmP: '%',
   hmS: '%',
-  scrap: 't',
-  lime: 't',
-  dolomite: 't',
-  ore: 't',
-  limestone: 't',
-  rawDolomite: 't',
-  coal: 't',
+  /** Of any material. */
+  mass: 't',
   targetC: '%',
   targetT: '°C',
   o2Volume: 'Nm³',
-  c: '%',
-  t: '°C',
+  ...byField(ALL_MEASURED, (quantity) => MEASURED[quantity].unit),
   capacity: 't',
   o2Flow: 'Nm³/min',
   limeCaO: '',
@@ -45,11 +41,14 @@ export const UNITS = {
 
 export type Quantity = keyof typeof UNITS;
 
+/** A field that is none of the above is a material's id. */
+export const quantityOf = (field: string): Quantity =>
+  field in UNITS ? (field as Quantity) : 'mass';
+
 /** Of what is calculated. What was entered is shown with the decimals that it has. */
 const DECIMALS: Partial<Record<Quantity, number>> = {
   o2Volume: 0,
-  c: 3,
-  t: 0,
+  ...byField(ALL_MEASURED, (quantity) => MEASURED[quantity].decimals),
   blowTimeMin: 1,
   basicity: 2,
   slagMass: 1,

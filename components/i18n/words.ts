@@ -6,6 +6,7 @@ import type { Language } from '@/store/logbook/settings';
 import { el } from './el';
 import { en } from './en';
 import { formatsFor } from './format';
+import { thresholdsIn } from './thresholds';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,29 +14,23 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+function wordsIn(language: Language) {
+  const f = formatsFor(language);
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: { en, el }[language] } },
+    initAsync: false,
+    // Screens show text as text, and the printed report escapes all that it is given.
+    interpolation: { escapeValue: false, defaultVariables: thresholdsIn(f) },
+  });
 
-void i18n.init({
-  lng: 'en',
-  resources: { en: { translation: en }, el: { translation: el } },
-  initAsync: false,
-  // Screens show text as text, and the printed report escapes all that it is given.
-  interpolation: { escapeValue: false },
-});
-
-/** A screen asks for a hundred fixed phrases, so each is looked up only once. */
-function translatorFor(language: Language) {
+  // A screen asks for a hundred fixed phrases, so each is looked up only once.
   const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
   const phrase = memoize(translate);
   const t: typeof translate = (key, values) => (values ? translate(key, values) : phrase(key));
-  return t as TFunction;
+  return { language, f, t: t as TFunction };
 }
-
-const wordsIn = (language: Language) => ({
-  language,
-  t: translatorFor(language),
-  f: formatsFor(language),
-});
 
 /** For each language, `t` makes sentences and `f` makes figures and times. */
 export const WORDS = { en: wordsIn('en'), el: wordsIn('el') };

@@ -3,9 +3,9 @@ import Download from 'lucide-react-native/icons/download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
-import type { Backup } from '@/store/formats/backup/read-backup';
+import type { Backup } from '@/store/formats/backup/check';
 import { BACKUP_LIMIT_MEGABYTES } from '@/store/formats/backup/schema';
-import { CAPACITY } from '@/store/logbook/cover';
+import { CAPACITY } from '@/store/logbook/facts';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { RestoreSheet } from './restore-sheet';
@@ -27,7 +27,7 @@ const LIMITS = { megabytes: BACKUP_LIMIT_MEGABYTES, heats: CAPACITY.heats };
 export function DataPanel() {
   const { t, f } = useWords();
   const { openBackup, deleteAllData } = useActions();
-  const lastExportAt = useApp((state) => state.cover.lastExportAt);
+  const lastExportAt = useApp((state) => state.header.facts.lastExportAt);
   const [backup, setBackup] = useState<Backup | null>(null);
   const { run, refusal } = useTask(openBackup, setBackup);
 

@@ -17,7 +17,7 @@ import { Touchable } from '../ui/touchable';
 export function ModelPanel() {
   const styles = useStyles();
   const { t } = useWords();
-  const current = useApp((state) => state.cover.settings.model);
+  const current = useApp((state) => state.header.settings.model);
   const autosave = useAutosave(useActions().changeSettings);
   return (
     <Panel title={t('model.title')} fill>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { numberProblem, parseNumber } from '@/store/formats/numbers';
-import { SETTING_LIMITS, type NumberSetting } from '@/store/logbook/settings';
-import { within } from '@/store/model/limits';
+import { basicSettingsOf, SETTING_LIMITS, type BasicSetting } from '@/store/logbook/basic-settings';
+import { within } from '@/store/model/range';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -13,12 +13,12 @@ import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
 
-function SettingField({ setting }: { setting: NumberSetting }) {
+function SettingField({ setting }: { setting: BasicSetting }) {
   const words = useWords();
-  const { changeSettings } = useActions();
-  const stored = useApp((state) => state.cover.settings[setting]);
+  const { changeBasicSetting } = useActions();
+  const stored = useApp((state) => basicSettingsOf(state.header)[setting]);
   const [edit, setEdit] = useState<{ text: string; before: number } | null>(null);
-  const autosave = useAutosave((value: number) => changeSettings({ [setting]: value }));
+  const autosave = useAutosave((value: number) => changeBasicSetting(setting, value));
   const range = SETTING_LIMITS[setting];
   const problem = edit && numberProblem(edit.text, range);
 
@@ -33,7 +33,7 @@ function SettingField({ setting }: { setting: NumberSetting }) {
   return (
     <>
       <NumberField
-        quantity={setting}
+        field={setting}
         inputMode="decimal"
         value={edit?.text ?? words.f.number(stored)}
         hint={allowedText(words, setting, range)}
@@ -57,7 +57,7 @@ export function PlantPanel() {
   return (
     <Panel title={t('settings.plant')} fill>
       <Columns count={cramped ? 1 : 2} gap="s">
-        {(Object.keys(SETTING_LIMITS) as NumberSetting[]).map((setting) => (
+        {(Object.keys(SETTING_LIMITS) as BasicSetting[]).map((setting) => (
           <SettingField key={setting} setting={setting} />
         ))}
       </Columns>

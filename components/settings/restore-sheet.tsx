@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 
-import type { Backup } from '@/store/formats/backup/read-backup';
-import { pastHeatCount } from '@/store/logbook/cover';
+import type { Backup } from '@/store/formats/backup/check';
+import { pastHeatCount } from '@/store/logbook/facts';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -13,7 +13,7 @@ import { confirmDone } from '../ui/toast';
 export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }) {
   const { t, f } = useWords();
   const { restore } = useActions();
-  const cover = useApp((state) => state.cover);
+  const header = useApp((state) => state.header);
   const heats = useApp((state) => state.overview.heats);
   const { contents } = backup;
   const row = (name: string, inFile: number, here: number) => ({
@@ -29,14 +29,18 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
       })}
       confirm={t('restore.confirm')}
       action={() => restore(backup)}
-      onDone={() => confirmDone(WORDS[contents.cover.settings.language].t('restore.done'))}
+      onDone={() => confirmDone(WORDS[contents.header.settings.language].t('restore.done'))}
       onClose={onClose}
     >
       <Table
         headings={['', t('restore.inFile'), t('restore.here')]}
         rows={[
           row(t('nav.heats'), contents.heats.length, heats),
-          row(t('history.imported'), pastHeatCount(contents.cover), pastHeatCount(cover)),
+          row(
+            t('history.imported'),
+            pastHeatCount(contents.header.facts),
+            pastHeatCount(header.facts),
+          ),
         ]}
       />
     </ConfirmSheet>

@@ -9,7 +9,6 @@ import { PlantPanel } from './plant-panel';
 import { ShiftsPanel } from './shifts-panel';
 import { useWords } from '../i18n/use-words';
 import { CalibrationLink } from '../shared/calibration-link';
-import { Later } from '../ui/later';
 import { LinkRow } from '../ui/link-row';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -26,33 +25,31 @@ export function SettingsScreen() {
           first={
             <Grid cell={330}>
               <PlantPanel key={replacements} />
-              <Later>
-                <ModelPanel />
-              </Later>
+
+              <ModelPanel />
             </Grid>
           }
           second={
-            <Later>
+            <>
               <Grid cell={330}>
                 <LanguagePanel />
                 <ShiftsPanel key={replacements} />
               </Grid>
               <DataPanel />
-            </Later>
+            </>
           }
         />
-        <Later>
-          <Grid cell={300}>
-            <CalibrationLink />
-            <LinkRow
-              testID="open-help"
-              href="/help"
-              icon={CircleQuestionMark}
-              title={t('nav.help')}
-              text={t('help.summary')}
-            />
-          </Grid>
-        </Later>
+
+        <Grid cell={300}>
+          <CalibrationLink />
+          <LinkRow
+            testID="open-help"
+            href="/help"
+            icon={CircleQuestionMark}
+            title={t('nav.help')}
+            text={t('help.summary')}
+          />
+        </Grid>
       </Scroller>
     </Screen>
   );

@@ -6,16 +6,16 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { RetryButton, useAutosave } from '../shared/autosave';
-import { Field } from '../ui/typing/field';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
+import { Field } from '../ui/typing/field';
 import { useLayout } from '../ui/use-layout';
 
 export function ShiftsPanel() {
   const { t } = useWords();
   const { wide } = useLayout();
-  const [before, setBefore] = useState(useApp((state) => state.cover.settings.shiftStarts));
+  const [before, setBefore] = useState(useApp((state) => state.header.settings.shiftStarts));
   const [texts, setTexts] = useState(
     Array.from({ length: MOST_SHIFTS }, (_, i) => before[i] ?? ''),
   );

@@ -1,19 +1,34 @@
 import type { Assessment } from '@/store/logbook/new-heat';
-import { MORE_ADDITIONS } from '@/store/model/charge';
+import { MAIN_MATERIALS } from '@/store/model/materials';
 import { round } from '@/store/model/precision';
 
 import { useWords } from '../i18n/use-words';
 import { Notice } from '../ui/notice';
 
 /** What the figures alone would not tell. */
-export function AdviceNotices({ plan, conditions, advice: { shortfalls, oddBlow } }: Assessment) {
+export function AdviceNotices({
+  plan,
+  conditions,
+  outlook,
+  advice: { shortfalls, oddBlow, suggestions },
+}: Assessment) {
   const { t, f } = useWords();
-  const ignored = conditions.model === 'linear' && MORE_ADDITIONS.some((field) => plan[field] > 0);
-  const limits = shortfalls.map(({ quantity, limit, nearest }) =>
-    t(`unreachable.${limit}`, { nearest: f.amount(quantity, nearest) }),
+  const ignored =
+    conditions.model === 'linear' &&
+    Object.keys(plan.additions).some((id) => !MAIN_MATERIALS.includes(id));
+  const limits = shortfalls.map(
+    ({ quantity, limit, nearest }) =>
+      `${t(`unreachable.${limit}`)} ${t(suggestions.all ? 'unreachable.nearestAdvised' : 'unreachable.nearest', { nearest: f.amount(quantity, nearest) })}`,
   );
   return (
     <>
+      {outlook.farFrom && (
+        <Notice
+          tone="warning"
+          title={t('results.checkWeights')}
+          text={t('results.farFrom', { range: f.range('t', outlook.farFrom) })}
+        />
+      )}
       {limits.length > 0 && (
         <Notice tone="warning" title={t('unreachable.title')} text={limits.join(' ')} />
       )}
@@ -22,7 +37,7 @@ export function AdviceNotices({ plan, conditions, advice: { shortfalls, oddBlow 
           tone="warning"
           title={t(`oddBlow.${oddBlow.kind}`)}
           text={t('oddBlow.needs', {
-            grade: plan.gradeCode,
+            grade: plan.grade.code,
             oxygen: f.amount('o2Volume', round(oddBlow.neededNm3, -1)),
           })}
         />

@@ -1,8 +1,6 @@
-import { useApp } from '@/store/state/hooks';
-
 import { Fading } from './fading';
-import { useAssessment } from './shown-results';
-import { UNITS } from '../i18n/format';
+import { useAssessment, useDraft, useInvalidNames } from './use-draft';
+import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { warningTone } from '../shared/warning-chips';
 import { Figure } from '../ui/figure';
@@ -15,8 +13,13 @@ import { useLayout } from '../ui/use-layout';
 
 function useWorst(): { tone: keyof typeof TONE_ICONS; text: string } {
   const { t } = useWords();
-  const advice = useAssessment()?.advice;
-  if (!advice) return { tone: 'danger', text: t('setup.fixFirst') };
+  const { advice, outlook } = useAssessment() ?? {};
+  const names = useInvalidNames();
+  if (!advice)
+    return names
+      ? { tone: 'danger', text: t('setup.check', { names }) }
+      : { tone: 'muted', text: NO_FIGURE };
+  if (outlook?.farFrom) return { tone: 'warning', text: t('results.checkWeights') };
   const [warning, ...others] = advice.warnings;
   if (warning) {
     const more = others.length > 0 ? ` +${others.length}` : '';
@@ -32,7 +35,7 @@ export function AnswerStrip() {
   const { f } = useWords();
   const { cramped } = useLayout();
   const advice = useAssessment()?.advice;
-  const recipe = useApp((state) => state.draft.mode === 'recipe');
+  const recipe = useDraft((draft) => draft.mode === 'recipe');
   const { tone, text } = useWorst();
   const size = cramped ? 'label' : 'title';
   return (

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 
-import { useApp } from '@/store/state/hooks';
-
-import { useAssessment } from './shown-results';
+import { useAssessment, useDraft } from './use-draft';
 import { WhySheet } from './why-sheet';
 import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
@@ -17,7 +15,7 @@ export function Answer() {
   const { t, f } = useWords();
   const { roomy, textScale } = useLayout();
   const assessment = useAssessment();
-  const mode = useApp((state) => state.draft.mode);
+  const mode = useDraft((draft) => draft.mode);
   const [explaining, setExplaining] = useState(false);
   const advice = assessment?.advice;
 

@@ -1,14 +1,14 @@
+import { textIn } from '@/store/formats/draft';
 import { parseNumber } from '@/store/formats/numbers';
-import { HOT_METAL_FIELDS, MAIN_ADDITIONS, MORE_ADDITIONS } from '@/store/model/charge';
+import { HOT_METAL_FIELDS } from '@/store/model/charge';
 import { MODE_FIELDS } from '@/store/model/heat-plan';
-import type { InputField } from '@/store/model/limits';
-import { useActions, useApp } from '@/store/state/hooks';
+import { idsOf, MAIN_MATERIALS } from '@/store/model/materials';
+import { useActions } from '@/store/state/hooks';
 
 import { DraftField } from './draft-field';
+import { useDraft, useMaterials } from './use-draft';
 import { useWords } from '../i18n/use-words';
 import { Disclosure } from '../ui/disclosure';
-import { useTyping } from '../ui/typing/form';
-import { Later } from '../ui/later';
 import { Column, Columns, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { Toggle } from '../ui/toggle';
@@ -17,7 +17,7 @@ import { useLayout } from '../ui/use-layout';
 function Scrap({ columns }: { columns: number }) {
   const { t } = useWords();
   const { setScrapCharged } = useActions();
-  const charged = useApp((state) => state.draft.scrapCharged);
+  const charged = useDraft((draft) => draft.scrapCharged);
   const Line = columns > 1 ? Row : Column;
   return (
     <Line gap="s">
@@ -40,12 +40,9 @@ function Scrap({ columns }: { columns: number }) {
 export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
   const { t } = useWords();
   const { cramped, roomy } = useLayout();
-  const mode = useApp((state) => state.draft.mode);
-  const usesMore = useApp(({ draft }) =>
-    MORE_ADDITIONS.some((field) => parseNumber(draft.text[field]) !== 0),
-  );
-  // However fast a keyboard is, Next must find every field there.
-  const movedOn = useTyping(({ field }) => field !== null && field !== 'hmMass');
+  const mode = useDraft((draft) => draft.mode);
+  const more = idsOf(useMaterials()).filter((id) => !MAIN_MATERIALS.includes(id));
+  const usesMore = useDraft((draft) => more.some((id) => parseNumber(textIn(draft, id)) !== 0));
   const columns = cramped ? 1 : roomy ? 3 : 2;
 
   const heading = (text: string) => (
@@ -53,7 +50,7 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
       {text}
     </Text>
   );
-  const fields = (names: readonly InputField[]) => (
+  const fields = (names: readonly string[]) => (
     <Columns count={columns} gap="xs">
       {names.map((field) => (
         <DraftField key={field} field={field} autoFocus={autoFocus && field === 'hmMass'} />
@@ -66,15 +63,13 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
       {heading(t('setup.hotMetal'))}
       {fields(HOT_METAL_FIELDS)}
 
-      <Later needed={movedOn}>
-        {heading(t('setup.charge'))}
-        <Scrap columns={columns} />
-        {fields(MAIN_ADDITIONS.filter((field) => field !== 'scrap'))}
-        <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
-          {fields(MORE_ADDITIONS)}
-        </Disclosure>
-        {fields(MODE_FIELDS[mode])}
-      </Later>
+      {heading(t('setup.charge'))}
+      <Scrap columns={columns} />
+      {fields(MAIN_MATERIALS.filter((field) => field !== 'scrap'))}
+      <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
+        {fields(more)}
+      </Disclosure>
+      {fields(MODE_FIELDS[mode])}
     </Column>
   );
 }

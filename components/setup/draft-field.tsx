@@ -1,34 +1,37 @@
-import { inputProblem } from '@/store/formats/draft';
+import { textIn } from '@/store/formats/draft';
 import { parseNumber } from '@/store/formats/numbers';
-import { within, type InputField } from '@/store/model/limits';
-import { gradeWindow } from '@/store/model/window';
+import { gradeWindow } from '@/store/model/grades';
+import type { Bath } from '@/store/model/quantities';
+import { within } from '@/store/model/range';
+import { draftReading } from '@/store/state/assess';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { useDraft, useGrade } from './use-draft';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 
-const TARGETS: Partial<Record<InputField, 'c' | 't'>> = { targetC: 'c', targetT: 't' };
+const TARGETS: Partial<Record<string, keyof Bath>> = { targetC: 'c', targetT: 't' };
 
 /** Listens to its own text alone, so a key press redraws one field. */
-export function DraftField({ field, autoFocus }: { field: InputField; autoFocus?: boolean }) {
+export function DraftField({ field, autoFocus }: { field: string; autoFocus?: boolean }) {
   const { t } = useWords();
   const { type } = useActions();
-  const text = useApp(({ draft }) => draft.text[field]);
-  const hmMassText = useApp(({ draft }) => (field === 'scrap' ? draft.text.hmMass : ''));
-  const origin = useApp(({ draft }) => (draft.carried.includes(field) ? draft.origin : undefined));
-  const outsideWindow = useApp(({ draft }) => {
-    const quantity = TARGETS[field];
-    return (
-      quantity && !within(parseNumber(draft.text[field]), gradeWindow(draft.gradeCode)[quantity])
-    );
-  });
+  const text = useDraft((draft) => textIn(draft, field));
+  const origin = useDraft((draft) => (draft.carried.includes(field) ? draft.origin : undefined));
+  const problem = useApp((state) => draftReading(state).problems[field]);
+  const materials = useApp((state) => state.header.settings.materials);
+  const window = gradeWindow(useGrade());
+  const target = TARGETS[field];
   return (
     <NumberField
-      quantity={field}
+      field={field}
+      materials={materials}
       value={text}
-      onEdit={(typed) => type(field, typed)}
-      problem={inputProblem(field, text, hmMassText)}
-      warning={outsideWindow ? t('setup.outsideWindow') : undefined}
+      onEdit={(edit) => type(field, edit)}
+      problem={problem}
+      warning={
+        target && !within(parseNumber(text), window[target]) ? t('setup.outsideWindow') : undefined
+      }
       hint={origin && t(`setup.${origin}`)}
       faint={origin !== undefined}
       autoFocus={autoFocus}

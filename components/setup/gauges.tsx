@@ -1,16 +1,17 @@
+import { converterOf } from '@/store/logbook/header';
 import { chargeTonnes } from '@/store/model/charge';
-import { within, type Range } from '@/store/model/limits';
-import { roundCarbon, roundTemperature } from '@/store/model/precision';
+import { gradeWindow } from '@/store/model/grades';
+import { round } from '@/store/model/precision';
+import { asShown, type Bath } from '@/store/model/quantities';
+import { within, type Range } from '@/store/model/range';
 import { BASICITY_RANGE } from '@/store/model/warnings';
-import { gradeWindow } from '@/store/model/window';
 import { useApp } from '@/store/state/hooks';
 
-import { useAssessment } from './shown-results';
+import { useAssessment, useDraft, useGrade } from './use-draft';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Gauge } from '../ui/gauge';
 import { Column, Grid } from '../ui/stack';
-import { Text } from '../ui/text';
 import { useLayout } from '../ui/use-layout';
 
 /** The window takes the middle third of its scale. */
@@ -23,11 +24,10 @@ export function Gauges() {
   const { t, f } = useWords();
   const { roomy } = useLayout();
   const assessment = useAssessment();
-  const window = gradeWindow(useApp((state) => state.draft.gradeCode));
-  const recipe = useApp((state) => state.draft.mode === 'recipe');
-  const capacity = useApp((state) => state.cover.settings.capacity);
-  const { advice, plan, opinion } = assessment ?? {};
-  const history = opinion === 'unlike' ? null : opinion;
+  const window = gradeWindow(useGrade());
+  const recipe = useDraft((draft) => draft.mode === 'recipe');
+  const capacity = useApp((state) => converterOf(state.header).capacity);
+  const { advice, plan, outlook } = assessment ?? {};
 
   const reading = (quantity: Quantity, value: number | undefined, range: Range) => ({
     label: t(`quantity.${quantity}`),
@@ -41,34 +41,32 @@ export function Gauges() {
       : f.ends(quantity, range),
     outside: value !== undefined && !within(value, range),
   });
-  const secondOpinion = (quantity: Quantity, [min, max]: [number, number]) => ({
-    bracket: { min, max },
-    bracketText: t('results.history', { range: f.range(quantity, { min, max }) }),
-  });
+  const likely = (quantity: keyof Bath) =>
+    outlook?.range && {
+      bracketTestID: `likely-${quantity}`,
+      bracket: outlook.range[quantity],
+      bracketText: t('results.likely', { range: f.range(quantity, outlook.range[quantity]) }),
+    };
 
   return (
     <Column gap="s">
       <Grid cell={152} gap="l">
         <Gauge
           testID={recipe ? 'result-predC' : undefined}
-          {...reading('c', advice && roundCarbon(advice.predC), window.c)}
-          {...(history && secondOpinion('c', history.rangeC))}
+          {...reading('c', advice && asShown('c', advice.predC), window.c)}
+          {...likely('c')}
         />
         <Gauge
           testID={recipe ? 'result-predT' : undefined}
-          {...reading('t', advice && roundTemperature(advice.predT), window.t)}
-          {...(history && secondOpinion('t', history.rangeT))}
+          {...reading('t', advice && asShown('t', advice.predT), window.t)}
+          {...likely('t')}
         />
       </Grid>
-      {opinion && !advice?.oddBlow && (
-        <Text variant="small" tone="muted" testID="second-opinion">
-          {t(history ? 'results.historyMeans' : 'results.unlike')}
-        </Text>
-      )}
+
       <Grid cell={152} gap="l">
         <Gauge
           testID="result-basicity"
-          {...reading('basicity', advice?.basicity, BASICITY_RANGE)}
+          {...reading('basicity', advice && round(advice.basicity, 2), BASICITY_RANGE)}
         />
         <Gauge
           {...reading('load', plan && chargeTonnes(plan), { min: 0, max: capacity })}

@@ -1,20 +1,23 @@
 import { PLANT_NUMBER_LENGTH } from '@/store/logbook/plant-number';
-import { GRADE_CODES } from '@/store/model/grades';
-import { MODES } from '@/store/model/heat-plan';
-import { gradeWindow } from '@/store/model/window';
+import { gradesOf } from '@/store/logbook/settings';
+import { gradeWindow } from '@/store/model/grades';
+import { MODE_FIELDS, MODES, type Mode } from '@/store/model/heat-plan';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { useDraft, useGrade } from './use-draft';
 import { useWords } from '../i18n/use-words';
-import { Field } from '../ui/typing/field';
 import { Picker } from '../ui/picker';
 import { Segmented } from '../ui/segmented';
+import { Field } from '../ui/typing/field';
+import { useForm } from '../ui/typing/form';
 
 export function GradePicker() {
   const { t, f } = useWords();
   const { chooseGrade } = useActions();
-  const gradeCode = useApp((state) => state.draft.gradeCode);
-  const options = GRADE_CODES.map((code) => {
-    const window = gradeWindow(code);
+  const gradeCode = useGrade().code;
+  const options = gradesOf(useApp((state) => state.header.settings)).map((grade) => {
+    const { code } = grade;
+    const window = gradeWindow(grade);
     return {
       value: code,
       label: code,
@@ -35,7 +38,15 @@ export function GradePicker() {
 export function ModeSwitch({ hug }: { hug?: boolean }) {
   const { t } = useWords();
   const { chooseMode } = useActions();
-  const mode = useApp((state) => state.draft.mode);
+  const mode = useDraft((draft) => draft.mode);
+  const form = useForm();
+
+  function choose(chosen: Mode) {
+    chooseMode(chosen);
+    // The next keys are meant for what the mode asks for.
+    if (form.store.getState().keypad) form.enter(MODE_FIELDS[chosen][0]);
+  }
+
   return (
     <Segmented
       testID="mode"
@@ -44,7 +55,7 @@ export function ModeSwitch({ hug }: { hug?: boolean }) {
       options={MODES}
       labelOf={(option) => t(`mode.${option}`)}
       value={mode}
-      onChange={chooseMode}
+      onChange={choose}
     />
   );
 }
@@ -52,7 +63,7 @@ export function ModeSwitch({ hug }: { hug?: boolean }) {
 export function PlantNumberField() {
   const { t } = useWords();
   const { typePlantNumber } = useActions();
-  const plantNumber = useApp((state) => state.draft.plantNumber);
+  const plantNumber = useDraft((draft) => draft.plantNumber);
   return (
     <Field
       id="plantNumber"

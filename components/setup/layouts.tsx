@@ -4,36 +4,35 @@ import { AnswerStrip } from './answer-strip';
 import { ChargeForm } from './charge-form';
 import { DraftLog } from './draft-log';
 import { GradePicker, ModeSwitch, PlantNumberField } from './heat-choices';
-import { Results } from './results';
+import { HoldHeight } from './hold-height';
+import { Results, Warnings } from './results';
 import { SaveHeat } from './save-heat';
 import { SuggestionCards } from './suggestion-cards';
-import { useTyping } from '../ui/typing/form';
-import { Keypad, KeypadDock } from '../ui/typing/keypad';
-import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Footer } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column, Row } from '../ui/stack';
-import { Steady } from '../ui/steady';
 import { space } from '../ui/theme';
+import { useTyping } from '../ui/typing/form';
+import { Keypad, KeypadDock } from '../ui/typing/keypad';
 import { useLayout } from '../ui/use-layout';
 
-/** With the cards pinned to its foot, they hold still however many warnings come and go. */
+/** Warnings and cards are pinned to its foot, so that however much there is to say, they are in view. */
 function ResultsPanel() {
-  const { short, wide } = useLayout();
+  const { short, wide, roomy } = useLayout();
+  const advice = (
+    <View style={!short && styles.cards}>
+      <Warnings mostExplained={roomy ? 3 : 2} />
+      <SuggestionCards />
+    </View>
+  );
   return (
-    <Panel flush grow style={wide && styles.results}>
+    <Panel flush grow testID="results" style={wide && styles.results}>
       <Scroller style={!short && styles.noFoot}>
         <Results />
-        {short && <SuggestionCards />}
+        {short && advice}
       </Scroller>
-      {!short && (
-        <View style={styles.cards}>
-          <Later>
-            <SuggestionCards />
-          </Later>
-        </View>
-      )}
+      {!short && advice}
     </Panel>
   );
 }
@@ -51,12 +50,13 @@ function StackedForm() {
 
 export function WideActions() {
   return (
-    <Later>
+    <>
       <View style={styles.grade}>
         <GradePicker />
       </View>
-      <ModeSwitch hug /> <SaveHeat />
-    </Later>
+      <ModeSwitch hug />
+      <SaveHeat />
+    </>
   );
 }
 
@@ -69,13 +69,11 @@ export function WideLayout() {
         </Scroller>
       </Panel>
       <View style={styles.middle}>
-        <Later>
-          <Scroller style={styles.middleContent}>
-            <PlantNumberField />
-            <Keypad />
-            <DraftLog />
-          </Scroller>
-        </Later>
+        <Scroller style={styles.middleContent}>
+          <PlantNumberField />
+          <Keypad />
+          <DraftLog />
+        </Scroller>
       </View>
       <ResultsPanel />
     </Row>
@@ -117,10 +115,13 @@ export function PhoneLayout() {
         <Panel style={styles.phonePanel}>
           <StackedForm />
         </Panel>
-        <Panel style={styles.phonePanel}>
-          <Steady>
-            <Results />
-          </Steady>
+        <Panel testID="results" style={styles.phonePanel}>
+          <HoldHeight>
+            <Column gap="s">
+              <Results />
+              <Warnings />
+            </Column>
+          </HoldHeight>
           <SuggestionCards />
         </Panel>
         <Panel style={styles.phonePanel}>

@@ -1,16 +1,15 @@
-import { router } from 'expo-router';
-
-import { readDraft } from '@/store/formats/draft';
+import { draftReading } from '@/store/state/assess';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { TaskButton } from '../shared/task-button';
+import { goBack } from '../ui/go-back';
 import { useIsStillHere } from '../ui/screen';
 import { Text } from '../ui/text';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
 
-const useIsValid = () => useApp((state) => readDraft(state.draft).plan !== null);
+const useIsValid = () => useApp((state) => draftReading(state).plan !== null);
 
 /** The words beside Save. Unapplied advice never blocks it. */
 export function SaveRemark({ otherwise = '' }: { otherwise?: string }) {
@@ -30,7 +29,7 @@ export function SaveHeat() {
 
   function leave(number: number) {
     confirmDone(t('setup.saved', { number }));
-    if (isStillHere()) router.dismissTo('/');
+    if (isStillHere()) goBack('/');
   }
 
   return (

@@ -1,43 +1,33 @@
-import { memo } from 'react';
-
-import { CHARGE_FIELDS } from '@/store/model/charge';
-import { MODE_FIELDS } from '@/store/model/heat-plan';
+import { planFields } from '@/store/model/heat-plan';
 import { useApp } from '@/store/state/hooks';
 
 import { PhoneLayout, TabletLayout, WideActions, WideLayout } from './layouts';
 import { SaveHeat, SaveRemark } from './save-heat';
-import { ShownResults } from './shown-results';
 import { StayAwake } from './stay-awake';
+import { useDraft, useMaterials } from './use-draft';
 import { useWords } from '../i18n/use-words';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
-
-const KEYPAD_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.recipe, ...MODE_FIELDS.forecast];
-
-const Form = memo(function Form() {
-  const { wide, tablet } = useLayout();
-  return (
-    <ShownResults>
-      {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
-    </ShownResults>
-  );
-});
 
 export function SetupScreen() {
   const { t } = useWords();
   const { wide, tablet, cramped } = useLayout();
 
-  const number = useApp((state) => state.cover.lastNumber + 1);
+  const number = useApp((state) => state.header.facts.lastNumber + 1);
+  const fields = planFields(
+    useDraft((draft) => draft.mode),
+    useMaterials(),
+  );
   return (
     <Screen
       title={t('heat.title', { number })}
       subtitle={tablet ? t('setup.title') : <SaveRemark otherwise={t('setup.title')} />}
       parent="/"
-      keypadFields={KEYPAD_FIELDS}
+      keypadFields={fields}
       actions={wide ? <WideActions /> : !cramped && <SaveHeat />}
     >
       <StayAwake />
-      <Form />
+      {wide ? <WideLayout /> : tablet ? <TabletLayout /> : <PhoneLayout />}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
+import type { Outlook } from '@/store/learning/outlook';
 import type { Assessment } from '@/store/logbook/new-heat';
 import { TERMS, type Terms } from '@/store/model/blow';
 
 import { useWords } from '../i18n/use-words';
 import { modelName } from '../shared/model-name';
 import { Hint } from '../ui/hint';
+import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
 import { Column, Grid, Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -59,10 +61,27 @@ function Bars({ quantity, total, start, terms }: BarsProps) {
   );
 }
 
+function PlantHistory({ opinion }: Pick<Outlook, 'opinion'>) {
+  const { t, f } = useWords();
+  if (!opinion) return null;
+  const ranges = {
+    carbon: f.range('c', { min: opinion.rangeC[0], max: opinion.rangeC[1] }),
+    temperature: f.range('t', { min: opinion.rangeT[0], max: opinion.rangeT[1] }),
+  };
+  return (
+    <View testID="second-opinion">
+      <Notice
+        title={t('heat.historyRange')}
+        text={opinion.unlike ? t('why.unlike') : t('why.history', ranges)}
+      />
+    </View>
+  );
+}
+
 export function WhySheet({ assessment, onClose }: { assessment: Assessment; onClose: () => void }) {
   const words = useWords();
   const { t } = words;
-  const { plan, advice, conditions } = assessment;
+  const { plan, advice, conditions, outlook } = assessment;
   return (
     <Sheet title={t('why.title')} width={860} onClose={onClose}>
       <Hint>{modelName(words, conditions)}</Hint>
@@ -75,6 +94,8 @@ export function WhySheet({ assessment, onClose }: { assessment: Assessment; onCl
         />
         <Bars quantity="o2Volume" total={advice.o2Volume} terms={advice.terms.oxygen} />
       </Grid>
+      {outlook.range && <Hint>{t('why.range')}</Hint>}
+      <PlantHistory {...outlook} />
     </Sheet>
   );
 }

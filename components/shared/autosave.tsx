@@ -1,31 +1,16 @@
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useWords } from '../i18n/use-words';
 import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 
-/** Stores each value as it is given. Of those that come during a slow write, only the last follows. */
+/** Stores each value as it is given, and remembers one that was refused. */
 export function useAutosave<Value>(store: (value: Value) => Promise<{ ok: boolean }>) {
-  const [failed, setFailed] = useState(false);
-  const latest = useRef<{ value: Value } | null>(null);
-  const writing = useRef(false);
-
-  async function retry() {
-    const attempt = latest.current;
-    if (writing.current || !attempt) return;
-    writing.current = true;
-    const { ok } = await store(attempt.value).finally(() => (writing.current = false));
-    setFailed(!ok);
-    if (latest.current !== attempt) await retry();
-  }
-
-  function save(value: Value) {
-    latest.current = { value };
-    void retry();
-  }
-
-  return { save, failed, retry };
+  const [unsaved, setUnsaved] = useState<{ value: Value } | null>(null);
+  const save = (value: Value) =>
+    void store(value).then(({ ok }) => setUnsaved(ok ? null : { value }));
+  return { save, failed: unsaved !== null, retry: () => unsaved && save(unsaved.value) };
 }
 
 export function RetryButton({ failed, retry }: { failed: boolean; retry: () => void }) {

@@ -1,6 +1,6 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 
-import { choiceOf } from '@/store/logbook/cover';
+import { choiceOf } from '@/store/logbook/header';
 import { useApp } from '@/store/state/hooks';
 
 import { modelName } from './model-name';
@@ -9,7 +9,7 @@ import { LinkRow } from '../ui/link-row';
 
 export function CalibrationLink() {
   const words = useWords();
-  const name = useApp((state) => modelName(words, choiceOf(state.cover)));
+  const name = useApp((state) => modelName(words, choiceOf(state.header)));
   return (
     <LinkRow
       testID="open-calibration"

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { isMeasured, type Heat } from '@/store/logbook/heat';
-import { predictionError, predictionOf } from '@/store/logbook/measurement';
-import type { Bath } from '@/store/model/grades';
+import { predictionError } from '@/store/logbook/measurement';
+import { predictedBath } from '@/store/model/prediction';
+import type { Bath } from '@/store/model/quantities';
 
-import { StandingLabel } from './standing-label';
+import { StatusLabel } from './status-label';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
@@ -22,7 +22,7 @@ interface Props {
   onOpen?: (number: number) => void;
 }
 
-export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat }: Props) {
+export function HeatRow({ heat, selected, onOpen = openHeat }: Props) {
   const styles = useStyles();
   const { t, f } = useWords();
   const { cramped } = useLayout();
@@ -47,18 +47,18 @@ export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat
       >
         <View style={styles.heading}>
           <Text variant="label">
-            {`#${number} ${heat.gradeCode}`}
+            {`#${number} ${heat.grade.code}`}
             {heat.plantNumber !== '' && (
               <Text variant="small" tone="muted">{`  ${heat.plantNumber}`}</Text>
             )}
           </Text>
-          <StandingLabel heat={heat} />
+          <StatusLabel heat={heat} />
         </View>
         <View style={!cramped && styles.across}>
           <Text variant="small" tone="muted" style={!cramped && styles.time}>
             {f.date(heat.createdAt) + lineBreak + f.time(heat.createdAt)}
           </Text>
-          {cell(t('heat.predicted'), predictionOf(heat), f.amount)}
+          {cell(t('heat.predicted'), predictedBath(heat), f.amount)}
           {heat.measurement && cell(t('heat.measured'), heat.measurement, f.amount)}
           {isMeasured(heat) && cell(t('heat.error'), predictionError(heat), f.change)}
         </View>
@@ -75,7 +75,7 @@ export const HeatRow = memo(function HeatRow({ heat, selected, onOpen = openHeat
       )}
     </View>
   );
-});
+}
 
 const useStyles = themed((colours) => ({
   row: { borderTopWidth: 1, borderColor: colours.line },

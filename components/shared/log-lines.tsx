@@ -1,39 +1,63 @@
 import { SOURCES, type BlowEvent, type ChangeLogEntry } from '@/store/logbook/heat';
+import type { Material } from '@/store/model/materials';
 
+import { quantityOf } from '../i18n/format';
+import { fieldName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
 import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 
-function describeChange({ t, f }: Words, { field, from, to }: ChangeLogEntry): string {
+function describeChange(
+  words: Words,
+  materials: Material[],
+  { field, from, to }: ChangeLogEntry,
+): string {
+  const { t, f } = words;
   const [before, after] = [from, to].map((value) => {
     const source = SOURCES.find((each) => each === value);
     if (source) return t(`source.${source}`);
     return field === 'takenAt' || field === 'source'
       ? f.dateTime(value)
-      : f.amount(field, Number(value));
+      : f.amount(quantityOf(field), Number(value));
   });
   const name =
-    field === 'source' || field === 'takenAt' ? t(`measure.${field}`) : t(`quantity.${field}`);
+    field === 'source' || field === 'takenAt'
+      ? t(`measure.${field}`)
+      : fieldName(words, materials, field);
   return `${name} ${before} → ${after}`;
 }
 
-function describe(words: Words, entry: ChangeLogEntry | BlowEvent): [what: string, why: string] {
+function describe(
+  words: Words,
+  materials: Material[],
+  entry: ChangeLogEntry | BlowEvent,
+): [what: string, why: string] {
   const { t, f } = words;
-  if (!('kind' in entry)) return [describeChange(words, entry), t(`log.${entry.reason}`)];
+  if (!('kind' in entry))
+    return [describeChange(words, materials, entry), t(`log.${entry.reason}`)];
   if (entry.kind === 'reading') {
     return [`${f.amount('c', entry.c)} C, ${f.amount('t', entry.t)}`, t('finish.reading')];
   }
-  const amounts = { oxygen: f.amount('o2Volume', entry.o2Volume), ore: f.amount('ore', entry.ore) };
+  const amounts = {
+    oxygen: f.amount('o2Volume', entry.o2Volume),
+    ore: f.amount('mass', entry.ore),
+  };
   return [t('log.reblown', amounts), t('finish.reblow')];
 }
 
-export function LogLines({ entries }: { entries: (ChangeLogEntry | BlowEvent)[] }) {
+export function LogLines({
+  entries,
+  materials,
+}: {
+  materials: Material[];
+  entries: (ChangeLogEntry | BlowEvent)[];
+}) {
   const words = useWords();
   return (
     <Column gap="s" role="list" testID="change-log">
       {entries.map((entry, i) => {
-        const [what, why] = describe(words, entry);
+        const [what, why] = describe(words, materials, entry);
         return (
           <Column key={i} gap="none" role="listitem">
             <Text variant="note">{what}</Text>

@@ -3,7 +3,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { Outcome } from '@/store/logbook/outcome';
 
 import { useTask } from './use-task';
-import type { en } from '../i18n/en';
+import { en } from '../i18n/en';
 import { useWords } from '../i18n/use-words';
 import { useLiveRegion } from '../ui/announce';
 import { Button, type ButtonProps } from '../ui/button';

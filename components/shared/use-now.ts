@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useActions } from '@/store/state/hooks';
 
@@ -7,10 +7,10 @@ const MINUTE_MS = 60_000;
 /** The time, for a screen that shows it: the screen is drawn again as each minute begins. */
 export function useNow(): Date {
   const { now } = useActions();
-  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  const [time, setTime] = useState(now);
   useEffect(() => {
-    const timer = setTimeout(tick, MINUTE_MS - (now().getTime() % MINUTE_MS));
+    const timer = setTimeout(() => setTime(now()), MINUTE_MS - (time.getTime() % MINUTE_MS));
     return () => clearTimeout(timer);
-  }, [now, ticks]);
-  return now();
+  }, [now, time]);
+  return time;
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,7 +6,7 @@ import vessel from '@/assets/vessel.json';
 import { useColours } from '../ui/theme';
 
 /** The app's mark: a converter, turned down and pouring. */
-export const VesselMark = memo(function VesselMark({ size }: { size: number }) {
+export function VesselMark({ size }: { size: number }) {
   const colours = useColours();
   return (
     <View aria-hidden>
@@ -17,4 +16,4 @@ export const VesselMark = memo(function VesselMark({ size }: { size: number }) {
       </Svg>
     </View>
   );
-});
+}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { chargeTonnes, type Plant } from '@/store/model/charge';
-import { GRADES } from '@/store/model/grades';
+import { chargeTonnes } from '@/store/model/charge';
+import { gradeWindow } from '@/store/model/grades';
 import type { HeatPlan } from '@/store/model/heat-plan';
+import type { Plant } from '@/store/model/plant';
 import { BASICITY_RANGE, endSulphurPct, type Warning } from '@/store/model/warnings';
-import { gradeWindow } from '@/store/model/window';
 
 import { useWords } from '../i18n/use-words';
 import { Icon } from '../ui/icon';
@@ -17,26 +17,25 @@ import { Touchable } from '../ui/touchable';
 
 export const warningTone = (warning: Warning) => (warning === 'overload' ? 'danger' : 'warning');
 
-/** More chips than this show their names alone, so that all stay in view. */
-const MOST_EXPLAINED = 5;
-
 interface Props {
   warnings: Warning[];
   plan: HeatPlan;
   plant: Plant;
+  /** With more chips than this, all but the worst show their names alone, so that all stay in view. */
+  mostExplained?: number;
 }
 
 /** Each chip says in a few words what is wrong. A tap opens what to do about it. */
-export function WarningChips({ warnings, plan, plant }: Props) {
+export function WarningChips({ warnings, plan, plant, mostExplained = Infinity }: Props) {
   const styles = useStyles();
   const { t, f } = useWords();
   const [explaining, setExplaining] = useState(false);
-  const grade = GRADES[plan.gradeCode];
+  const grade = plan.grade;
   const figures = {
-    excess: f.amount('scrap', chargeTonnes(plan) - plant.capacity),
+    excess: f.amount('mass', chargeTonnes(plan) - plant.capacity),
     tMin: f.amount('t', grade.tMin),
     tMax: f.amount('t', grade.tMax),
-    window: f.range('c', gradeWindow(plan.gradeCode).c),
+    window: f.range('c', gradeWindow(plan.grade).c),
     basicity: f.range('basicity', BASICITY_RANGE),
     sulphur: f.amount('hmS', endSulphurPct(plan)),
     sMax: f.amount('c', grade.sMax),
@@ -44,7 +43,7 @@ export function WarningChips({ warnings, plan, plant }: Props) {
 
   return (
     <Row wrap gap="xs" align="stretch">
-      {warnings.map((warning) => {
+      {warnings.map((warning, i) => {
         const tone = warningTone(warning);
         return (
           <Touchable
@@ -58,7 +57,7 @@ export function WarningChips({ warnings, plan, plant }: Props) {
               <Text variant="label" tone={tone}>
                 {t(`warning.${warning}.name`)}
               </Text>
-              {warnings.length <= MOST_EXPLAINED && (
+              {(i === 0 || warnings.length <= mostExplained) && (
                 <Text variant="small">{t(`warning.${warning}.short`, figures)}</Text>
               )}
             </Column>

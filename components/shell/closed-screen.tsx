@@ -1,5 +1,6 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 
 import type { AppState } from '@/store/state/app-state';
 import { useActions } from '@/store/state/hooks';
@@ -7,7 +8,9 @@ import { useActions } from '@/store/state/hooks';
 import { RescuePanel } from './rescue-panel';
 import { TroubleScreen } from './trouble-screen';
 import { useWords } from '../i18n/use-words';
+import { LongTask } from '../shared/long-task';
 import { Button } from '../ui/button';
+import { Panel } from '../ui/panel';
 
 /** Shown while the logbook cannot be opened. Nothing is written meanwhile. */
 export function ClosedScreen({
@@ -19,6 +22,14 @@ export function ClosedScreen({
   const { open } = useActions();
   const trouble = { title: t(`recovery.${reason}.title`), text: t(`recovery.${reason}.text`) };
   if (reason === 'otherTab') return <TroubleScreen icon={AppWindow} {...trouble} />;
+  if (reason === 'upgrading')
+    return (
+      <TroubleScreen icon={Hourglass} {...trouble}>
+        <Panel>
+          <LongTask />
+        </Panel>
+      </TroubleScreen>
+    );
   return (
     <TroubleScreen
       icon={DatabaseZap}
@@ -26,8 +37,8 @@ export function ClosedScreen({
       way={{ label: t('common.tryAgain'), onPress: open }}
     >
       <RescuePanel />
-      {reason === 'rootSilent' && (
-        <Button label={t('recovery.rootSilent.insist')} onPress={() => open({ insist: true })} />
+      {(reason === 'rootSilent' || reason === 'upgradeUnread') && (
+        <Button label={t(`recovery.${reason}.insist`)} onPress={() => open({ insist: true })} />
       )}
     </TroubleScreen>
   );

@@ -6,7 +6,6 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Gauge from 'lucide-react-native/icons/gauge';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
-import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useActions } from '@/store/state/hooks';
@@ -17,7 +16,6 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-import { useHandler } from '../ui/use-handler';
 
 /** `tab` is the route's name. A phone has room for five, and reaches the others through Settings. */
 export const DESTINATIONS = [
@@ -50,7 +48,7 @@ interface ItemProps {
   onOpen: (destination: Destination) => void;
 }
 
-const Item = memo(function Item({ destination, rail, current, onOpen }: ItemProps) {
+function Item({ destination, rail, current, onOpen }: ItemProps) {
   const styles = useStyles();
   const { t } = useWords();
   const { name, icon } = destination;
@@ -69,16 +67,16 @@ const Item = memo(function Item({ destination, rail, current, onOpen }: ItemProp
       </Text>
     </Touchable>
   );
-});
+}
 
 export function NavigationBar({ rail }: { rail?: boolean }) {
   const styles = useStyles();
   const { clearFilter, now } = useActions();
   const pathname = usePathname();
-  const open = useHandler(({ name, href }: Destination) => {
+  function open({ name, href }: Destination) {
     if (name === 'heats') clearFilter();
     go(pathname, href, now());
-  });
+  }
   if (!rail && FORM.test(pathname)) return null;
 
   const section =

@@ -23,7 +23,7 @@ function Frame() {
   const styles = useStyles();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const phase = useApp((state) => state.phase);
-  const language = useApp((state) => state.cover.settings.language);
+  const language = useApp((state) => state.header.settings.language);
   useEffect(() => declareLanguage(language), [language]);
 
   function content() {

@@ -3,10 +3,10 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import { RetryButton } from '../shared/autosave';
-import { Field } from '../ui/typing/field';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Text } from '../ui/text';
+import { Field } from '../ui/typing/field';
 
 /** `others` were written for shifts that a change of start times has since joined to this one. */
 export function HandoverNote({ note, others }: { note: Note; others: Note[] }) {

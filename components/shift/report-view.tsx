@@ -3,7 +3,6 @@ import type { ShiftReport } from '@/store/logbook/shift-report';
 import { reportText } from './report-text';
 import { useWords } from '../i18n/use-words';
 import { Figure } from '../ui/figure';
-import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Columns, Grid } from '../ui/stack';
 import { Table } from '../ui/table';
@@ -21,19 +20,18 @@ export function ReportView({ report }: { report: ShiftReport }) {
           ))}
         </Columns>
       </Panel>
-      <Later>
-        <Grid cell={250}>
-          {sections.map(({ id, title, rows }) => (
-            <Panel key={id} title={title} fill>
-              <Table
-                testID={`shift-${id}`}
-                nameWidth={id === 'bias' ? 0.9 : 2.4}
-                rows={rows.map((cells) => ({ cells }))}
-              />
-            </Panel>
-          ))}
-        </Grid>
-      </Later>
+
+      <Grid cell={250}>
+        {sections.map(({ id, title, rows }) => (
+          <Panel key={id} title={title} fill>
+            <Table
+              testID={`shift-${id}`}
+              nameWidth={id === 'bias' ? 0.9 : 2.4}
+              rows={rows.map((cells) => ({ cells }))}
+            />
+          </Panel>
+        ))}
+      </Grid>
     </>
   );
 }

@@ -10,9 +10,9 @@ import { useActions, useApp } from '@/store/state/hooks';
 import { useWords } from '../i18n/use-words';
 import { useNow } from '../shared/use-now';
 import { Button } from '../ui/button';
-import { Field } from '../ui/typing/field';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
+import { Field } from '../ui/typing/field';
 import { useLayout } from '../ui/use-layout';
 
 /** Steps through shifts, or jumps to a typed day. `onChoose` gets a time within the shift. */
@@ -26,7 +26,7 @@ export function ShiftChooser({
   const { t } = useWords();
   const { now } = useActions();
   const { textScale } = useLayout();
-  const starts = useApp((state) => state.cover.settings.shiftStarts);
+  const starts = useApp((state) => state.header.settings.shiftStarts);
   const [typed, setTyped] = useState<{ text: string; problem?: 'notADate' | 'inFuture' } | null>(
     null,
   );

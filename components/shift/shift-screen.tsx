@@ -2,11 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { blankNote, shiftAt } from '@/store/logbook/shift';
-import { useActions, useApp, useStored } from '@/store/state/hooks';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
 
 import { HandoverNote } from './handover-note';
 import { reportPage } from './report-page';
@@ -14,10 +14,10 @@ import { shiftName } from './report-text';
 import { ReportView } from './report-view';
 import { ShiftChooser } from './shift-chooser';
 import { useWords } from '../i18n/use-words';
+import { Awaited } from '../shared/awaited';
 import { HeatRow } from '../shared/heat-row';
 import { TaskButton } from '../shared/task-button';
-import { EmptyState, Loading } from '../ui/empty-state';
-import { Later } from '../ui/later';
+import { EmptyState } from '../ui/empty-state';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -31,12 +31,13 @@ export function ShiftScreen() {
   const { t } = words;
   const { tablet } = useLayout();
   const { now, readReport, readNotes, shareReport } = useActions();
-  const starts = useApp((state) => state.cover.settings.shiftStarts);
+  const starts = useApp((state) => state.header.settings.shiftStarts);
   const [opened] = useState(() => now().getTime());
   const time = Date.parse(useLocalSearchParams<{ at?: string }>().at ?? '') || opened;
-  const shift = useMemo(() => shiftAt(time, starts), [time, starts]);
-  const stored = useStored(readReport, shift);
-  const notes = useStored(readNotes, shift)?.value;
+  const shift = shiftAt(time, starts);
+  const answer = useQuery(readReport, shift);
+  const stored = answer.found;
+  const notes = useQuery(readNotes, shift).found?.value;
   const [note = blankNote(shift), ...others] = notes ?? [];
   const waiting = stored?.value?.waiting ?? [];
 
@@ -63,7 +64,7 @@ export function ShiftScreen() {
     </Panel>
   );
   const handover = (
-    <Later>
+    <>
       {notes && <HandoverNote key={shift.start} note={note} others={others} />}
       {waiting.length > 0 && (
         <Panel
@@ -76,7 +77,7 @@ export function ShiftScreen() {
           ))}
         </Panel>
       )}
-    </Later>
+    </>
   );
   return (
     <Screen title={t('shift.title')} subtitle={shiftName(words, shift)} actions={shareButton}>
@@ -85,7 +86,7 @@ export function ShiftScreen() {
           shift={shift}
           onChoose={(chosen) => router.setParams({ at: new Date(chosen).toISOString() })}
         />
-        {stored ? <Split ratio={1.5} first={figures} second={handover} /> : <Loading />}
+        {stored ? <Split ratio={1.5} first={figures} second={handover} /> : <Awaited {...answer} />}
       </Scroller>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { HIT_TOLERANCE } from '@/store/learning/accuracy';
 import { OUTLIER_LIMIT } from '@/store/learning/bias';
 import type { TrendPoint } from '@/store/logbook/trend';
-import type { Bath } from '@/store/model/grades';
+import type { Bath } from '@/store/model/quantities';
 
 const ROUND_REACHES = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8];
 

@@ -5,7 +5,6 @@ import { HIT_TOLERANCE } from '@/store/learning/accuracy';
 import type { ChartProps } from './chart-props';
 import { LazyChart } from './lazy-chart';
 import { useWords } from '../i18n/use-words';
-import { Later } from '../ui/later';
 import { Panel } from '../ui/panel';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -34,9 +33,7 @@ export function ChartPanel(props: ChartProps) {
           aria-label={t('trend.chart.spoken', { title })}
           style={styles.chart}
         >
-          <Later>
-            <LazyChart {...props} />
-          </Later>
+          <LazyChart {...props} />
         </View>
         <Text variant="small" tone="muted" align="center">
           {t('trend.chart.axis')}

@@ -1,5 +1,5 @@
 import type { TrendPoint } from '@/store/logbook/trend';
-import type { Bath } from '@/store/model/grades';
+import type { Bath } from '@/store/model/quantities';
 
 export interface ChartProps {
   quantity: keyof Bath;

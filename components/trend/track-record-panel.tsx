@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { trackRecordOf } from '@/store/logbook/trend';
 import { useApp } from '@/store/state/hooks';
 
@@ -11,7 +9,7 @@ import { Table } from '../ui/table';
 export function TrackRecordPanel() {
   const { t, f } = useWords();
   const measured = useApp((state) => state.overview.measured);
-  const record = useMemo(() => trackRecordOf(measured), [measured]);
+  const record = trackRecordOf(measured);
   return (
     <Panel title={t('record.title')} testID="track-record" fill>
       {record && (

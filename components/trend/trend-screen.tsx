@@ -1,8 +1,9 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
+import { converterOf } from '@/store/logbook/header';
 import { trendOf, type TrendPoint } from '@/store/logbook/trend';
 import { useActions, useApp } from '@/store/state/hooks';
 
@@ -18,7 +19,6 @@ import { HitRatePanel } from '../shared/hit-rate-panel';
 import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
-import { Later, usePainted } from '../ui/later';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
@@ -78,13 +78,11 @@ export function TrendScreen() {
   const { t } = useWords();
   const { tablet } = useLayout();
   const measured = useApp((state) => state.overview.measured);
-  const resets = useApp((state) => state.cover.resets);
-  const points = useMemo(() => trendOf(measured, resets), [measured, resets]);
+  const resets = useApp((state) => converterOf(state.header).resets);
+  const points = trendOf(measured, resets);
   const [tableChosen, setTableChosen] = useState(false);
   const any = points.length > 0;
-  // Finding out takes a browser a while, so the first frame does not wait for it.
-  const painted = usePainted();
-  const drawable = any && (!painted || canDrawCharts());
+  const drawable = any && canDrawCharts();
 
   const toggle = (
     <Button
@@ -110,13 +108,12 @@ export function TrendScreen() {
         {any && !drawable && <Notice text={t('trend.noCharts')} />}
         {any &&
           (drawable && !tableChosen ? <Charts points={points} /> : <TrendTable points={points} />)}
-        <Later>
-          <Grid cell={320}>
-            <TrackRecordPanel />
-            <HitRatePanel />
-            <BiasPanel>{any && <ResetMemory />}</BiasPanel>
-          </Grid>
-        </Later>
+
+        <Grid cell={320}>
+          <TrackRecordPanel />
+          <HitRatePanel />
+          <BiasPanel>{any && <ResetMemory />}</BiasPanel>
+        </Grid>
       </Scroller>
     </Screen>
   );

@@ -11,7 +11,7 @@ export function TrendTable({ points }: { points: TrendPoint[] }) {
   const rows = points.flatMap(({ heat, error, bias, outlier, resetAfter }) => [
     {
       cells: [
-        outlier ? `#${heat.number} ${t('standing.outlier')}` : `#${heat.number}`,
+        outlier ? `#${heat.number} ${t('status.outlier')}` : `#${heat.number}`,
         f.signed('c', error.c),
         f.signed('biasC', bias.c),
         f.signed('t', error.t),

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './stack';
@@ -26,14 +25,7 @@ interface Props {
 }
 
 /** A figure with its unit, under its name. */
-export const Figure = memo(function Figure({
-  value,
-  unit,
-  label,
-  size = 'strong',
-  tone,
-  testID,
-}: Props) {
+export function Figure({ value, unit, label, size = 'strong', tone, testID }: Props) {
   const [labelSize, unitSize] = COMPANIONS[size];
   return (
     <Column gap="none" style={styles.figure}>
@@ -54,6 +46,6 @@ export const Figure = memo(function Figure({
       </Row>
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({ figure: { flexShrink: 1 }, line: { rowGap: 0 } });

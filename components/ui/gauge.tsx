@@ -1,5 +1,4 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
 import { Figure } from './figure';
@@ -23,16 +22,17 @@ interface Props {
   window: Span;
   windowText: string;
   outside: boolean;
-  /** A second opinion, drawn as a bracket under the scale. */
+  /** Where the true value is likely to lie, drawn as a bracket under the scale. */
   bracket?: Span;
   bracketText?: string;
+  bracketTestID?: string;
   testID?: string;
 }
 
-const Ticks = memo(function Ticks() {
+function Ticks() {
   const styles = useStyles();
   return Array.from({ length: 7 }, (_, i) => <View key={i} style={styles.tick} />);
-});
+}
 
 /** A pointer against its window. */
 export function Gauge({
@@ -46,6 +46,7 @@ export function Gauge({
   outside,
   bracket,
   bracketText,
+  bracketTestID,
   testID,
 }: Props) {
   const styles = useStyles();
@@ -91,7 +92,7 @@ export function Gauge({
         {bracket && <View style={[styles.bracket, across(bracket)]} />}
       </View>
       {bracketText !== undefined && (
-        <Text variant="small" tone="accent">
+        <Text variant="small" tone="accent" testID={bracketTestID}>
           {bracketText}
         </Text>
       )}

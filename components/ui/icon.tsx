@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useColours, type Tone } from './theme';
@@ -13,10 +12,10 @@ interface Props {
 }
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
-export const Icon = memo(function Icon({ shape: Shape, tone = 'muted', size = 20 }: Props) {
+export function Icon({ shape: Shape, tone = 'muted', size = 20 }: Props) {
   return (
     <View aria-hidden>
       <Shape color={useColours()[tone]} size={size} />
     </View>
   );
-});
+}

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { Button } from './button';
 import { goBack } from './go-back';
-import { createForm, FieldOrderContext, FormContext, useTyping } from './typing/form';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { space, themed } from './theme';
+import { createForm, FieldOrderContext, FormContext, useTyping } from './typing/form';
 import { useLayout } from './use-layout';
 import { useWords } from '../i18n/use-words';
 

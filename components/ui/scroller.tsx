@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useForm } from './typing/form';
 import { space } from './theme';
+import { useForm } from './typing/form';
 
 interface Props {
   /** For a single column of text, which should not stretch across a tablet. */

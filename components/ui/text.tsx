@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import { OWN_TEXT_SCALE } from './text-scale';
-import { themed, type FONT_FILES, type Tone } from './theme';
+import { FONT_FILES, themed, type Tone } from './theme';
 
 const type = (
   size: number,
@@ -58,7 +57,7 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   tone = 'text',
   align,
@@ -83,4 +82,4 @@ export const Text = memo(function Text({
       {...props}
     />
   );
-});
+}

@@ -1,99 +1,162 @@
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 
 import { numberProblem, parseNumber, writeNumber } from './numbers';
-import { identifier } from '../logbook/fields';
-import { changeSchema, LOG_LENGTH, type ChangeLogEntry, type Heat } from '../logbook/heat';
+import { identifier, shortText } from '../logbook/fields';
+import { changeSchema, LOG_LENGTH, type Heat } from '../logbook/heat';
 import { nextPlantNumber } from '../logbook/plant-number';
-import type { Language, Settings } from '../logbook/settings';
-import { byField, CHARGE_FIELDS } from '../model/charge';
-import { GRADE_CODES, type GradeCode } from '../model/grades';
-import { MODE_FIELDS, MODES, planFields, planOf, type HeatPlan } from '../model/heat-plan';
-import { invalidFields, limitOf, type InputField } from '../model/limits';
+import {
+  gradeNamed,
+  gradesOf,
+  materialsInUse,
+  type Language,
+  type Settings,
+} from '../logbook/settings';
+import { byField } from '../model/by-field';
+import { fieldOf } from '../model/charge';
+import { gradeWindow, windowMiddle, type Grade } from '../model/grades';
+import { chargeFields, MODES, planFields, planOf, targetOf, type Mode } from '../model/heat-plan';
+import { invalidFields, limitOf } from '../model/limits';
+import { withId } from '../model/materials';
+import type { Conditions } from '../model/models';
+import type { Bath } from '../model/quantities';
 import type { Change } from '../model/suggestions';
-import { typicalHeat } from '../model/typical-heat';
-import { windowMiddle } from '../model/window';
-
-const CARRIED_FIELDS = [...CHARGE_FIELDS, ...MODE_FIELDS.forecast] as const;
-const FIELDS = [...CARRIED_FIELDS, ...MODE_FIELDS.recipe] as const;
+import { TYPICAL_GRADE, typicalHeat } from '../model/typical-heat';
 
 /** The setup form. Numbers stay as they were typed. */
 export const draftSchema = z.object({
   /** Becomes the heat's id, which is how saving one draft twice makes one heat. */
   id: identifier,
-  gradeCode: z.enum(GRADE_CODES),
+  /** Until it is, the draft follows the last heat and is not stored. */
+  edited: z.boolean(),
+  gradeCode: shortText,
   mode: z.enum(MODES),
-  text: z.record(z.enum(FIELDS), z.string()),
+  text: z.record(identifier, z.string()),
+  /** The oxygen is the operator's own, so no recipe replaces it. */
+  oxygenTyped: z.boolean(),
   plantNumber: z.string(),
   scrapCharged: z.boolean(),
   /** Where the starting values came from, and those that are still untouched. */
   origin: z.enum(['lastHeat', 'typical']),
-  carried: z.array(z.enum(FIELDS)),
+  carried: z.array(identifier),
   changeLog: z.array(changeSchema),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
 
-function targetsFor(code: GradeCode, language: Language) {
-  const { c, t } = windowMiddle(code);
-  return { targetC: writeNumber(c, language), targetT: writeNumber(t, language) };
-}
+/** A material that was switched on after the draft began has none. */
+export const textIn = (draft: Draft, field: string): string => draft.text[field] ?? '0';
 
-export function newDraft(id: string, last: Heat | undefined, settings: Settings): Draft {
-  const start = { ...(last ?? typicalHeat(settings)), ore: 0 };
+export const draftGrade = ({ gradeCode }: Pick<Draft, 'gradeCode'>, settings: Settings): Grade =>
+  gradeNamed(settings, gradeCode) ?? gradesOf(settings)[0];
+
+const targetTexts = ({ c, t }: Bath, language: Language) => ({
+  targetC: writeNumber(c, language),
+  targetT: writeNumber(t, language),
+});
+
+/** Starts from the converter's last heat, without what was added to trim that one's temperature. */
+export function newDraft(
+  id: string,
+  last: Heat | undefined,
+  settings: Settings,
+  conditions: Conditions,
+): Draft {
+  const materials = materialsInUse(settings);
+  const grade = draftGrade({ gradeCode: last?.grade.code ?? TYPICAL_GRADE }, settings);
+  const start = last ?? typicalHeat(grade, materials, conditions);
+  const trims = (field: string) => withId(materials, field)?.role === 'coolant';
+  const values = {
+    ...byField(chargeFields(materials), (field) => (trims(field) ? 0 : fieldOf(start, field))),
+    o2Volume: start.o2Volume,
+  };
+  const target = isEqual(gradeWindow(grade), gradeWindow(start.grade))
+    ? targetOf(start)
+    : windowMiddle(grade);
   return {
     id,
-    gradeCode: start.gradeCode,
+    edited: false,
+    gradeCode: grade.code,
     mode: start.mode,
     text: {
-      ...byField(CARRIED_FIELDS, (field) => writeNumber(start[field], settings.language)),
-      ...targetsFor(start.gradeCode, settings.language),
+      ...mapValues(values, (value) => writeNumber(value, settings.language)),
+      ...targetTexts(target, settings.language),
     },
+    oxygenTyped: false,
     plantNumber: nextPlantNumber(last?.plantNumber ?? ''),
     scrapCharged: false,
     origin: last ? 'lastHeat' : 'typical',
-    carried: CARRIED_FIELDS.filter((field) => start[field] !== 0),
+    carried: Object.keys(pickBy(values)),
     changeLog: [],
   };
 }
 
-export const withText = (draft: Draft, field: InputField, text: string): Draft => ({
+export type DraftEdit =
+  | { type: 'text'; field: string; edit: (text: string) => string }
+  | { type: 'plantNumber'; plantNumber: string }
+  | { type: 'scrapCharged'; scrapCharged: boolean }
+  | { type: 'grade'; grade: Grade }
+  | { type: 'mode'; mode: Mode; oxygenOf: (draft: Draft) => number | undefined }
+  | { type: 'apply'; changes: Change[]; at: string };
+
+const withText = (draft: Draft, field: string, text: string): Draft => ({
   ...draft,
   text: { ...draft.text, [field]: text },
   carried: draft.carried.filter((carried) => carried !== field),
 });
 
-export const withGrade = (draft: Draft, gradeCode: GradeCode, language: Language): Draft =>
-  gradeCode === draft.gradeCode
-    ? draft
-    : { ...draft, gradeCode, text: { ...draft.text, ...targetsFor(gradeCode, language) } };
-
-function reasonFor({ field, from, to }: Change): ChangeLogEntry['reason'] {
-  if (field === 'lime') return 'basicity';
-  return to > from ? 'tooHot' : 'tooCold';
+export function draftReducer(before: Draft, edit: DraftEdit, language: Language): Draft {
+  const draft = { ...before, edited: true };
+  switch (edit.type) {
+    case 'text':
+      return {
+        ...withText(draft, edit.field, edit.edit(textIn(draft, edit.field))),
+        oxygenTyped: draft.oxygenTyped || edit.field === 'o2Volume',
+        // Advice that is typed over was not followed.
+        changeLog: draft.changeLog.filter(({ field }) => field !== edit.field),
+      };
+    case 'plantNumber':
+      return { ...draft, plantNumber: edit.plantNumber };
+    case 'scrapCharged':
+      return { ...draft, scrapCharged: edit.scrapCharged };
+    case 'grade': {
+      if (edit.grade.code === draft.gradeCode) return draft;
+      const text = { ...draft.text, ...targetTexts(windowMiddle(edit.grade), language) };
+      return { ...draft, gradeCode: edit.grade.code, text };
+    }
+    case 'mode': {
+      const carries = edit.mode === 'forecast' && draft.mode === 'recipe' && !draft.oxygenTyped;
+      const volume = carries && edit.oxygenOf(draft);
+      return {
+        ...(volume ? withText(draft, 'o2Volume', writeNumber(volume, language, 0)) : draft),
+        mode: edit.mode,
+      };
+    }
+    case 'apply': {
+      const logged = edit.changes.map((change) => ({ ...change, at: edit.at }));
+      return edit.changes.reduce(
+        (changed, { field, to }) => withText(changed, field, writeNumber(to, language)),
+        { ...draft, changeLog: [...draft.changeLog, ...logged].slice(-LOG_LENGTH.changes) },
+      );
+    }
+  }
 }
 
-export const loggedChanges = (changes: Change[], at: string): ChangeLogEntry[] =>
-  changes.map((change) => ({ ...change, at, reason: reasonFor(change) }));
-
-export function withChanges(
-  draft: Draft,
-  changes: Change[],
-  at: string,
-  language: Language,
-): Draft {
-  const logged = loggedChanges(changes, at);
-  return changes.reduce(
-    (changed, { field, to }) => withText(changed, field, writeNumber(to, language)),
-    { ...draft, changeLog: [...draft.changeLog, ...logged].slice(-LOG_LENGTH.changes) },
-  );
-}
-
-export const inputProblem = (field: InputField, text: string, hmMassText: string) =>
-  numberProblem(text, limitOf(field, parseNumber(hmMassText)));
-
-/** The plan that the form describes, or the fields that stand in its way. */
-export function readDraft(draft: Draft): { plan: HeatPlan | null; invalid: InputField[] } {
-  const values = byField(FIELDS, (field) => parseNumber(draft.text[field]));
-  const invalid = invalidFields(values, planFields(draft.mode));
-  return { plan: invalid.length > 0 ? null : planOf(draft.gradeCode, draft.mode, values), invalid };
+/** The plan that the form describes, or else what is wrong with the fields in its way. */
+export function readDraft(draft: Draft, settings: Settings) {
+  const materials = materialsInUse(settings);
+  const fields = planFields(draft.mode, materials);
+  const inputs = byField(fields, (field) => parseNumber(textIn(draft, field)));
+  const invalid = invalidFields(inputs, fields, materials);
+  return {
+    plan:
+      invalid.length > 0
+        ? null
+        : planOf(draftGrade(draft, settings), draft.mode, materials, inputs),
+    problems: byField(invalid, (field) =>
+      numberProblem(textIn(draft, field), limitOf(field, inputs, materials)),
+    ),
+  };
 }

@@ -1,7 +1,7 @@
 import { LARGEST_NUMBER } from '../logbook/fields';
 import type { Language } from '../logbook/settings';
-import { within, type Range } from '../model/limits';
 import { round } from '../model/precision';
+import { within, type Range } from '../model/range';
 
 export const DECIMAL_MARK: Record<Language, string> = { en: '.', el: ',' };
 

@@ -2,7 +2,7 @@ import meanBy from 'lodash/meanBy';
 
 import { beyond } from './bias';
 import { median } from './statistics';
-import type { Bath } from '../model/grades';
+import { byBath, type Bath } from '../model/quantities';
 
 export const HIT_TOLERANCE: Bath = { c: 0.015, t: 12 };
 
@@ -16,14 +16,8 @@ export const isHit = (error: Bath): boolean => beyond(error, HIT_TOLERANCE).leng
 export const hitRate = (errors: Bath[]): number | null =>
   errors.length < FEWEST_RATED_HEATS ? null : errors.filter(isHit).length / errors.length;
 
-export const medianBath = (baths: Bath[]): Bath => ({
-  c: median(baths.map(({ c }) => c)),
-  t: median(baths.map(({ t }) => t)),
-});
+export const medianBath = (baths: Bath[]): Bath =>
+  byBath((quantity) => median(baths.map((bath) => bath[quantity])));
 
-export const sizeOf = ({ c, t }: Bath): Bath => ({ c: Math.abs(c), t: Math.abs(t) });
-
-export function meanAbsolute(errors: Bath[]): Bath {
-  const sizes = errors.map(sizeOf);
-  return { c: meanBy(sizes, 'c'), t: meanBy(sizes, 't') };
-}
+export const meanAbsolute = (errors: Bath[]): Bath =>
+  byBath((quantity) => meanBy(errors, (error) => Math.abs(error[quantity])));

@@ -5,9 +5,9 @@ import { fitCalibration, refitInterval } from './fit-calibration';
 import { errorOf, modelError, type Observation } from './observation';
 import type { Steps } from './steps';
 import type { Calibration } from '../model/calibration';
-import type { Bath } from '../model/grades';
 import { modelOf, type ModelChoice, type ModelId } from '../model/models';
 import { biased, recipeOxygen } from '../model/prediction';
+import type { Bath } from '../model/quantities';
 
 export const BACKTEST_HEATS = 100;
 

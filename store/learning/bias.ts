@@ -1,5 +1,5 @@
-import type { Bath } from '../model/grades';
 import { above, clamp, round } from '../model/precision';
+import { BATH, byBath, type Bath } from '../model/quantities';
 
 export const NO_BIAS: Bath = { c: 0, t: 0 };
 
@@ -13,7 +13,7 @@ export const DEFAULT_ALPHA = 0.3;
 
 /** Which of carbon and temperature are past the limit. An error exactly on it is not. */
 export const beyond = (error: Bath, limit: Bath): (keyof Bath)[] =>
-  (['c', 't'] as const).filter((quantity) => above(Math.abs(error[quantity]), limit[quantity]));
+  BATH.filter((quantity) => above(Math.abs(error[quantity]), limit[quantity]));
 
 export const isOutlier = (error: Bath): boolean => beyond(error, OUTLIER_LIMIT).length > 0;
 
@@ -34,13 +34,12 @@ export function latestInMemory<Heat>(heats: Heat[], errorOn: (heat: Heat) => Bat
 
 /** Folds the memory from zero, oldest first, clamping at each step. */
 export function biasFrom(memory: { error: Bath }[], alpha: number): Bath {
-  function fold(quantity: keyof Bath): number {
+  return byBath((quantity) => {
     const limit = BIAS_LIMIT[quantity];
     const folded = memory.reduce(
       (bias, { error }) => clamp(bias + alpha * (error[quantity] - bias), -limit, limit),
       0,
     );
     return round(folded, 10);
-  }
-  return { c: fold('c'), t: fold('t') };
+  });
 }

@@ -3,7 +3,7 @@ import mean from 'lodash/mean';
 import { HIT_TOLERANCE } from './accuracy';
 import type { Backtest, PredictionError } from './backtest';
 import { median, standardDeviation } from './statistics';
-import { byField } from '../model/charge';
+import { byField } from '../model/by-field';
 
 export const COMPARED = ['t', 'c', 'oxygenNm3'] as const;
 

@@ -1,34 +1,28 @@
 import { effectsIn } from './effects';
-import { correctionFor, type Calibration, type Trait } from '../model/calibration';
-import { MORE_ADDITIONS, type Charge } from '../model/charge';
+import { byField } from '../model/by-field';
+import { correctionFor, type Calibration } from '../model/calibration';
+import { fieldOf, type Charge } from '../model/charge';
+import { idsOf, MAIN_MATERIALS } from '../model/materials';
 import { modelOf, type ModelId } from '../model/models';
 
-/** The step of each input that an operator thinks in. */
-const STEPS = [
-  ['scrap', 1],
-  ['ore', 1],
-  ['lime', 1],
-  ['dolomite', 1],
-  ['limestone', 1],
-  ['rawDolomite', 1],
-  ['coal', 1],
-  ['hmSi', 0.1],
-  ['hmTemp', 10],
-] as const;
+/** The steps that an operator thinks in. Of a material it is one tonne. */
+const HOT_METAL_STEPS = { hmSi: 0.1, hmTemp: 10 };
 
 /** What a calibration does around a plant's typical charge. Effects are in °C, at equal carbon. */
 export function summarise(model: ModelId, calibration: Calibration, typical: Charge) {
   const physics = effectsIn(modelOf({ model, calibration: null }), typical);
   const plant = effectsIn(modelOf({ model, calibration }), typical);
-  const unused = (trait: Trait) =>
-    typical[trait] === 0 && MORE_ADDITIONS.some((addition) => addition === trait);
+  const steps = { ...byField(idsOf(typical.materials), () => 1), ...HOT_METAL_STEPS };
+  const shown = (field: string) => fieldOf(typical, field) > 0 || MAIN_MATERIALS.includes(field);
   return {
     ...correctionFor(calibration, typical),
-    effects: STEPS.filter(([trait]) => !unused(trait)).map(([trait, step]) => ({
-      trait,
-      step,
-      here: plant.of(trait).recipeHeat * step,
-      uncalibrated: physics.of(trait).recipeHeat * step,
-    })),
+    effects: Object.entries(steps)
+      .filter(([field]) => shown(field))
+      .map(([field, step]) => ({
+        field,
+        step,
+        here: plant.of(field).recipeHeat * step,
+        uncalibrated: physics.of(field).recipeHeat * step,
+      })),
   };
 }

@@ -30,11 +30,11 @@ export function followDrift(residuals: number[], grades: string[]): Drift {
     byGrade.set(grades[i], grade);
     const offLevel = residual - level - grade.offset;
     const surprise = offLevel - carried;
-    const lesson = clamp(offLevel, -cap, cap);
-    level += GAIN.level * lesson;
-    carried = GAIN.nextHeat * lesson;
+    const step = clamp(offLevel, -cap, cap);
+    level += GAIN.level * step;
+    carried = GAIN.nextHeat * step;
     grade.heats = Math.min(grade.heats + 1, GRADE_HEATS.most);
-    grade.offset += lesson / (grade.heats + GRADE_HEATS.prior);
+    grade.offset += step / (grade.heats + GRADE_HEATS.prior);
     return surprise;
   });
 

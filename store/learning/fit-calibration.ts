@@ -1,11 +1,14 @@
-import { typicalCharge } from './effects';
+import mapValues from 'lodash/mapValues';
+
+import { featureFields, typicalCharge } from './effects';
 import type { Observation } from './observation';
-import { fitPlane } from './regression';
+import { evaluate, fitLinear } from './regression';
 import { slopeBounds } from './slope-bounds';
-import { recencyWeights, spanOf } from './statistics';
+import { rangesOf, recencyWeights } from './statistics';
 import { mapInSteps, type Steps } from './steps';
 import { CARBON_FLOOR_PCT, oxygenFor } from '../model/blow';
-import { heightAt, traitsOf, type Calibration, type Plane } from '../model/calibration';
+import { byField } from '../model/by-field';
+import { featuresOf, type Calibration } from '../model/calibration';
 import { modelOf, type ModelId } from '../model/models';
 import { clamp } from '../model/precision';
 
@@ -25,24 +28,22 @@ export const refitInterval = (heatsFitted: number): number =>
 
 /** Each heat stores its calibration, so digits that mean nothing are dropped. */
 const trimmed = (value: number) => Number(value.toPrecision(5)) + 0;
-const trimmedPlane = ({ constant, slopes }: Plane): Plane => ({
-  constant: trimmed(constant),
-  slopes: slopes.map(trimmed),
-});
 
 /** Fits the factor on oxygen, then the term on temperature, to heats given oldest first. */
 export function* fitCalibration(id: ModelId, observations: Observation[]): Steps<Calibration> {
   const heats = observations.slice(-CALIBRATION_WINDOW);
   const model = modelOf({ model: id, calibration: null });
-  const bounds = slopeBounds(model, typicalCharge(heats));
-  const rows = yield* mapInSteps(heats, traitsOf);
+  const typical = typicalCharge(heats);
+  const fields = featureFields(typical.materials);
+  const bounds = slopeBounds(model, typical, fields);
+  const rows = yield* mapInSteps(heats, (heat) => featuresOf(heat, fields));
   const weights = recencyWeights(heats.length, HALF_LIFE_HEATS);
 
   const oxygenErrors = yield* mapInSteps(heats, (heat) => {
     const neededNm3 = oxygenFor(model(heat), Math.max(heat.c, CARBON_FLOOR_PCT));
     return Math.log(heat.o2Volume / Math.max(neededNm3, 1));
   });
-  const oxygen = yield* fitPlane({
+  const oxygen = yield* fitLinear({
     rows,
     weights,
     values: oxygenErrors,
@@ -51,10 +52,10 @@ export function* fitCalibration(id: ModelId, observations: Observation[]): Steps
   });
 
   const heatErrors = yield* mapInSteps(heats, (heat, i) => {
-    const effectiveNm3 = heat.o2Volume / Math.exp(heightAt(oxygen, rows[i]));
-    return heat.t - model(heat)(effectiveNm3).temperatureC;
+    const effectiveNm3 = heat.o2Volume / Math.exp(evaluate(oxygen, rows[i]));
+    return heat.t - model(heat)(effectiveNm3).celsius;
   });
-  const heat = yield* fitPlane({
+  const heat = yield* fitLinear({
     rows,
     weights,
     values: heatErrors,
@@ -62,11 +63,11 @@ export function* fitCalibration(id: ModelId, observations: Observation[]): Steps
     leastNoise: LEAST_NOISE.heat,
   });
 
-  const { low, high } = spanOf(rows);
+  const ranges = rangesOf(rows);
   return {
-    low: low.map(trimmed),
-    high: high.map(trimmed),
-    oxygen: trimmedPlane(oxygen),
-    heat: trimmedPlane(heat),
+    constant: mapValues({ oxygen: oxygen.constant, heat: heat.constant }, trimmed),
+    slopes: byField(fields, (_, i) =>
+      mapValues({ ...ranges[i], oxygen: oxygen.slopes[i], heat: heat.slopes[i] }, trimmed),
+    ),
   };
 }

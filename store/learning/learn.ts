@@ -12,12 +12,7 @@ import { calibrationOffer, type CalibrationOffer } from './calibration-offer';
 import { FEWEST_CALIBRATION_HEATS } from './fit-calibration';
 import type { Observation } from './observation';
 import { learnHistory, type PlantHistory } from './plant-history';
-import { likelyRange } from './statistics';
 import type { Steps } from './steps';
-import { byField } from '../model/charge';
-import type { Bath } from '../model/grades';
-import type { Range } from '../model/limits';
-import type { ModelChoice } from '../model/models';
 
 /** All that follows from a converter's heats, but for the bias and the calibration in force. */
 export interface Learned {
@@ -40,7 +35,7 @@ const endAlike = (earlier: Observation[], heats: Observation[]) =>
 export function* learn(
   { model, alpha }: Method,
   heats: Observation[],
-  previous: Learned | null,
+  previous?: Learned,
 ): Steps<Learned> {
   const method = { model, alpha };
   const comparable = previous && isEqual(previous.method, method) ? previous : null;
@@ -64,17 +59,4 @@ export function* learn(
     offer: heats.length < FEWEST_CALIBRATION_HEATS ? null : calibrationOffer(plain, calibrated),
     history: yield* learnHistory(heats, from?.history ?? null),
   };
-}
-
-const FEWEST_RANGE_HEATS = 10;
-
-/** Where 80 % of this model's recent prediction errors fell. */
-export function errorRange(
-  learned: Learned | null,
-  choice: ModelChoice,
-): Record<keyof Bath, Range> | null {
-  if (learned?.method.model !== choice.model) return null;
-  const { errors } = choice.calibration ? learned.calibrated : learned.plain;
-  if (errors.length < FEWEST_RANGE_HEATS) return null;
-  return byField(['c', 't'], (quantity) => likelyRange(errors.map((error) => error[quantity])));
 }

@@ -2,9 +2,20 @@ import { Matrix, solve } from 'ml-matrix';
 
 import { median, robustSpread } from './statistics';
 import type { Steps } from './steps';
-import { heightAt, type Plane } from '../model/calibration';
-import type { Range } from '../model/limits';
 import { clamp } from '../model/precision';
+import type { Range } from '../model/range';
+
+/** A constant, and a slope for each input. */
+export interface LinearFit {
+  constant: number;
+  slopes: number[];
+}
+
+export function evaluate({ constant, slopes }: LinearFit, inputs: number[]): number {
+  let value = constant;
+  for (let i = 0; i < slopes.length; i++) value += slopes[i] * inputs[i];
+  return value;
+}
 
 /** What is believed of a slope before any heat is seen: near zero, and never outside the range. */
 export interface Prior extends Range {
@@ -60,7 +71,13 @@ function solveWithin(a: Matrix, b: Matrix, ranges: Range[]): number[] {
  * A robust ridge fit with bounded slopes. It starts from the median, so that values far from the
  * others are screened out, however far all of them lie from zero.
  */
-export function* fitPlane({ rows, values, weights, priors, leastNoise }: Regression): Steps<Plane> {
+export function* fitLinear({
+  rows,
+  values,
+  weights,
+  priors,
+  leastNoise,
+}: Regression): Steps<LinearFit> {
   // Centred on the newest row and scaled by the priors, so that every slope has the same ridge.
   const origin = rows[rows.length - 1];
   const table = rows.map((row, i) => [
@@ -76,10 +93,10 @@ export function* fitPlane({ rows, values, weights, priors, leastNoise }: Regress
   ];
   const last = priors.length;
 
-  let plane: Plane = { constant: median(values), slopes: priors.map(() => 0) };
+  let fit: LinearFit = { constant: median(values), slopes: priors.map(() => 0) };
   for (let pass = 0; pass < PASSES; pass++) {
     yield;
-    const errors = rows.map((row, i) => values[i] - heightAt(plane, row));
+    const errors = rows.map((row, i) => values[i] - evaluate(fit, row));
     const noise = Math.max(leastNoise, robustSpread(errors));
     const trusted = weights.map((weight, i) => weight * trust(Math.abs(errors[i]) / noise));
     const sums = yield* crossProducts(table, trusted);
@@ -90,7 +107,7 @@ export function* fitPlane({ rows, values, weights, priors, leastNoise }: Regress
       ranges,
     );
     const slopes = scaled.map((slope, j) => slope * priors[j].spread);
-    plane = { constant: level - heightAt({ constant: 0, slopes }, origin), slopes };
+    fit = { constant: level - evaluate({ constant: 0, slopes }, origin), slopes };
   }
-  return plane;
+  return fit;
 }

@@ -6,9 +6,9 @@ import mapValues from 'lodash/mapValues';
 import { effectsIn, type Effect } from './effects';
 import type { Prior } from './regression';
 import type { Model } from '../model/blow';
-import { TRAITS, type Trait } from '../model/calibration';
-import { ADDITIONS, chargeTonnes, type Charge } from '../model/charge';
-import type { Range } from '../model/limits';
+import { chargeTonnes, isHotMetalField, type Charge } from '../model/charge';
+import { withId } from '../model/materials';
+import type { Range } from '../model/range';
 
 /** How far an effect may stray from physics: just inside ±50 %, to hold on other charges too. */
 const LEEWAY = 0.45;
@@ -19,11 +19,16 @@ const ORE_CAUTION = 0.8;
 /** How much of a noisy reading's effect may be discounted. Under 1, so it keeps its sign. */
 const MOST_DISCOUNT = 0.9;
 
-/** Sampled rather than weighed, or, for coal, of uncertain yield. */
-const NOISY: readonly Trait[] = ['hmTemp', 'hmC', 'hmSi', 'hmMn', 'hmP', 'coal'];
+/** `noisy` is sampled rather than weighed, or of uncertain yield. `inert` is given no oxygen slope. */
+type Kind = 'mass' | 'noisy' | 'inert' | 'ore' | 'other';
 
-/** These neither take nor bring oxygen. */
-const INERT: readonly Trait[] = ['lime', 'dolomite'];
+function kindOf(field: string, { materials }: Charge): Kind {
+  const material = withId(materials, field);
+  if (!material) return field === 'hmMass' ? 'mass' : 'noisy';
+  if (material.role === 'fuel') return 'noisy';
+  if (material.role === 'flux') return material.analysis.co2 ? 'other' : 'inert';
+  return material.analysis.oxideO ? 'ore' : 'other';
+}
 
 const leewayOn = (effect: number): Range => ({
   min: -LEEWAY * Math.abs(effect),
@@ -36,17 +41,17 @@ const discountOn = (effect: number): Range => ({
 });
 
 /** [Nm³ per unit] Oxygen that a coolant uses up shows in a forecast as cooling, so that bounds it. */
-function oxygenRange(trait: Trait, effect: Effect, heatOfOxygen: number): Range {
-  if (NOISY.includes(trait)) return discountOn(effect.oxygen);
-  if (INERT.includes(trait)) return leewayOn(0);
-  if (trait === 'hmMass') return leewayOn(effect.oxygen);
+function oxygenRange(kind: Kind, effect: Effect, heatOfOxygen: number): Range {
+  if (kind === 'noisy') return discountOn(effect.oxygen);
+  if (kind === 'inert') return leewayOn(0);
+  if (kind === 'mass') return leewayOn(effect.oxygen);
   const hidden = Math.abs(effect.forecastHeat / heatOfOxygen);
-  return leewayOn(trait === 'ore' ? Math.min(hidden, Math.abs(effect.oxygen)) : hidden);
+  return leewayOn(kind === 'ore' ? Math.min(hidden, Math.abs(effect.oxygen)) : hidden);
 }
 
 /** [°C per unit] Must hold in a recipe, and in a forecast that the oxygen slope already cools. */
-function heatRange(trait: Trait, effect: Effect, oxygenCooling: number): Range {
-  const rangeOn = NOISY.includes(trait) ? discountOn : leewayOn;
+function heatRange(kind: Kind, effect: Effect, oxygenCooling: number): Range {
+  const rangeOn = kind === 'noisy' ? discountOn : leewayOn;
   const recipe = rangeOn(effect.recipeHeat);
   // More carbon on the same oxygen burns less iron, so physics itself may turn the sign.
   if (effect.recipeHeat * effect.forecastHeat <= 0) return recipe;
@@ -55,15 +60,14 @@ function heatRange(trait: Trait, effect: Effect, oxygenCooling: number): Range {
   return { min: within(forecast.min + oxygenCooling), max: within(forecast.max + oxygenCooling) };
 }
 
-/** Priors for a calibration's slopes, in the units of its traits. */
-export function slopeBounds(model: Model, charge: Charge) {
+/** Priors for a calibration's slopes, in the units of their features. */
+export function slopeBounds(model: Model, charge: Charge, fields: string[]) {
   const { o2Volume, heatOfOxygen, of } = effectsIn(model, charge);
-  const effects = TRAITS.map((trait) =>
-    trait === 'ore' ? mapValues(of(trait), (effect) => effect * ORE_CAUTION) : of(trait),
-  );
-  const unitsPerTrait = TRAITS.map((trait) =>
-    ADDITIONS.some((addition) => addition === trait) ? chargeTonnes(charge) : 1,
-  );
+  const inputs = fields.map((field) => {
+    const kind = kindOf(field, charge);
+    const effect = mapValues(of(field), (size) => size * (kind === 'ore' ? ORE_CAUTION : 1));
+    return { kind, effect, units: isHotMetalField(field) ? 1 : chargeTonnes(charge) };
+  });
   const priorOf = ({ min, max }: Range, scale: number): Prior => ({
     min: min * scale,
     max: max * scale,
@@ -71,13 +75,13 @@ export function slopeBounds(model: Model, charge: Charge) {
   });
 
   return {
-    oxygen: TRAITS.map((trait, i) =>
-      priorOf(oxygenRange(trait, effects[i], heatOfOxygen), unitsPerTrait[i] / o2Volume),
+    oxygen: inputs.map(({ kind, effect, units }) =>
+      priorOf(oxygenRange(kind, effect, heatOfOxygen), units / o2Volume),
     ),
     heatGiven: (oxygenSlopes: number[]) =>
-      TRAITS.map((trait, i) => {
-        const oxygenCooling = (oxygenSlopes[i] * o2Volume * heatOfOxygen) / unitsPerTrait[i];
-        return priorOf(heatRange(trait, effects[i], oxygenCooling), unitsPerTrait[i]);
+      inputs.map(({ kind, effect, units }, i) => {
+        const oxygenCooling = (oxygenSlopes[i] * o2Volume * heatOfOxygen) / units;
+        return priorOf(heatRange(kind, effect, oxygenCooling), units);
       }),
   };
 }

@@ -1,24 +1,31 @@
 import mean from 'lodash/mean';
 
-import type { Span } from '../model/calibration';
-import type { Range } from '../model/limits';
-import { clamp } from '../model/precision';
+import type { Range } from '../model/range';
 
-/** Interpolates between neighbours. `values` must not be empty. */
-export function quantile(values: number[], share: number): number {
-  const sorted = Float64Array.from(values).sort();
+function quantileOfSorted(sorted: Float64Array, share: number): number {
   const position = (sorted.length - 1) * share;
   const lower = sorted[Math.floor(position)];
   return lower + (sorted[Math.ceil(position)] - lower) * (position % 1);
 }
 
+/** Interpolates between neighbours. `values` must not be empty. */
+export const quantile = (values: number[], share: number): number =>
+  quantileOfSorted(new Float64Array(values).sort(), share);
+
+/** Holds that share of the values, and leaves out as many above as below. */
+export function middleRange(values: number[], share: number): Range {
+  const sorted = new Float64Array(values).sort();
+  return {
+    min: quantileOfSorted(sorted, (1 - share) / 2),
+    max: quantileOfSorted(sorted, (1 + share) / 2),
+  };
+}
+
 export const median = (values: number[]): number => quantile(values, 0.5);
 
 /** Where the next value falls 8 times in 10. That is wider than the middle 80 % of a few values. */
-export function likelyRange(values: number[]): Range {
-  const tail = clamp((0.1 * (values.length + 1) - 1) / (values.length - 1), 0, 0.5);
-  return { min: quantile(values, tail), max: quantile(values, 1 - tail) };
-}
+export const likelyRange = (values: number[]): Range =>
+  middleRange(values, Math.min(1, (0.8 * (values.length + 1)) / (values.length - 1)));
 
 /** A normal distribution's standard deviation over its median absolute deviation. */
 const SIGMA_PER_MAD = 1.4826;
@@ -40,10 +47,5 @@ export function standardDeviation(values: number[]): number {
 export const columnsOf = (rows: number[][]): number[][] =>
   rows[0].map((_, j) => rows.map((row) => row[j]));
 
-export function spanOf(rows: number[][]): Span {
-  const columns = columnsOf(rows);
-  return {
-    low: columns.map((column) => Math.min(...column)),
-    high: columns.map((column) => Math.max(...column)),
-  };
-}
+export const rangesOf = (rows: number[][]): Range[] =>
+  columnsOf(rows).map((column) => ({ min: Math.min(...column), max: Math.max(...column) }));

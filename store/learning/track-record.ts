@@ -1,6 +1,6 @@
 import { FEWEST_RATED_HEATS, hitRate, meanAbsolute, medianBath } from './accuracy';
 import { errorOf } from './observation';
-import type { Bath } from '../model/grades';
+import type { Bath } from '../model/quantities';
 
 /** The baseline repeats the median of this many heats. */
 export const BASELINE_HEATS = 20;

@@ -1,4 +1,8 @@
-import { markerAt, type Cover } from './cover';
+import mapValues from 'lodash/mapValues';
+
+import type { Converter } from './converter';
+import { converterOf, markerAt, withConverter, withFacts, type Header } from './header';
+import type { Settings } from './settings';
 import { typicalCharge } from '../learning/effects';
 import {
   CALIBRATION_WINDOW,
@@ -6,44 +10,72 @@ import {
   fitCalibration,
   refitInterval,
 } from '../learning/fit-calibration';
+import { learn, type Learned } from '../learning/learn';
 import type { Observation } from '../learning/observation';
 import type { Steps } from '../learning/steps';
+import { hotMetalOf } from '../model/charge';
+import type { ModelId } from '../model/models';
 
-/** The cover with a fresh fit to its model, or with none if there are too few heats. */
-export function* withFreshFit(cover: Cover, observations: Observation[], now: Date): Steps<Cover> {
+export const isCalibrated = ({ calibrations }: Converter): boolean =>
+  Object.keys(calibrations).length > 0;
+
+/** With too few heats the converter stays as it is: an old fit beats none at all. */
+export function* withFreshFit(
+  converter: Converter,
+  model: ModelId,
+  observations: Observation[],
+  now: Date,
+): Steps<Converter> {
   const heats = observations.slice(-CALIBRATION_WINDOW);
-  if (heats.length < FEWEST_CALIBRATION_HEATS) return { ...cover, calibration: null };
-  const calibration = {
-    fit: yield* fitCalibration(cover.settings.model, heats),
+  if (heats.length < FEWEST_CALIBRATION_HEATS) return converter;
+  const typical = typicalCharge(heats);
+  const fresh = {
+    fit: yield* fitCalibration(model, heats),
     fittedAt: now.toISOString(),
     heats: heats.length,
-    typical: typicalCharge(heats),
+    typical: { ...hotMetalOf(typical), additions: typical.additions },
     refitIn: refitInterval(heats.length),
   };
-  return { ...cover, calibration };
+  return { ...converter, calibrations: { ...converter.calibrations, [model]: fresh } };
 }
 
-function amended(cover: Cover, change: (heatsToGo: number) => { refitIn: number; heats?: number }) {
-  const { calibration } = cover;
-  return {
-    ...cover,
-    calibration: calibration && { ...calibration, ...change(calibration.refitIn) },
-  };
-}
-
-export const afterMeasurement = (cover: Cover): Cover =>
-  amended(cover, (heatsToGo) => ({ refitIn: Math.max(0, heatsToGo - 1) }));
-
-/** For when heats that the fit rests on have changed or gone. */
-export const withRefitDue = (cover: Cover): Cover => amended(cover, () => ({ refitIn: 0 }));
-
-/** The old fit, now resting on no heats, stays until a new one can be made: it beats none at all. */
-export const withRestart = (cover: Cover, now: Date): Cover => ({
-  ...amended(cover, () => ({ refitIn: 0, heats: 0 })),
-  restart: markerAt(cover, now),
+const withRefitIn = (converter: Converter, heatsToGo: (before: number) => number): Converter => ({
+  ...converter,
+  calibrations: mapValues(
+    converter.calibrations,
+    (fit) => fit && { ...fit, refitIn: heatsToGo(fit.refitIn) },
+  ),
 });
 
-export function isRefitDue({ calibration }: Cover, heatsAtHand: number): boolean {
-  if (!calibration || calibration.refitIn > 0) return false;
-  return calibration.heats > 0 || heatsAtHand >= FEWEST_CALIBRATION_HEATS;
+export const afterMeasurement = (converter: Converter) =>
+  withRefitIn(converter, (heats) => Math.max(0, heats - 1));
+
+/** For when heats that the fit rests on have changed or gone. */
+export const withRefitDue = (converter: Converter) => withRefitIn(converter, () => 0);
+
+export function withRestart(header: Header, now: Date, { id } = converterOf(header)): Header {
+  const imports = header.facts.imports.map((each) =>
+    each.converterId === id ? { ...each, beforeRestart: true } : each,
+  );
+  const restart = markerAt(header, now);
+  return withConverter(
+    withFacts(header, { imports }),
+    (converter) => ({ ...withRefitDue(converter), restart }),
+    id,
+  );
+}
+
+/** One round of a converter's learning, due whenever its heats or the settings have changed. */
+export function* keepLearning(
+  converter: Converter,
+  settings: Settings,
+  heats: Observation[],
+  previous: Learned | undefined,
+  now: Date,
+): Steps<{ converter: Converter; learned: Learned }> {
+  const due = isCalibrated(converter) && !converter.calibrations[settings.model]?.refitIn;
+  return {
+    converter: due ? yield* withFreshFit(converter, settings.model, heats, now) : converter,
+    learned: yield* learn(settings, heats, previous),
+  };
 }

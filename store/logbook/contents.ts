@@ -1,19 +1,19 @@
-import type { Cover } from './cover';
+import type { Header } from './header';
 import type { Heat } from './heat';
+import type { PastHeat } from './past-heat';
 import type { Note } from './shift';
-import type { Observation } from '../learning/observation';
 
 /** A whole logbook, as a backup holds it. */
 export interface Contents {
-  cover: Cover;
+  header: Header;
   heats: Heat[];
   /** By the id of their import. */
-  pastHeats: Map<string, Observation[]>;
+  pastHeats: Map<string, PastHeat[]>;
   notes: Note[];
 }
 
-export const emptyContents = (cover: Cover): Contents => ({
-  cover,
+export const emptyContents = (header: Header): Contents => ({
+  header,
   heats: [],
   pastHeats: new Map(),
   notes: [],

@@ -1,21 +1,26 @@
 import { z } from 'zod';
 
+import { VESSEL_LIMITS } from './converter';
 import {
+  additionsSchema,
+  amount,
   bathFields,
   calibrationSchema,
-  chargeFields,
+  gradeSchema,
+  hotMetalFields,
   identifier,
-  inputFields,
   instant,
+  materialsSchema,
   numberIn,
+  numbersIn,
+  sampleFields,
 } from './fields';
 import { PLANT_NUMBER_LENGTH } from './plant-number';
-import { plantSchema } from './settings';
 import { isOutlier } from '../learning/bias';
-import { ADDITIONS } from '../model/charge';
-import { GRADE_CODES, type Bath } from '../model/grades';
-import { MODE_FIELDS } from '../model/heat-plan';
 import { MODEL_IDS } from '../model/models';
+import type { Plant } from '../model/plant';
+import type { Bath } from '../model/quantities';
+import { CHANGE_REASONS } from '../model/suggestions';
 import { WARNINGS } from '../model/warnings';
 
 const HIGHEST_HEAT_NUMBER = 99_999_999;
@@ -27,33 +32,30 @@ export const SOURCES = ['sublance', 'lab'] as const;
 
 export type Source = (typeof SOURCES)[number];
 
+const blownSchema = z.object({ o2Volume: amount, additions: additionsSchema });
+
 /** What may turn out other than planned. */
-export const BLOWN_FIELDS = ['o2Volume', ...ADDITIONS] as const;
-
-export type BlownField = (typeof BLOWN_FIELDS)[number];
-
-export const CORRECTABLE_FIELDS = ['c', 't', 'source', 'takenAt', ...BLOWN_FIELDS] as const;
+export type Blown = z.infer<typeof blownSchema>;
 
 const loggedValue = z.union([z.number(), z.enum(SOURCES), instant]);
 
 export const changeSchema = z.object({
   at: instant,
-  field: z.enum(CORRECTABLE_FIELDS),
+  field: identifier,
   from: loggedValue,
   to: loggedValue,
-  reason: z.enum(['basicity', 'tooHot', 'tooCold', 'correction']),
+  reason: z.enum([...CHANGE_REASONS, 'correction']),
 });
 
 export type ChangeLogEntry = z.infer<typeof changeSchema>;
 
 /** A measurement as entered, which may still lack its carbon or its temperature. */
-const entrySchema = z.object({
+export const entrySchema = z.object({
   source: z.enum(SOURCES),
-  c: bathFields.c.optional(),
-  t: bathFields.t.optional(),
+  ...sampleFields,
   takenAt: instant,
   /** Only where it differs from the plan. */
-  asBlown: z.object(inputFields(BLOWN_FIELDS)).optional(),
+  asBlown: blownSchema.optional(),
 });
 
 export type MeasurementEntry = z.infer<typeof entrySchema>;
@@ -91,9 +93,9 @@ const heatFields = {
   number: z.int().min(1).max(HIGHEST_HEAT_NUMBER),
   plantNumber: z.string().max(PLANT_NUMBER_LENGTH).regex(/^.*$/),
   createdAt: instant,
-  gradeCode: z.enum(GRADE_CODES),
-  ...chargeFields,
-  ...inputFields(MODE_FIELDS.forecast),
+  converterId: identifier,
+  ...hotMetalFields,
+  o2Volume: amount,
   predC: z.number(),
   predT: z.number(),
   basicity: z.number(),
@@ -106,12 +108,11 @@ const heatFields = {
   modelC: z.number(),
   modelT: z.number(),
   model: z.enum(MODEL_IDS),
-  plant: plantSchema,
+
   secondOpinion: z
     .object({ likelyC: z.number(), likelyT: z.number(), rangeC: range, rangeT: range })
     .optional(),
-  /** A half-filled measurement that waits for its other value. */
-  pending: entrySchema.optional(),
+
   blowLog: z.array(blowEventSchema).max(LOG_LENGTH.blow),
 };
 
@@ -121,20 +122,30 @@ export const heatSchemaWith = <Fields extends z.ZodRawShape>(fields: Fields) =>
     z.object({
       ...heatFields,
       ...fields,
-      ...inputFields(MODE_FIELDS.recipe),
+      targetC: amount,
+      targetT: amount,
       mode: z.literal('recipe'),
     }),
     z.object({ ...heatFields, ...fields, mode: z.literal('forecast') }),
   ]);
 
-/** A page keeps these inside their heat, and a backup in lists of their own. */
+/** A backup has these in another form. */
 export const OWN_RECORDS = {
   measurement: measurementSchema.optional(),
+  /** A half-filled measurement that waits for its other value. */
+  pending: entrySchema.optional(),
   changeLog: z.array(changeSchema).max(LOG_LENGTH.changes),
 };
 
+export const plantSchema = z.object(numbersIn(VESSEL_LIMITS)) satisfies z.ZodType<Plant>;
+
+/** A heat keeps the grade, analyses and settings that it was made with, so no edit rewrites it. */
 export const heatSchema = heatSchemaWith({
   ...OWN_RECORDS,
+  additions: additionsSchema,
+  grade: gradeSchema,
+  materials: materialsSchema,
+  plant: plantSchema,
   calibration: calibrationSchema.nullable(),
 });
 
@@ -146,12 +157,13 @@ export const isMeasured = (heat: Heat): heat is MeasuredHeat => heat.measurement
 
 export const savedError = ({ errC, errT }: Measurement): Bath => ({ c: errC, t: errT });
 
-/** A heat is `predicted` until it is measured, and is then either `sound` or an `outlier`. */
-export const STANDINGS = ['predicted', 'sound', 'outlier'] as const;
+export const STATUSES = ['predicted', 'measured', 'outlier'] as const;
 
-export type Standing = (typeof STANDINGS)[number];
+export const WITH_MEASUREMENT = ['measured', 'outlier'] as const;
 
-export function standingOf({ measurement }: Heat): Standing {
+export type HeatStatus = (typeof STATUSES)[number];
+
+export function statusOf({ measurement }: Heat): HeatStatus {
   if (!measurement) return 'predicted';
-  return isOutlier(savedError(measurement)) ? 'outlier' : 'sound';
+  return isOutlier(savedError(measurement)) ? 'outlier' : 'measured';
 }

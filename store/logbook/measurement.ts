@@ -1,9 +1,7 @@
-import dayjs from 'dayjs';
-
+import { timeRefusal, type TimeRefusal } from './clock';
 import {
-  BLOWN_FIELDS,
-  CORRECTABLE_FIELDS,
   LOG_LENGTH,
+  type Blown,
   type ChangeLogEntry,
   type Heat,
   type MeasuredHeat,
@@ -12,23 +10,29 @@ import {
 } from './heat';
 import { accepted, refused, type Outcome } from './outcome';
 import { errorOf, modelError, type Observation } from '../learning/observation';
-import { byField, HOT_METAL_FIELDS } from '../model/charge';
-import type { Bath } from '../model/grades';
-
-const CORRECTION_HOURS = 24;
+import { byField } from '../model/by-field';
+import { hotMetalOf, tonnesOf } from '../model/charge';
+import { idsOf } from '../model/materials';
+import { predictedBath } from '../model/prediction';
+import { ALL_MEASURED, byBath, type Bath } from '../model/quantities';
 
 type AsBlown = Pick<MeasurementEntry, 'asBlown'>;
 
 /** The oxygen and additions that really went in. */
-export const blownOf = (heat: Heat, entry: AsBlown | undefined) =>
-  entry?.asBlown ?? byField(BLOWN_FIELDS, (field) => heat[field]);
+export const blownOf = ({ o2Volume, additions }: Heat, entry: AsBlown | undefined): Blown =>
+  entry?.asBlown ?? { o2Volume, additions };
+
+export const blownFields = (heat: Heat): string[] => ['o2Volume', ...idsOf(heat.materials)];
+
+export const blownValue = (blown: Blown, field: string): number =>
+  field === 'o2Volume' ? blown.o2Volume : tonnesOf(blown, field);
 
 export const observe = (heat: Heat, sample: Bath & AsBlown): Observation => ({
-  grade: heat.gradeCode,
-  ...byField(HOT_METAL_FIELDS, (field) => heat[field]),
+  gradeName: heat.grade.code,
+  materials: heat.materials,
+  ...hotMetalOf(heat),
   ...blownOf(heat, sample),
-  c: sample.c,
-  t: sample.t,
+  ...byBath((quantity) => sample[quantity]),
 });
 
 /** Against the saved value before bias; or, if the blow left the plan, the heat's own model on it. */
@@ -37,42 +41,27 @@ export const modelErrorOf = (heat: Heat, sample: Bath & AsBlown): Bath =>
     ? modelError(observe(heat, sample), heat)
     : errorOf(sample, { c: heat.modelC, t: heat.modelT });
 
-export const predictionOf = (heat: Heat): Bath => ({ c: heat.predC, t: heat.predT });
-
 /** Measured minus what the operator was shown. */
 export const predictionError = (heat: MeasuredHeat): Bath =>
-  errorOf(heat.measurement, predictionOf(heat));
-
-export const correctableUntil = ({ enteredAt }: Measurement): Date =>
-  dayjs(enteredAt).add(CORRECTION_HOURS, 'hour').toDate();
-
-/** True once its measurement can no longer be corrected. */
-export const isClosed = ({ measurement }: Heat, now: Date): boolean =>
-  measurement !== undefined && now > correctableUntil(measurement);
-
-export type TimeRefusal = 'beforeHeat' | 'inFuture';
-
-/** Times are typed to the minute, so that is how they are compared. */
-const minuteOf = (time: Date | string) => Math.floor(dayjs(time).unix() / 60);
-
-export function timeRefusal(takenAt: Date | string, heat: Heat, now: Date): TimeRefusal | null {
-  if (minuteOf(takenAt) < minuteOf(heat.createdAt)) return 'beforeHeat';
-  return minuteOf(takenAt) > minuteOf(now) ? 'inFuture' : null;
-}
+  errorOf(heat.measurement, predictedBath(heat));
 
 function corrections(heat: Heat, from: Measurement, to: Measurement, at: string): ChangeLogEntry[] {
-  const before = { ...from, ...blownOf(heat, from) };
-  const after = { ...to, ...blownOf(heat, to) };
-  return CORRECTABLE_FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
-    at,
-    field,
-    from: before[field],
-    to: after[field],
-    reason: 'correction',
+  const [before, after] = [from, to].map((entry): Record<string, number | string> => ({
+    ...byField([...ALL_MEASURED, 'source', 'takenAt'] as const, (field) => entry[field]),
+    ...byField(blownFields(heat), (field) => blownValue(blownOf(heat, entry), field)),
   }));
+  return Object.keys(after)
+    .filter((field) => before[field] !== after[field])
+    .map((field) => ({
+      at,
+      field,
+      from: before[field],
+      to: after[field],
+      reason: 'correction',
+    }));
 }
 
-export type MeasurementRefusal = TimeRefusal | 'incomplete' | 'tooLate';
+export type MeasurementRefusal = TimeRefusal | 'incomplete';
 
 /** Records a heat's one measurement, or half of it, or its correction. */
 export function measure(
@@ -81,7 +70,7 @@ export function measure(
   now: Date,
 ): Outcome<Heat, MeasurementRefusal> {
   const earlier = heat.measurement;
-  if (isClosed(heat, now)) return refused('tooLate');
+
   const badTime = timeRefusal(entry.takenAt, heat, now);
   if (badTime) return refused(badTime);
 

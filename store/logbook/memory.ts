@@ -1,18 +1,18 @@
 import isEqual from 'lodash/isEqual';
 
-import { choiceOf, type Cover } from './cover';
-import { savedError, type MeasuredHeat } from './heat';
+import { choiceOf, converterOf, type Header } from './header';
+import { savedError, statusOf, type Heat, type MeasuredHeat } from './heat';
 import { observe, predictionError } from './measurement';
 import { hitRate } from '../learning/accuracy';
 import { biasFrom, latestInMemory } from '../learning/bias';
 import { modelError } from '../learning/observation';
-import type { Bath } from '../model/grades';
 import type { ModelChoice } from '../model/models';
+import type { Bath } from '../model/quantities';
 
 /** How many of the latest measured heats another model or calibration may clear of being outliers. */
 export const RETRIED_HEATS = 50;
 
-const OUTLIERS_IN_A_ROW = 3;
+export const OUTLIERS_IN_A_ROW = 3;
 
 export interface Memory {
   bias: Bath;
@@ -26,16 +26,22 @@ function errorUnder(choice: ModelChoice, heat: MeasuredHeat): Bath {
   return same ? savedError(heat.measurement) : modelError(observe(heat, heat.measurement), choice);
 }
 
-/** Derived from measured heats, oldest first, with their errors taken under the model now in use. */
-export function memoryOf(heats: MeasuredHeat[], cover: Cover): Memory {
-  const resetAfter = cover.resets.at(-1)?.afterNumber ?? 0;
-  const choice = choiceOf(cover);
-  const { memory, outliersSince } = latestInMemory(
-    heats.filter(({ number }) => number > resetAfter),
-    (heat) => errorUnder(choice, heat),
+/** Derived from a converter's measured heats, oldest first, with their errors taken under the model now in use. */
+export function memoryOf(
+  heats: MeasuredHeat[],
+  header: Header,
+  converter = converterOf(header),
+): Memory {
+  const resetAfter = converter.resets.at(-1)?.afterNumber ?? 0;
+  const choice = choiceOf(header, converter);
+  const mayEnter = (heat: Heat, i: number) =>
+    heat.number > resetAfter &&
+    (i >= heats.length - RETRIED_HEATS || statusOf(heat) === 'measured');
+  const { memory, outliersSince } = latestInMemory(heats.filter(mayEnter), (heat) =>
+    errorUnder(choice, heat),
   );
   return {
-    bias: biasFrom(memory, cover.settings.alpha),
+    bias: biasFrom(memory, header.settings.alpha),
     heatIds: memory.map(({ heat }) => heat.id),
     notLearning: outliersSince >= OUTLIERS_IN_A_ROW,
   };
@@ -48,9 +54,9 @@ export interface HitRates {
   withCorrection: number | null;
 }
 
-export const hitRatesOf = (sound: MeasuredHeat[], outliersDropped: number): HitRates => ({
-  heats: sound.length,
+export const hitRatesOf = (rated: MeasuredHeat[], outliersDropped: number): HitRates => ({
+  heats: rated.length,
   outliersDropped,
-  modelAlone: hitRate(sound.map(({ measurement }) => savedError(measurement))),
-  withCorrection: hitRate(sound.map(predictionError)),
+  modelAlone: hitRate(rated.map(({ measurement }) => savedError(measurement))),
+  withCorrection: hitRate(rated.map(predictionError)),
 });

@@ -1,35 +1,50 @@
 import type { Heat } from './heat';
+import type { Learned } from '../learning/learn';
+import { outlookFor, type Outlook } from '../learning/outlook';
 import type { SecondOpinion } from '../learning/plant-history';
-import type { Advice } from '../model/advice';
+import { advise, type Advice } from '../model/advice';
 import type { HeatPlan } from '../model/heat-plan';
 import type { Conditions } from '../model/models';
-import { round, roundCarbon, roundTemperature } from '../model/precision';
+import { round } from '../model/precision';
+import { asShown } from '../model/quantities';
 
 /** A plan with all that was said about it. */
 export interface Assessment {
   plan: HeatPlan;
   conditions: Conditions;
   advice: Advice;
-  /** Null until there is enough history. */
-  opinion: SecondOpinion | 'unlike' | null;
+  outlook: Outlook;
 }
 
-type Identity = Pick<Heat, 'id' | 'number' | 'plantNumber' | 'createdAt' | 'changeLog'>;
+export function assessPlan(
+  plan: HeatPlan,
+  conditions: Conditions,
+  learned?: Learned,
+  scrapCharged = false,
+): Assessment {
+  const advice = advise(plan, conditions, scrapCharged);
+  return { plan, conditions, advice, outlook: outlookFor(plan, advice, conditions, learned) };
+}
 
-const asShown = ({ likelyC, likelyT, rangeC, rangeT }: SecondOpinion): SecondOpinion => ({
-  likelyC: roundCarbon(likelyC),
-  likelyT: roundTemperature(likelyT),
-  rangeC: [roundCarbon(rangeC[0]), roundCarbon(rangeC[1])],
-  rangeT: [roundTemperature(rangeT[0]), roundTemperature(rangeT[1])],
+type Identity = Pick<
+  Heat,
+  'id' | 'number' | 'plantNumber' | 'converterId' | 'createdAt' | 'changeLog'
+>;
+
+const opinionAsShown = ({ likelyC, likelyT, rangeC, rangeT }: SecondOpinion): SecondOpinion => ({
+  likelyC: asShown('c', likelyC),
+  likelyT: asShown('t', likelyT),
+  rangeC: [asShown('c', rangeC[0]), asShown('c', rangeC[1])],
+  rangeT: [asShown('t', rangeT[0]), asShown('t', rangeT[1])],
 });
 
 /** The snapshot that Save stores: the charge as entered and its own prediction, never the target. */
 export function newHeat(
   identity: Identity,
-  { plan, conditions, advice, opinion }: Assessment,
+  { plan, conditions, advice, outlook: { opinion } }: Assessment,
 ): Heat {
-  const predC = roundCarbon(advice.predC);
-  const predT = roundTemperature(advice.predT);
+  const predC = asShown('c', advice.predC);
+  const predT = asShown('t', advice.predT);
   return {
     ...identity,
     ...plan,
@@ -43,12 +58,12 @@ export function newHeat(
     biasC: conditions.bias.c,
     biasT: conditions.bias.t,
     // Taken back from the rounded prediction, so that model value and bias add up to it.
-    modelC: roundCarbon(predC - roundCarbon(advice.predC - advice.beforeBias.c)),
-    modelT: predT - roundTemperature(conditions.bias.t),
+    modelC: asShown('c', predC - asShown('c', advice.predC - advice.beforeBias.c)),
+    modelT: predT - asShown('t', conditions.bias.t),
     model: conditions.model,
     calibration: conditions.calibration,
     plant: conditions.plant,
-    ...(opinion && opinion !== 'unlike' && { secondOpinion: asShown(opinion) }),
+    ...(opinion && !opinion.unlike && { secondOpinion: opinionAsShown(opinion) }),
     blowLog: [],
   };
 }

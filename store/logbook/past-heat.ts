@@ -1,24 +1,37 @@
 import { z } from 'zod';
 
-import { bathFields, chargeFields, inputFields } from './fields';
+import {
+  additionsSchema,
+  bathFields,
+  hotMetalFields,
+  numberIn,
+  sampleFields,
+  shortText,
+} from './fields';
 import type { Observation } from '../learning/observation';
-import { CHARGE_FIELDS } from '../model/charge';
-import { MODE_FIELDS } from '../model/heat-plan';
+import { INPUT_LIMITS } from '../model/limits';
+import type { Material } from '../model/materials';
 
-export const GRADE_NAME_LENGTH = 60;
-
-/** A heat from the plant's own log. It feeds calibration and plant history, and nothing else. */
+/** A heat from the plant's own log. It teaches, but never enters the list, the bias or the hit rate. */
 export const pastHeatSchema = z.object({
-  grade: z.string().max(GRADE_NAME_LENGTH),
-  ...chargeFields,
-  ...inputFields(MODE_FIELDS.forecast),
+  grade: shortText,
+  ...hotMetalFields,
+  additions: additionsSchema,
+  o2Volume: numberIn(INPUT_LIMITS.o2Volume),
+  ...sampleFields,
   ...bathFields,
 });
 
-export const OBSERVED_FIELDS = [...CHARGE_FIELDS, 'o2Volume', 'c', 't'] as const;
+export type PastHeat = z.infer<typeof pastHeatSchema>;
 
-export type ObservedField = (typeof OBSERVED_FIELDS)[number];
+/** A log has no analyses, so its heats take the plant's. */
+export const observePast = ({ grade, ...heat }: PastHeat, materials: Material[]): Observation => ({
+  ...heat,
+  materials,
+  gradeName: grade,
+  imported: true,
+});
 
 /** Logs number their heats in many ways, so a heat is known by its figures. */
-export const fingerprint = (heat: Observation): string =>
-  OBSERVED_FIELDS.map((field) => heat[field]).join(' ');
+export const fingerprint = (heat: Omit<PastHeat, 'grade'>): string =>
+  [heat.hmMass, heat.o2Volume, heat.c, heat.t].join(' ');

@@ -4,11 +4,15 @@ export const PLANT_NUMBER_LENGTH = 32;
 export const tidyPlantNumber = (text: string): string =>
   text.replace(/\s+/g, ' ').trim().slice(0, PLANT_NUMBER_LENGTH);
 
-/** Counts the last run of digits up by one, keeping its width: K2-0099 is followed by K2-0100. */
+/** A year after a number: the 27 of 0456/27 or 0456-27, the 2027 of 456.2027. Not the 27 of 2027-27. */
+const WITH_YEAR = /^(?!\D*20\d\d\D\d+$)(.*\d\d)(\/\d\d|[/.-]20\d\d|(?<=\d{3})[.-]\d\d)$/;
+
+/** Counts the last run of digits but a year up by one, keeping its width: K2-0099, K2-0100. */
 export function nextPlantNumber(previous: string): string {
   if (!/\d/.test(previous)) return '';
-  const next = previous.replace(/\d+(?=\D*$)/, (digits) =>
+  const [, counted = previous, year = ''] = WITH_YEAR.exec(previous) ?? [];
+  const next = counted.replace(/\d+(?=\D*$)/, (digits) =>
     String(BigInt(digits) + BigInt(1)).padStart(digits.length, '0'),
   );
-  return tidyPlantNumber(next);
+  return tidyPlantNumber(next + year);
 }

@@ -1,13 +1,14 @@
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 
 import { reblowsOf } from './blow-log';
-import { isMeasured, standingOf, type Heat } from './heat';
+import { isMeasured, statusOf, type Heat } from './heat';
 import { blownOf } from './measurement';
 import { hitRatesOf } from './memory';
-import { steelYield } from '../model/charge';
-import { GRADE_CODES, type Bath } from '../model/grades';
+import { roleTonnes, steelYield } from '../model/charge';
+import { inWindow } from '../model/grades';
+import type { Bath } from '../model/quantities';
 import { WARNINGS } from '../model/warnings';
-import { inWindow } from '../model/window';
 
 function tally<Key>(keys: readonly Key[], heats: Heat[], has: (heat: Heat, key: Key) => boolean) {
   return keys
@@ -22,20 +23,21 @@ export function shiftReport(heats: Heat[], biasAtEnd: Bath) {
     ...blownOf(heat, heat.measurement ?? heat.pending),
   }));
   const measured = heats.filter(isMeasured);
-  const sound = measured.filter((heat) => standingOf(heat) === 'sound');
+  const rated = measured.filter((heat) => statusOf(heat) === 'measured');
   const reblows = heats.flatMap(reblowsOf);
   const steelTonnes = sumBy(blown, steelYield);
-  const fluxTonnes = sumBy(
-    blown,
-    (heat) => heat.lime + heat.dolomite + heat.limestone + heat.rawDolomite,
-  );
+  const fluxTonnes = sumBy(blown, (heat) => roleTonnes(heat, 'flux'));
   return {
     heats: heats.length,
     steelTonnes,
-    grades: tally(GRADE_CODES, heats, (heat, code) => heat.gradeCode === code),
+    grades: tally(
+      uniq(heats.map(({ grade }) => grade.code)).sort(),
+      heats,
+      ({ grade }, code) => grade.code === code,
+    ),
     measured: measured.length,
-    inWindow: measured.filter((heat) => inWindow(heat.gradeCode, heat.measurement)).length,
-    hitRates: hitRatesOf(sound, measured.length - sound.length),
+    inWindow: measured.filter((heat) => inWindow(heat.grade, heat.measurement)).length,
+    hitRates: hitRatesOf(rated, measured.length - rated.length),
     oxygenNm3PerTonne: (sumBy(blown, 'o2Volume') + sumBy(reblows, 'o2Volume')) / steelTonnes,
     fluxKgPerTonne: (1000 * fluxTonnes) / steelTonnes,
     reblows: reblows.length,

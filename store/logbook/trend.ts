@@ -1,8 +1,8 @@
-import type { Marker } from './cover';
-import { savedError, standingOf, type MeasuredHeat } from './heat';
-import { predictionOf } from './measurement';
+import type { Marker } from './converter';
+import { savedError, statusOf, type MeasuredHeat } from './heat';
 import { BASELINE_HEATS, trackRecord } from '../learning/track-record';
-import type { Bath } from '../model/grades';
+import { predictedBath } from '../model/prediction';
+import type { Bath } from '../model/quantities';
 
 const TREND_HEATS = 50;
 
@@ -27,7 +27,7 @@ export function trendOf(measured: MeasuredHeat[], resets: Marker[]): TrendPoint[
       heat,
       error: savedError(heat.measurement),
       bias: { c: heat.biasC, t: heat.biasT },
-      outlier: standingOf(heat) === 'outlier',
+      outlier: statusOf(heat) === 'outlier',
       resetAfter: resets.some(
         ({ afterNumber }) => afterNumber >= heat.number && afterNumber < next,
       ),
@@ -39,7 +39,7 @@ export const trackRecordOf = (measured: MeasuredHeat[]) =>
   trackRecord(
     measured.map((heat) => ({
       measured: heat.measurement,
-      model: predictionOf(heat),
+      model: predictedBath(heat),
       history: heat.secondOpinion
         ? { c: heat.secondOpinion.likelyC, t: heat.secondOpinion.likelyT }
         : null,

@@ -1,11 +1,11 @@
 import type { Terms } from './blow';
 import { steelYield } from './charge';
 import type { CoolantLimit } from './coolant';
-import type { Bath } from './grades';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { INPUT_LIMITS } from './limits';
 import { modelOf, type Conditions } from './models';
 import { predict, recipeOxygen, type Prediction } from './prediction';
+import type { Bath } from './quantities';
 import { basicity } from './slag';
 import { suggest, type Suggestions } from './suggestions';
 import { warningsFor, type Warning } from './warnings';
@@ -72,7 +72,7 @@ export function advise(plan: HeatPlan, conditions: Conditions, scrapCharged = fa
   const suggestions = suggest(plan, prediction, conditions, scrapCharged);
   return {
     ...figures,
-    basicity: basicity(plan, plant),
+    basicity: basicity(plan),
     blowTimeMin: prediction.o2Volume / plant.o2Flow,
     slagMass: blow.slagTonnes,
     steelYield: steelYield(plan),

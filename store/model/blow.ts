@@ -1,6 +1,6 @@
 import type { Charge } from './charge';
-import type { Bath } from './grades';
 import { clamp } from './precision';
+import type { Bath } from './quantities';
 import { solve } from './solve';
 
 export const TERMS = [
@@ -31,7 +31,7 @@ export interface Terms {
 export interface Blow {
   /** Not floored: it falls steadily with oxygen, and an overblow shows below `CARBON_FLOOR_PCT`. */
   carbonPct: number;
-  temperatureC: number;
+  celsius: number;
   slagTonnes: number;
   /** Worked out on demand, since solvers try hundreds of blows for each one shown. */
   terms: () => Terms;
@@ -55,7 +55,7 @@ export const boundedCarbon = (carbonPct: number, charge: Charge): number =>
 /** The model's own prediction, before any bias. */
 export const bathAfter = (blow: Blow, charge: Charge): Bath => ({
   c: boundedCarbon(blow.carbonPct, charge),
-  t: blow.temperatureC,
+  t: blow.celsius,
 });
 
 /** [Nm³] The oxygen that brings the charge down to that carbon, whatever the input limits say. */

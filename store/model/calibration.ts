@@ -1,84 +1,69 @@
 import type { Model } from './blow';
-import { ADDITIONS, chargeTonnes, type Charge } from './charge';
-import { clamp } from './precision';
+import { chargeTonnes, isHotMetalField, tonnesOf, type Charge } from './charge';
+import { withId } from './materials';
+import { heldTo, type Range } from './range';
 
-const READINGS = ['hmMass', 'hmTemp', 'hmC', 'hmSi', 'hmMn', 'hmP'] as const;
-
-/** The inputs that a plant is learned on. Sulphur is left out: it moves neither heat nor oxygen. */
-export const TRAITS = [...READINGS, ...ADDITIONS] as const;
-
-export type Trait = (typeof TRAITS)[number];
+/** The hot metal's inputs that a plant is learned on. Sulphur moves neither heat nor oxygen. */
+export const READINGS = ['hmMass', 'hmTemp', 'hmC', 'hmSi', 'hmMn', 'hmP'] as const;
 
 /**
- * In the order of `TRAITS`. A tonne of any addition moves its trait by 1 / charge, as its cooling
- * does. Scrap is itself part of the charge, hence its logarithm.
+ * What a regression sees of these fields of a charge. A tonne of any addition moves its feature by
+ * 1 / charge, as its cooling does. Scrap is itself part of the charge, hence its logarithm.
  */
-export function traitsOf(charge: Charge): number[] {
+export function featuresOf(charge: Charge, fields: readonly string[]): number[] {
   const tonnes = chargeTonnes(charge);
-  return [
-    ...READINGS.map((field) => charge[field]),
-    ...ADDITIONS.map((field) =>
-      field === 'scrap' ? Math.log(tonnes / charge.hmMass) : charge[field] / tonnes,
-    ),
-  ];
+  const perTonneOfScrap = Math.log(tonnes / charge.hmMass) / (tonnes - charge.hmMass || 1);
+  return fields.map((field) => {
+    if (isHotMetalField(field)) return charge[field];
+    const isScrap = withId(charge.materials, field)?.role === 'scrap';
+    return tonnesOf(charge, field) * (isScrap ? perTonneOfScrap : 1 / tonnes);
+  });
 }
 
-/** A constant and a slope for each input. */
-export interface Plane {
-  constant: number;
-  slopes: number[];
+/** `oxygen` is the logarithm of a factor on oxygen, and `heat` a term on temperature [°C]. */
+interface Correction {
+  oxygen: number;
+  heat: number;
 }
 
-export function heightAt({ constant, slopes }: Plane, inputs: number[]): number {
-  let height = constant;
-  for (let i = 0; i < slopes.length; i++) height += slopes[i] * inputs[i];
-  return height;
+/** How one converter differs from a model. */
+export interface Calibration {
+  constant: Correction;
+  /** By field: the slopes on its feature, and the range beyond which physics alone acts. */
+  slopes: Record<string, Correction & Range>;
 }
 
-/** The range of each input among the heats of a fit. */
-export interface Span {
-  low: number[];
-  high: number[];
+/** Whatever a log says, a coolant keeps this share of its effect, and a point of carbon of its oxygen. */
+export const PHYSICAL_SHARE: Range = { min: 0.5, max: 1.5 };
+
+export function correctionFor({ constant, slopes }: Calibration, charge: Charge) {
+  const fields = Object.keys(slopes);
+  let { oxygen, heat } = constant;
+  featuresOf(charge, fields).forEach((feature, i) => {
+    const slope = slopes[fields[i]];
+    const held = heldTo(feature, slope);
+    oxygen += slope.oxygen * held;
+    heat += slope.heat * held;
+  });
+  return { oxygenFactor: heldTo(Math.exp(oxygen), PHYSICAL_SHARE), shiftCelsius: heat };
 }
 
-export const heldWithin = ({ low, high }: Span, inputs: number[]): number[] =>
-  inputs.map((input, i) => clamp(input, low[i], high[i]));
-
-/** How one plant differs from a model. Beyond its span of traits, physics alone acts. */
-export interface Calibration extends Span {
-  /** The logarithm of the factor on oxygen. */
-  oxygen: Plane;
-  /** [°C] The term on temperature. */
-  heat: Plane;
-}
-
-/** A point of carbon keeps this share of its physical oxygen, whatever a log says. */
-const OXYGEN_FACTOR_RANGE = [0.5, 1.5] as const;
-
-export function correctionFor(calibration: Calibration, charge: Charge) {
-  const traits = heldWithin(calibration, traitsOf(charge));
-  return {
-    oxygenFactor: clamp(Math.exp(heightAt(calibration.oxygen, traits)), ...OXYGEN_FACTOR_RANGE),
-    shiftC: heightAt(calibration.heat, traits),
-  };
-}
-
-/** The same physics, moved to one plant's level. */
+/** The same physics, moved to one converter's level. */
 export const calibrated =
   (model: Model, calibration: Calibration): Model =>
   (charge) => {
     const curve = model(charge);
-    const { oxygenFactor, shiftC } = correctionFor(calibration, charge);
+    const { oxygenFactor, shiftCelsius } = correctionFor(calibration, charge);
     return (o2Volume) => {
       const blow = curve(o2Volume / oxygenFactor);
       return {
         carbonPct: blow.carbonPct,
-        temperatureC: blow.temperatureC + shiftC,
+        celsius: blow.celsius + shiftCelsius,
         slagTonnes: blow.slagTonnes,
         terms: () => {
           const { heat, oxygen } = blow.terms();
           return {
-            heat: { ...heat, calibration: shiftC },
+            heat: { ...heat, calibration: shiftCelsius },
             oxygen: { ...oxygen, calibration: o2Volume - o2Volume / oxygenFactor },
           };
         },

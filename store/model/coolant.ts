@@ -1,4 +1,4 @@
-import { chargeTonnes, type Charge } from './charge';
+import { chargeTonnes, roleTonnes, tonnesOf, withField, type Charge } from './charge';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { maxScrapTonnes } from './limits';
 import type { Conditions } from './models';
@@ -7,7 +7,7 @@ import { predict, recharger } from './prediction';
 import { solve } from './solve';
 
 /** [°C] Nearer than this to the target, the charge is left alone. */
-const ON_TARGET_C = 3;
+const ON_TARGET_CELSIUS = 3;
 
 /** Of hot metal plus scrap. More ore than this makes the vessel slop. */
 const MAX_ORE_SHARE = 0.05;
@@ -18,7 +18,7 @@ export const COOLANT_DECIMALS = { scrap: 1, ore: 2 };
 type Coolant = keyof typeof COOLANT_DECIMALS;
 
 /** What keeps coolant from bringing a heat to its temperature. */
-export type CoolantLimit = 'coolantFull' | 'noCoolantLeft' | 'noOreLeft';
+export type CoolantLimit = 'coolantFull' | 'oreFull' | 'noCoolantLeft' | 'noOreLeft';
 
 export interface Cooled {
   plan: HeatPlan;
@@ -27,10 +27,16 @@ export interface Cooled {
 
 /** [t] The most ore that advice may bring the charge to; never less than it already holds. */
 export const oreCeiling = (charge: Charge): number =>
-  Math.max(charge.ore, roundDown(MAX_ORE_SHARE * chargeTonnes(charge), COOLANT_DECIMALS.ore));
+  Math.max(
+    tonnesOf(charge, 'ore'),
+    roundDown(MAX_ORE_SHARE * chargeTonnes(charge), COOLANT_DECIMALS.ore),
+  );
 
-function scrapCeiling({ hmMass, scrap }: Charge, capacity: number): number {
-  const room = Math.min(maxScrapTonnes(hmMass), capacity - hmMass);
+function scrapCeiling(charge: Charge, capacity: number): number {
+  const { hmMass } = charge;
+  const scrap = tonnesOf(charge, 'scrap');
+  const room =
+    Math.min(maxScrapTonnes(hmMass), capacity - hmMass) - (roleTonnes(charge, 'scrap') - scrap);
   return Math.max(scrap, roundDown(room, COOLANT_DECIMALS.scrap));
 }
 
@@ -47,23 +53,22 @@ export function withCoolant(
   let plan = start;
   let excess = excessOf(plan);
   const hot = excess > 0;
-  const stillOff = () => (hot ? excess : -excess) > ON_TARGET_C;
+  const stillOff = () => (hot ? excess : -excess) > ON_TARGET_CELSIUS;
 
   function move(coolant: Coolant, towards: number) {
-    const from = plan[coolant];
+    const from = tonnesOf(plan, coolant);
     if (!stillOff() || from === towards || (coolant === 'scrap' && scrapCharged)) return;
     const exact = solve(
-      (tonnes) => excessOf(recharged({ ...plan, [coolant]: tonnes })),
+      (tonnes) => excessOf(recharged(withField(plan, coolant, tonnes))),
       from,
       towards,
       0.01,
     );
     if (exact === from) return;
     const weighed = round(exact, COOLANT_DECIMALS[coolant]);
-    plan = recharged({
-      ...plan,
-      [coolant]: clamp(weighed, Math.min(from, towards), Math.max(from, towards)),
-    });
+    plan = recharged(
+      withField(plan, coolant, clamp(weighed, Math.min(from, towards), Math.max(from, towards))),
+    );
     excess = excessOf(plan);
   }
 
@@ -76,6 +81,9 @@ export function withCoolant(
   }
 
   if (!stillOff()) return { plan, limit: null };
-  if (hot) return { plan, limit: 'coolantFull' };
-  return { plan, limit: scrapCharged && plan.scrap > 0 ? 'noOreLeft' : 'noCoolantLeft' };
+  if (hot) return { plan, limit: scrapCharged ? 'oreFull' : 'coolantFull' };
+  return {
+    plan,
+    limit: scrapCharged && tonnesOf(plan, 'scrap') > 0 ? 'noOreLeft' : 'noCoolantLeft',
+  };
 }

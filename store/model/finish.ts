@@ -1,15 +1,16 @@
 import { CARBON_FLOOR_PCT, oxygenFor } from './blow';
-import type { Plant } from './charge';
+import { tonnesOf, withField } from './charge';
 import { COOLANT_DECIMALS, oreCeiling } from './coolant';
-import { GRADES, type Bath } from './grades';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { modelOf, type ModelChoice } from './models';
+import type { Plant } from './plant';
 import { round, roundDown } from './precision';
+import type { Bath } from './quantities';
 import { solve } from './solve';
 import { OVER_OXIDISED_PCT } from './warnings';
 
 /** [°C] About what a dip thermocouple can tell apart. */
-const ON_TARGET_C = 5;
+const ON_TARGET_CELSIUS = 5;
 
 /** What is left to do from a sample, and where the heat then ends. */
 export interface Finish {
@@ -27,7 +28,7 @@ type Step = Omit<Finish, 'seconds' | 'shortfall'>;
 
 /** [%] How far carbon may be brought down for the sake of the temperature. */
 export const lowestFinishCarbon = (plan: HeatPlan): number =>
-  Math.max(GRADES[plan.gradeCode].cMin, OVER_OXIDISED_PCT.always);
+  Math.max(plan.grade.cMin, OVER_OXIDISED_PCT.always);
 
 /**
  * Joins the model's curve where it has the sample's carbon, and follows it from the sample's
@@ -40,7 +41,7 @@ export function finishBlow(
 ): Finish {
   const model = modelOf(conditions);
   const target = targetOf(plan);
-  const curveWith = (ore: number) => model({ ...plan, ore: plan.ore + ore });
+  const curveWith = (ore: number) => model(withField(plan, 'ore', tonnesOf(plan, 'ore') + ore));
   const oxygenTo = (carbonPct: number, ore: number) =>
     oxygenFor(curveWith(ore), Math.max(CARBON_FLOOR_PCT, Math.min(carbonPct, sample.c)));
 
@@ -53,14 +54,14 @@ export function finishBlow(
       o2Volume,
       ore,
       predC: Math.min(sample.c, Math.max(CARBON_FLOOR_PCT, blow.carbonPct)),
-      predT: sample.t + (blow.temperatureC - atSample.temperatureC),
+      predT: sample.t + (blow.celsius - atSample.celsius),
     };
   }
   const blowTo = (carbonPct: number, ore: number) =>
     step(Math.max(0, oxygenTo(carbonPct, ore) - blownNm3), ore);
 
   function cooled(): Step {
-    const room = roundDown(oreCeiling(plan) - plan.ore, COOLANT_DECIMALS.ore);
+    const room = roundDown(oreCeiling(plan) - tonnesOf(plan, 'ore'), COOLANT_DECIMALS.ore);
     // Ore brings oxygen, so with the lance off it goes on lowering the carbon.
     const lowest = Math.min(target.c, lowestFinishCarbon(plan));
     const spareNm3 = (tonnes: number) => oxygenTo(lowest, tonnes) - blownNm3;
@@ -79,7 +80,7 @@ export function finishBlow(
   }
 
   function shortfallOf({ predT }: Step): Finish['shortfall'] {
-    if (Math.abs(predT - target.t) <= ON_TARGET_C) return null;
+    if (Math.abs(predT - target.t) <= ON_TARGET_CELSIUS) return null;
     return predT < target.t ? 'stillCold' : 'stillHot';
   }
 

@@ -1,10 +1,12 @@
-import { byField, CHARGE_FIELDS, type Charge } from './charge';
-import type { Bath, GradeCode } from './grades';
-import type { InputField } from './limits';
-import { windowMiddle } from './window';
+import { byField } from './by-field';
+import { additionsOf, HOT_METAL_FIELDS, type Charge } from './charge';
+import { windowMiddle, type Grade } from './grades';
+import type { Inputs } from './limits';
+import { idsOf, type Material } from './materials';
+import type { Bath } from './quantities';
 
 /** What the operator enters for one heat. */
-export type HeatPlan = Charge & { gradeCode: GradeCode } & (
+export type HeatPlan = Charge & { grade: Grade } & (
     { mode: 'recipe'; targetC: number; targetT: number } | { mode: 'forecast'; o2Volume: number }
   );
 
@@ -15,22 +17,28 @@ export const MODES = ['recipe', 'forecast'] as const satisfies Mode[];
 export const MODE_FIELDS = {
   recipe: ['targetC', 'targetT'],
   forecast: ['o2Volume'],
-} as const satisfies Record<Mode, InputField[]>;
+} as const satisfies Record<Mode, string[]>;
 
-export const planFields = (mode: Mode): InputField[] => [...CHARGE_FIELDS, ...MODE_FIELDS[mode]];
+export const chargeFields = (materials: Material[]): string[] => [
+  ...HOT_METAL_FIELDS,
+  ...idsOf(materials),
+];
+
+export const planFields = (mode: Mode, materials: Material[]): string[] => [
+  ...chargeFields(materials),
+  ...MODE_FIELDS[mode],
+];
 
 /** A forecast has no target of its own, so it aims at the middle of the grade's window. */
 export const targetOf = (plan: HeatPlan): Bath =>
-  plan.mode === 'recipe' ? { c: plan.targetC, t: plan.targetT } : windowMiddle(plan.gradeCode);
+  plan.mode === 'recipe' ? { c: plan.targetC, t: plan.targetT } : windowMiddle(plan.grade);
 
-/** Takes the charge, and those of the other values that the mode uses. */
-export function planOf(
-  gradeCode: GradeCode,
-  mode: Mode,
-  values: Record<InputField, number>,
-): HeatPlan {
-  const heat = { gradeCode, ...byField(CHARGE_FIELDS, (field) => values[field]) };
+/** Takes the charge, and those of the other inputs that the mode uses. */
+export function planOf(grade: Grade, mode: Mode, materials: Material[], inputs: Inputs): HeatPlan {
+  const valueOf = (field: string) => inputs[field] ?? 0;
+  const additions = additionsOf(idsOf(materials), valueOf);
+  const heat = { grade, materials, additions, ...byField(HOT_METAL_FIELDS, valueOf) };
   return mode === 'recipe'
-    ? { ...heat, mode, targetC: values.targetC, targetT: values.targetT }
-    : { ...heat, mode, o2Volume: values.o2Volume };
+    ? { ...heat, mode, ...byField(MODE_FIELDS[mode], valueOf) }
+    : { ...heat, mode, ...byField(MODE_FIELDS[mode], valueOf) };
 }

@@ -1,23 +1,10 @@
-import type { ChargeField } from './charge';
-import { above, below } from './precision';
+import sum from 'lodash/sum';
 
-export type InputField = ChargeField | 'targetC' | 'targetT' | 'o2Volume';
+import { withId, type Material } from './materials';
+import { MEASURED } from './quantities';
+import { within, type Range } from './range';
 
-/** Both ends are allowed. */
-export interface Range {
-  min: number;
-  max: number;
-}
-
-export const within = (value: number, range: Range): boolean =>
-  Number.isFinite(value) && !below(value, range.min) && !above(value, range.max);
-
-const NOT_NEGATIVE: Range = { min: 0, max: Infinity };
-
-/** What a sample can physically read. Anything inside is stored, however odd. */
-export const SAMPLE_LIMITS = { c: { min: 0, max: 5 }, t: { min: 1200, max: 2200 } };
-
-export const INPUT_LIMITS: Record<InputField, Range> = {
+export const INPUT_LIMITS = {
   hmMass: { min: 50, max: 400 },
   hmTemp: { min: 1250, max: 1450 },
   hmC: { min: 3.5, max: 5 },
@@ -25,44 +12,47 @@ export const INPUT_LIMITS: Record<InputField, Range> = {
   hmMn: { min: 0, max: 1.5 },
   hmP: { min: 0, max: 0.2 },
   hmS: { min: 0, max: 0.1 },
-  scrap: NOT_NEGATIVE,
-  lime: NOT_NEGATIVE,
-  dolomite: NOT_NEGATIVE,
-  ore: NOT_NEGATIVE,
-  limestone: NOT_NEGATIVE,
-  rawDolomite: NOT_NEGATIVE,
-  coal: NOT_NEGATIVE,
   targetC: { min: 0.01, max: 3 },
-  targetT: SAMPLE_LIMITS.t,
+  targetT: MEASURED.t.limits,
   o2Volume: { min: 1000, max: 20000 },
-};
+} satisfies Record<string, Range>;
 
-/** Of hot metal plus scrap. */
-const MAX_SCRAP_SHARE = 0.35;
+const FIXED_LIMITS = new Map<string, Range>(Object.entries(INPUT_LIMITS));
+
+/** Of hot metal plus scrap. More of another addition is a slipped decimal, or kilograms. */
+export const MAX_SHARE = { scrap: 0.35, addition: 0.25 };
 
 export const maxScrapTonnes = (hmMass: number): number =>
-  (hmMass * MAX_SCRAP_SHARE) / (1 - MAX_SCRAP_SHARE);
+  (hmMass * MAX_SHARE.scrap) / (1 - MAX_SHARE.scrap);
 
-/** Of hot metal plus scrap. More of any other addition is a slipped decimal, or kilograms. */
-const MAX_ADDITION_SHARE = 0.25;
+/** Numbers as a form or a log gives them: by the name of the input, or the id of the material. */
+export type Inputs = Partial<Record<string, number>>;
 
 /** An addition's limit follows the metal charged; while that is invalid, it is not blamed for it. */
-export function limitOf(field: InputField, hmMass: number | undefined, scrap?: number): Range {
-  if (INPUT_LIMITS[field].max < Infinity) return INPUT_LIMITS[field];
-  const hotMetal =
-    hmMass !== undefined && within(hmMass, INPUT_LIMITS.hmMass) ? hmMass : INPUT_LIMITS.hmMass.max;
-  const scrapRange = { min: 0, max: maxScrapTonnes(hotMetal) };
-  if (field === 'scrap') return scrapRange;
-  const charged = scrap !== undefined && within(scrap, scrapRange) ? scrap : scrapRange.max;
-  return { min: 0, max: MAX_ADDITION_SHARE * (hotMetal + charged) };
+export function limitOf(field: string, inputs: Inputs, materials: Material[]): Range {
+  const fixed = FIXED_LIMITS.get(field);
+  if (fixed) return fixed;
+
+  const { hmMass = NaN } = inputs;
+  const hotMetal = within(hmMass, INPUT_LIMITS.hmMass) ? hmMass : INPUT_LIMITS.hmMass.max;
+  const allScrap = { min: 0, max: maxScrapTonnes(hotMetal) };
+  const scrap = materials
+    .filter(({ id, role }) => role === 'scrap' && id !== field)
+    .map(({ id }) => inputs[id] ?? 0);
+  if (withId(materials, field)?.role === 'scrap') {
+    return {
+      min: 0,
+      max: Math.max(0, allScrap.max - sum(scrap.filter((tonnes) => within(tonnes, allScrap)))),
+    };
+  }
+  const charge = hotMetal + (within(sum(scrap), allScrap) ? sum(scrap) : allScrap.max);
+  return { min: 0, max: MAX_SHARE.addition * charge };
 }
 
 /** Those of `fields` that are missing or outside their limits. */
-export function invalidFields<Field extends InputField>(
-  values: Partial<Record<InputField, number>>,
-  fields: readonly Field[],
-): Field[] {
-  return fields.filter(
-    (field) => !within(values[field] ?? NaN, limitOf(field, values.hmMass, values.scrap)),
-  );
-}
+export const invalidFields = (
+  inputs: Inputs,
+  fields: readonly string[],
+  materials: Material[],
+): string[] =>
+  fields.filter((field) => !within(inputs[field] ?? NaN, limitOf(field, inputs, materials)));

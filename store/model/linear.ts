@@ -1,7 +1,8 @@
 import { CARBON_FLOOR_PCT, type Model } from './blow';
-import { chargeTonnes, steelYield } from './charge';
+import { chargeTonnes, roleTonnes, steelYield, tonnesOf } from './charge';
 import { OXYGEN_IN, OXYGEN_NM3_PER_TONNE } from './chemistry';
-import { hotMetalImpurities, slagTonnes } from './slag';
+import { inventoryOf } from './inventory';
+import { burntFluxTonnes, slagTonnes } from './slag';
 
 // Every coefficient here is the shop formula's own; see docs/models.md.
 
@@ -19,9 +20,10 @@ const RISE_PER_PCT = { si: 380, c: 90, scrap: -9.5 };
 const RISE_PER_TONNE = { ore: -35, lime: -12, dolomite: -10 };
 const BASIS_TONNES = 160;
 
-/** The shop formula. It has no term for limestone, raw dolomite or coal. */
+/** The shop formula. It has heat terms only for scrap, ore, lime and dolomite. */
 export const linear: Model = (charge) => {
-  const burnt = hotMetalImpurities(charge);
+  const burnt = inventoryOf({ ...charge, additions: {} });
+  const flux = burntFluxTonnes(charge);
   const siliconNm3 = burnt.si * OXYGEN_DEMAND.si;
   const othersNm3 = burnt.mn * OXYGEN_DEMAND.mn + burnt.p * OXYGEN_DEMAND.p;
   const ironNm3 = IRON_OXYGEN * steelYield(charge);
@@ -29,10 +31,12 @@ export const linear: Model = (charge) => {
 
   const scale = BASIS_TONNES / chargeTonnes(charge);
   const silicon = RISE_PER_PCT.si * charge.hmSi;
-  const scrap = (RISE_PER_PCT.scrap * 100 * charge.scrap) / chargeTonnes(charge);
-  const ore = RISE_PER_TONNE.ore * charge.ore * scale;
+  const scrap = (RISE_PER_PCT.scrap * 100 * roleTonnes(charge, 'scrap')) / chargeTonnes(charge);
+  const ore = RISE_PER_TONNE.ore * tonnesOf(charge, 'ore') * scale;
   const fluxes =
-    (RISE_PER_TONNE.lime * charge.lime + RISE_PER_TONNE.dolomite * charge.dolomite) * scale;
+    (RISE_PER_TONNE.lime * tonnesOf(charge, 'lime') +
+      RISE_PER_TONNE.dolomite * tonnesOf(charge, 'dolomite')) *
+    scale;
 
   return (o2Volume) => {
     const usefulNm3 = (o2Volume - ironNm3) * OXYGEN_EFFICIENCY;
@@ -41,8 +45,8 @@ export const linear: Model = (charge) => {
     const carbon = RISE_PER_PCT.c * (charge.hmC - Math.max(carbonPct, CARBON_FLOOR_PCT));
     return {
       carbonPct,
-      temperatureC: charge.hmTemp + CONSTANT_RISE + silicon + carbon + scrap + ore + fluxes,
-      slagTonnes: slagTonnes(charge, burnt, ironOxideTonnes),
+      celsius: charge.hmTemp + CONSTANT_RISE + silicon + carbon + scrap + ore + fluxes,
+      slagTonnes: slagTonnes(flux, burnt, ironOxideTonnes),
       terms: () => ({
         heat: { constant: CONSTANT_RISE, carbon, silicon, scrap, ore, fluxes },
         oxygen: {

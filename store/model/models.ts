@@ -1,9 +1,9 @@
 import { balance } from './balance/balance';
 import type { Model } from './blow';
 import { calibrated, type Calibration } from './calibration';
-import type { Plant } from './charge';
-import type { Bath } from './grades';
 import { linear } from './linear';
+import type { Plant } from './plant';
+import type { Bath } from './quantities';
 
 export const MODEL_IDS = ['balance', 'linear'] as const;
 

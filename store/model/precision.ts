@@ -21,9 +21,3 @@ export function roundUp(value: number, decimals: number): number {
 }
 
 export const roundDown = (value: number, decimals: number): number => 0 - roundUp(-value, decimals);
-
-/** Carbon is shown and saved to 0.001 %. */
-export const roundCarbon = (carbonPct: number): number => round(carbonPct, 3);
-
-/** Temperature is shown and saved to 1 °C. */
-export const roundTemperature = (celsius: number): number => round(celsius, 0);

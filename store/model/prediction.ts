@@ -7,11 +7,11 @@ import {
   type BlowCurve,
 } from './blow';
 import type { Charge } from './charge';
-import type { Bath } from './grades';
 import type { HeatPlan } from './heat-plan';
 import { INPUT_LIMITS } from './limits';
 import { modelOf, type Conditions } from './models';
 import { clamp } from './precision';
+import type { Bath } from './quantities';
 
 export interface Prediction {
   o2Volume: number;
@@ -21,6 +21,11 @@ export interface Prediction {
   beforeBias: Bath;
   blow: Blow;
 }
+
+export const predictedBath = ({ predC, predT }: Pick<Prediction, 'predC' | 'predT'>): Bath => ({
+  c: predC,
+  t: predT,
+});
 
 /** [Nm³] Solves for the target less the bias, so that a forecast on this oxygen shows the target. */
 export function recipeOxygen(curve: BlowCurve, targetC: number, bias: Bath): number {
@@ -43,14 +48,8 @@ export function predict(plan: HeatPlan, conditions: Conditions): Prediction {
       ? clamp(recipeOxygen(curve, plan.targetC, bias), min, max)
       : plan.o2Volume;
   const blow = curve(o2Volume);
-  const beforeBias = bathAfter(blow, plan);
-  return {
-    o2Volume,
-    predC: boundedCarbon(beforeBias.c + bias.c, plan),
-    predT: beforeBias.t + bias.t,
-    beforeBias,
-    blow,
-  };
+  const { c, t } = biased(blow, plan, bias);
+  return { o2Volume, predC: c, predT: t, beforeBias: bathAfter(blow, plan), blow };
 }
 
 /** The plan with other additions. Ore brings oxygen, so a forecast's follows them, and its carbon holds. */

@@ -1,27 +1,52 @@
-import { ADDITIONS, byField, type Plant } from './charge';
-import { GRADES } from './grades';
-import { INPUT_LIMITS } from './limits';
-import { clamp, roundUp } from './precision';
+import { withField } from './charge';
+import { windowMiddle, type Grade } from './grades';
+import { planOf, type HeatPlan } from './heat-plan';
+import { INPUT_LIMITS, MAX_SHARE } from './limits';
+import type { Material } from './materials';
+import type { Conditions } from './models';
+import { clamp, round, roundDown, roundUp } from './precision';
+import { predict } from './prediction';
 import { limeFor } from './slag';
+import { solve } from './solve';
 
-// All assumed: a starting point for a device's very first heat, and nothing more.
-const GRADE = 'S235JR';
+// All assumed: a starting point for a converter's very first heat, and nothing more.
+export const TYPICAL_GRADE = 'S235JR';
 const HOT_METAL = { hmTemp: 1340, hmC: 4.5, hmSi: 0.5, hmMn: 0.3, hmP: 0.08, hmS: 0.015 };
-const HOT_METAL_SHARE_OF_CAPACITY = 0.8;
-/** Per tonne of hot metal: t and Nm³. */
-const PER_TONNE = { scrap: 0.22, oxygen: 50 };
+const SHARE_OF_CAPACITY = 0.97;
 
-/** A common heat, sized to fit the vessel. */
-export function typicalHeat(plant: Plant) {
-  const { min, max } = INPUT_LIMITS.hmMass;
-  const hmMass = clamp(Math.round(plant.capacity * HOT_METAL_SHARE_OF_CAPACITY), min, max);
-  const scrap = Math.floor(Math.min(hmMass * PER_TONNE.scrap, plant.capacity - hmMass));
-  const charge = { ...byField(ADDITIONS, () => 0), ...HOT_METAL, hmMass, scrap };
-  return {
-    ...charge,
-    gradeCode: GRADE,
-    mode: 'recipe',
-    lime: roundUp(limeFor(GRADES[GRADE].basicityTarget, charge, plant), 1),
-    o2Volume: hmMass * PER_TONNE.oxygen,
-  } as const;
+/** [t] A larger charge would need more than the limit on oxygen. */
+const LARGEST_CHARGE = 420;
+
+/** A common heat that fits the vessel, with the share of scrap that brings it to temperature. */
+export function typicalHeat(
+  grade: Grade,
+  materials: Material[],
+  inForce: Conditions,
+): HeatPlan & { o2Volume: number } {
+  // The plain shop formula would ask for scrap enough to freeze it.
+  const conditions: Conditions = inForce.calibration ? inForce : { ...inForce, model: 'balance' };
+  const { min: leastHotMetal } = INPUT_LIMITS.hmMass;
+  const total = clamp(
+    Math.round(conditions.plant.capacity * SHARE_OF_CAPACITY),
+    leastHotMetal,
+    LARGEST_CHARGE,
+  );
+  const { c: targetC, t: targetT } = windowMiddle(grade);
+
+  function planWith(scrap: number) {
+    const inputs = { ...HOT_METAL, hmMass: round(total - scrap, 6), scrap, targetC, targetT };
+    const plan = planOf(grade, 'recipe', materials, inputs);
+    return withField(plan, 'lime', roundUp(limeFor(grade.basicityTarget, plan), 1));
+  }
+
+  const least = Math.max(0, total - INPUT_LIMITS.hmMass.max);
+  const most = Math.min(total * MAX_SHARE.scrap, total - leastHotMetal);
+  const scrap = solve(
+    (tonnes) => predict(planWith(tonnes), conditions).predT - targetT,
+    least,
+    most,
+    1,
+  );
+  const plan = planWith(roundDown(scrap, 1));
+  return { ...plan, o2Volume: round(predict(plan, conditions).o2Volume, 0) };
 }

@@ -1,19 +1,21 @@
 import type { Overview } from './overview';
 import type { Draft } from '../formats/draft';
-import type { MeasurementForm } from '../formats/measurement-form';
+import type { FormText } from '../formats/measurement-form';
 import type { Learned } from '../learning/learn';
-import type { Cover } from '../logbook/cover';
+import { converterOf, type Header } from '../logbook/header';
+import { WITH_MEASUREMENT } from '../logbook/heat';
 import type { Assessment } from '../logbook/new-heat';
-import type { GradeCode } from '../model/grades';
+import type { OpenRefusal } from '../storage/open';
 
 export const LIST_STATUSES = {
   predicted: ['predicted'],
-  measured: ['sound', 'outlier'],
+  measured: WITH_MEASUREMENT,
   outlier: ['outlier'],
 } as const;
 
 export interface ListFilter {
-  grade: GradeCode | 'all';
+  /** A code, or `all`. */
+  grade: string;
   status: keyof typeof LIST_STATUSES | 'all';
   search: string;
 }
@@ -25,29 +27,29 @@ export interface TypedNote {
   fate: 'writing' | 'stored' | 'failed';
 }
 
-export type LongTask = 'reading' | 'exporting' | 'restoring' | 'importing' | 'deleting';
+export type LongTask =
+  'reading' | 'exporting' | 'restoring' | 'importing' | 'deleting' | 'upgrading';
 
 export interface AppState {
-  phase: 'opening' | 'otherTab' | 'newerVersion' | 'storageFailed' | 'rootSilent' | 'ready';
+  phase: 'opening' | 'otherTab' | 'upgrading' | OpenRefusal | 'ready';
   unreadableKeys: string[];
   /** What is stored, and what follows from it. A new overview tells screens to read again. */
-  cover: Cover;
+  header: Header;
   overview: Overview;
-  /** Null until it has first been worked out. */
-  learned: Learned | null;
+  /** By converter, once it has been worked out. */
+  learned: Partial<Record<string, Learned>>;
   /** The share that is done, while `learned` or the calibration is being worked out anew. */
   learning: number | null;
 
-  draft: Draft;
-  /** Until it is edited, the draft follows the last heat and is not stored. */
-  draftEdited: boolean;
-  /** For `draft` as it was then; `assessment` is null if it was invalid. */
+  /** By converter. The one that the screens show always has one. */
+  drafts: Record<string, Draft>;
+  /** For the draft as it was then; `assessment` is null if it was invalid. */
   results: { draft: Draft; assessment: Assessment | null } | null;
   /** The draft before the last Apply, while that can be undone. */
   undo: Draft | null;
 
   /** Typed but not saved, by heat id. */
-  measurementForms: Partial<Record<string, MeasurementForm>>;
+  measurementForms: Partial<Record<string, FormText>>;
   /** Handover notes as last typed, by their time. */
   typedNotes: Partial<Record<string, TypedNote>>;
   listFilter: ListFilter;
@@ -57,5 +59,9 @@ export interface AppState {
   /** How often one of them has replaced the logbook since the app started. */
   replacements: number;
   /** Likewise, how often a measurement was entered, corrected or deleted. */
-  lessons: number;
+  measurementChanges: number;
 }
+
+export const draftOf = ({ drafts, header }: AppState): Draft => drafts[converterOf(header).id];
+
+export const learnedOf = ({ learned, header }: AppState) => learned[converterOf(header).id];

@@ -1,12 +1,13 @@
 import { learnInBackground } from './background-learning';
 import { backupActions } from './backup-actions';
 import { createCore } from './core';
-import { coverActions } from './cover-actions';
 import type { Device } from './device';
 import { draftActions } from './draft-actions';
 import { heatActions } from './heat-actions';
 import { historyActions } from './history-actions';
 import { reviewActions } from './review-actions';
+import { settingsActions } from './settings-actions';
+import { accepted } from '../logbook/outcome';
 
 /** The whole app but its screens. */
 export function createApp(device: Device) {
@@ -17,7 +18,7 @@ export function createApp(device: Device) {
   async function doChores() {
     await device.idle();
     await core.logbook().heats().warmIndex(device.giveWay);
-    await core.inTurn(() => core.logbook().tidy(device.pause));
+    await core.transact(async ({ tidy }) => accepted(await tidy(device.pause)));
   }
 
   return {
@@ -31,7 +32,7 @@ export function createApp(device: Device) {
       },
       ...draftActions(core),
       ...heatActions(core),
-      ...coverActions(core),
+      ...settingsActions(core),
       ...reviewActions(core),
       ...historyActions(core),
       ...backupActions(core),
@@ -41,7 +42,7 @@ export function createApp(device: Device) {
     async settled() {
       await chores;
       await learning();
-      await core.inTurn(async () => {});
+      if (core.store.getState().phase === 'ready') await core.logbook().idle();
     },
   };
 }

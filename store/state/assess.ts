@@ -1,28 +1,33 @@
-import type { AppState } from './app-state';
+import { draftOf, learnedOf, type AppState } from './app-state';
 import { readDraft } from '../formats/draft';
-import { isUnlike, secondOpinion } from '../learning/plant-history';
-import { choiceOf } from '../logbook/cover';
-import type { Assessment } from '../logbook/new-heat';
-import { plantOf } from '../logbook/settings';
-import { advise } from '../model/advice';
+import { conditionsOf } from '../logbook/header';
+import { assessPlan, type Assessment } from '../logbook/new-heat';
 
-/** The advice on the draft as it stands this instant, or null while a field is invalid. */
-export function assess({ draft, cover, overview, learned }: AppState): Assessment | null {
-  const { plan } = readDraft(draft);
-  if (!plan) return null;
-  const conditions = {
-    ...choiceOf(cover),
-    plant: plantOf(cover.settings),
-    bias: overview.memory.bias,
-  };
-  const advice = advise(plan, conditions, draft.scrapCharged);
-  const run = { ...plan, grade: plan.gradeCode, o2Volume: advice.o2Volume };
-  const history = learned?.history ?? null;
-  const opinion = history && (isUnlike(history, run) ? 'unlike' : secondOpinion(history, run));
-  return { plan, conditions, advice, opinion };
+const readings = new WeakMap<AppState, ReturnType<typeof readDraft>>();
+
+/** Every field asks for this after every key, so it is worked out once for each state. */
+export function draftReading(state: AppState) {
+  const reading = readings.get(state) ?? readDraft(draftOf(state), state.header.settings);
+  readings.set(state, reading);
+  return reading;
+}
+
+/** The advice on a draft as it stands this instant, or null while a field is invalid. */
+export function assess(state: AppState, draft = draftOf(state)): Assessment | null {
+  const { header, overview } = state;
+  const { plan } = readDraft(draft, header.settings);
+  return (
+    plan &&
+    assessPlan(
+      plan,
+      conditionsOf(header, overview.memory.bias),
+      learnedOf(state),
+      draft.scrapCharged,
+    )
+  );
 }
 
 export const withResults = (state: AppState): AppState => ({
   ...state,
-  results: { draft: state.draft, assessment: assess(state) },
+  results: { draft: draftOf(state), assessment: assess(state) },
 });

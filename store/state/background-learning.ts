@@ -4,25 +4,26 @@ import type { AppState } from './app-state';
 import { withResults } from './assess';
 import type { Core } from './core';
 import { readObservations } from './observations';
-import { learn } from '../learning/learn';
 import { runPaced } from '../learning/steps';
-import { isRefitDue, withFreshFit } from '../logbook/calibrating';
+import { keepLearning } from '../logbook/calibrating';
+import type { Converter } from '../logbook/converter';
+import { withConverter } from '../logbook/header';
 import { accepted, refused } from '../logbook/outcome';
 
 /** All that learning depends on. Saving a heat changes none of it. */
 const basisOf = ({
   phase,
-  lessons,
-  cover: { settings, calibration, restart, imports },
-}: AppState) => ({
+  measurementChanges,
+  header: { settings, converters, facts },
+}: AppState) => [
   phase,
-  lessons,
-  calibration,
-  restart,
-  imports,
-  model: settings.model,
-  alpha: settings.alpha,
-});
+  measurementChanges,
+  converters,
+  facts.imports,
+  settings.model,
+  settings.alpha,
+  settings.materials,
+];
 
 /** Keeps calibration, its offer and plant history current, without making any action wait. */
 export function learnInBackground({ store, device, logbook, change }: Core) {
@@ -30,31 +31,24 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
   let wanted = false;
   const report = (learning: number | null) => store.setState({ learning });
 
-  async function learnOnce() {
-    const cover = logbook().cover();
-    const heats = await readObservations(logbook(), device.giveWay);
-    report(0.25);
-
-    if (isRefitDue(cover, heats.length)) {
-      const { calibration } = await runPaced(
-        withFreshFit(cover, heats, device.now()),
-        device.giveWay,
-      );
-
-      await change(async (book) =>
-        wanted
-          ? refused('outdated')
-          : accepted(await book.writeCover({ ...book.cover(), calibration })),
-      );
-    }
+  async function learnFor(before: Converter) {
+    const { id } = before;
+    const heats = await readObservations(logbook(), before, device.giveWay);
+    report(1 / 3);
+    const { settings } = logbook().header();
+    const steps = keepLearning(before, settings, heats, store.getState().learned[id], device.now());
+    const { converter, learned } = await runPaced(steps, device.giveWay);
+    report(2 / 3);
     if (wanted) return;
-    report(0.5);
-
-    const learned = await runPaced(
-      learn(cover.settings, heats, store.getState().learned),
-      device.giveWay,
+    store.setState((state) =>
+      withResults({ ...state, learned: { ...state.learned, [id]: learned } }),
     );
-    if (!wanted) store.setState((state) => withResults({ ...state, learned }));
+    if (converter === before) return;
+    await change(async ({ writeHeader }) =>
+      wanted
+        ? refused('outdated')
+        : accepted(await writeHeader(withConverter(logbook().header(), () => converter, id))),
+    );
   }
 
   async function catchUp() {
@@ -63,7 +57,8 @@ export function learnInBackground({ store, device, logbook, change }: Core) {
         report(0);
         await device.idle();
         wanted = false;
-        await learnOnce();
+        for (const converter of logbook().header().converters)
+          if (!wanted) await learnFor(converter);
       }
     } finally {
       running = null;

@@ -1,25 +1,29 @@
+import mapValues from 'lodash/mapValues';
+
 import { NO_FILTER, type LongTask } from './app-state';
 import type { Core } from './core';
 import { exportFile, openFile } from './files';
-import { readBackup, type Backup } from '../formats/backup/read-backup';
+import type { Backup } from '../formats/backup/check';
+import { readBackup } from '../formats/backup/read-backup';
 import { backupOf } from '../formats/backup/write-backup';
 import { emptyContents, type Contents } from '../logbook/contents';
-import { blankCover, type Cover } from '../logbook/cover';
+import type { Facts } from '../logbook/facts';
+import { blankHeader, withFacts } from '../logbook/header';
 import { accepted, refused, type Progress } from '../logbook/outcome';
 import { holdsRecords } from '../storage/layout';
 import { rawDump } from '../storage/raw-dump';
 
 export function backupActions(core: Core) {
-  const { store, device, logbook, inTurn, change, withProgress } = core;
+  const { store, device, logbook, change, withProgress } = core;
 
   function replaceAll(task: LongTask, contents: () => Contents) {
     store.setState({ replacing: true });
     return withProgress(task, (progress) =>
-      change(async (book) => {
-        await book.replaceAll(contents(), progress);
+      change(async (transaction) => {
+        await transaction.replaceAll(contents(), progress);
         store.setState({
-          draftEdited: false,
-          learned: null,
+          drafts: mapValues(store.getState().drafts, (draft) => ({ ...draft, edited: false })),
+          learned: {},
           measurementForms: {},
           typedNotes: {},
           listFilter: NO_FILTER,
@@ -32,15 +36,15 @@ export function backupActions(core: Core) {
 
   async function backup(exportedAt: string, progress: Progress) {
     const book = logbook();
-    const cover = book.cover();
+    const header = book.header();
     return backupOf({
-      cover,
+      header,
       exportedAt,
       memory: store.getState().overview.memory,
       notes: await book.notes().all(),
       eachHeats: (take) => book.heats().scan({}, take, (done) => progress(0.9 * done)),
       eachPastHeats: (take) =>
-        book.past().scan(cover.imports, take, (done) => progress(0.9 + 0.1 * done)),
+        book.past().scan(header.facts.imports, take, (done) => progress(0.9 + 0.1 * done)),
       pause: device.pause,
     });
   }
@@ -49,18 +53,18 @@ export function backupActions(core: Core) {
     /** Work goes on meanwhile. The file may lack it, so it then still counts as not exported. */
     async exportBackup() {
       const lastExportAt = device.now().toISOString();
-      let exportedCover: Cover | undefined;
-      const exported = await exportFile(core, 'backup', 'json', (progress) =>
-        inTurn(() => {
-          exportedCover = logbook().cover();
-          return backup(lastExportAt, progress);
-        }),
-      );
+      let exportedFacts: Facts | undefined;
+      const exported = await exportFile(core, 'backup', 'json', async (progress) => {
+        await logbook().idle();
+        exportedFacts = logbook().header().facts;
+        return backup(lastExportAt, progress);
+      });
       if (!exported.ok) return exported;
       if (store.getState().unreadableKeys.some(holdsRecords)) return refused('partlyExported');
-      await change(async (book) => {
-        const unexportedSince = book.cover() === exportedCover ? null : lastExportAt;
-        return accepted(await book.writeCover({ ...book.cover(), lastExportAt, unexportedSince }));
+      await change(async ({ writeHeader }) => {
+        const header = logbook().header();
+        const unexportedSince = header.facts === exportedFacts ? null : lastExportAt;
+        return accepted(await writeHeader(withFacts(header, { lastExportAt, unexportedSince })));
       });
       return exported;
     },
@@ -73,13 +77,16 @@ export function backupActions(core: Core) {
 
     restore: ({ contents }: Backup) =>
       replaceAll('restoring', () => {
-        const lastNumber = Math.max(contents.cover.lastNumber, logbook().cover().lastNumber);
-        return { ...contents, cover: { ...contents.cover, lastNumber } };
+        const lastNumber = Math.max(
+          contents.header.facts.lastNumber,
+          logbook().header().facts.lastNumber,
+        );
+        return { ...contents, header: withFacts(contents.header, { lastNumber }) };
       }),
 
     async deleteAllData() {
       const outcome = await replaceAll('deleting', () =>
-        emptyContents(blankCover(device.language())),
+        emptyContents(blankHeader(device.language())),
       );
       if (outcome.ok) device.forgetFiles();
       return outcome;

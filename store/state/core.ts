@@ -2,29 +2,28 @@ import { createStore } from 'zustand/vanilla';
 
 import { NO_FILTER, type AppState, type LongTask } from './app-state';
 import { withResults } from './assess';
+import { createCoalescingWriter } from './coalescing-writer';
 import type { Device } from './device';
-import { EMPTY_OVERVIEW, readOverview } from './overview';
+import { EMPTY_OVERVIEW, readOverview, type Overview } from './overview';
 import { newDraft } from '../formats/draft';
-import { blankCover } from '../logbook/cover';
-import { refused, type Outcome, type Progress } from '../logbook/outcome';
-import { openLogbook, type Logbook } from '../storage/logbook';
+import { blankHeader, conditionsOf, converterOf, type Header } from '../logbook/header';
+import type { Progress } from '../logbook/outcome';
+import { createCheckedStore } from '../storage/checked-store';
+import type { Logbook } from '../storage/logbook';
+import { openLogbook } from '../storage/open';
 import { createQueue } from '../storage/queue';
-import { createVault, NotStored } from '../storage/vault';
-
-type Write<Value, Refusal> = (logbook: Logbook) => Promise<Outcome<Value, Refusal>>;
 
 /** The state, the open logbook, and the one way in which actions change both. */
 export function createCore(device: Device) {
-  const blank = blankCover(device.language());
+  const blank = blankHeader(device.language());
   const store = createStore<AppState>(() => ({
     phase: 'opening',
     unreadableKeys: [],
-    cover: blank,
+    header: blank,
     overview: EMPTY_OVERVIEW,
-    learned: null,
+    learned: {},
     learning: null,
-    draft: newDraft(device.newId(), undefined, blank.settings),
-    draftEdited: false,
+    drafts: {},
     results: null,
     undo: null,
     measurementForms: {},
@@ -33,10 +32,11 @@ export function createCore(device: Device) {
     progress: null,
     replacing: false,
     replacements: 0,
-    lessons: 0,
+    measurementChanges: 0,
   }));
-  const vault = createVault(device.storage, (unreadableKeys) => store.setState({ unreadableKeys }));
-  const inTurn = createQueue();
+  const storage = createCheckedStore(device.storage, (unreadableKeys) =>
+    store.setState({ unreadableKeys }),
+  );
   /** Long tasks take turns among themselves, so that none clears away what another is reading. */
   const inLongTurn = createQueue();
   let opened: Logbook | undefined;
@@ -46,43 +46,56 @@ export function createCore(device: Device) {
     return opened;
   }
 
+  const freshDraft = (header: Header, { last, memory }: Overview) =>
+    newDraft(device.newId(), last, header.settings, conditionsOf(header, memory.bias));
+
   /** Shows what is stored. */
   async function refresh() {
     const overview = await readOverview(logbook());
-    const cover = logbook().cover();
+    const header = logbook().header();
     store.setState((state) => {
-      const draftEdited =
-        state.draftEdited && overview.latest.every(({ id }) => id !== state.draft.id);
-      const draft = draftEdited
-        ? state.draft
-        : newDraft(device.newId(), overview.latest.at(0), cover.settings);
-      const undo = draftEdited ? state.undo : null;
-      return withResults({ ...state, phase: 'ready', cover, overview, draft, draftEdited, undo });
+      const { id } = converterOf(header);
+      const typed = state.drafts[id];
+      const draft =
+        typed?.edited && typed.id !== overview.last?.id ? typed : freshDraft(header, overview);
+      const undo = state.undo?.id === draft.id ? state.undo : null;
+      return withResults({
+        ...state,
+        phase: 'ready',
+        header,
+        overview,
+        drafts: { ...state.drafts, [id]: draft },
+        undo,
+      });
     });
   }
 
-  /** Writes take turns, and one that storage turns down is refused as not saved. */
-  function write<Value, Refusal = never>(
-    make: Write<Value, Refusal>,
-  ): Promise<Outcome<Value, Refusal | 'notSaved'>> {
-    const written = inTurn(async () => {
-      await logbook().takeBack();
-      return make(logbook());
+  const transact: Logbook['transact'] = (work) => logbook().transact(work);
+
+  /** A transaction that the screens depend on. Its change shows only once it is stored. */
+  const change: Logbook['transact'] = (work) =>
+    transact(async (transaction) => {
+      const outcome = await work(transaction);
+      if (outcome.ok) await refresh();
+      return outcome;
     });
-    void inTurn(async () => opened?.settle());
-    return written.catch((error: unknown) => {
-      if (error instanceof NotStored) return refused('notSaved');
-      throw error;
-    });
+
+  function show(task: LongTask, done: number) {
+    const share = Math.floor(done * 100) / 100;
+    if (share !== store.getState().progress?.share) store.setState({ progress: { task, share } });
+    return device.pause();
   }
 
   async function open(insist: boolean) {
     await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
-    const outcome = await openLogbook(vault, blank, device.now(), insist);
+    function progress(done: number) {
+      if (store.getState().phase !== 'upgrading') store.setState({ phase: 'upgrading' });
+      return show('upgrading', done);
+    }
+    const outcome = await openLogbook(storage, { blank, now: device.now(), insist, progress });
     if (!outcome.ok) return store.setState({ phase: outcome.refusal });
     opened = outcome.value;
-    const draft = await opened.draft().read();
-    if (draft) store.setState({ draft, draftEdited: true });
+    store.setState(await opened.readTyped());
     await refresh();
   }
 
@@ -90,32 +103,26 @@ export function createCore(device: Device) {
     device,
     store,
     logbook,
-    inTurn,
+    freshDraft,
+    refresh,
+    transact,
+    change,
+    writeLatest: createCoalescingWriter(transact),
 
     open: (insist: boolean) =>
-      inTurn(() => open(insist)).catch(() => store.setState({ phase: 'storageFailed' })),
-
-    write,
-
-    /** A write that the overview may depend on. It shows only once it is stored. */
-    change: <Value, Refusal = never>(make: Write<Value, Refusal>) =>
-      write(async (book) => {
-        const outcome = await make(book);
-        if (outcome.ok) await refresh();
-        return outcome;
-      }),
+      inLongTurn(async () => opened ?? open(insist))
+        .catch(() => {
+          opened = undefined;
+          store.setState({ phase: 'storageFailed' });
+        })
+        .finally(() => store.setState({ progress: null })),
 
     /** Shows long work as it goes, and keeps the screen alive meanwhile. */
     withProgress: <Result>(task: LongTask, work: (progress: Progress) => Promise<Result>) =>
       inLongTurn(async () => {
         store.setState({ progress: { task, share: 0 } });
         try {
-          return await work((done) => {
-            const share = Math.floor(done * 100) / 100;
-            if (share !== store.getState().progress?.share)
-              store.setState({ progress: { task, share } });
-            return device.pause();
-          });
+          return await work((done) => show(task, done));
         } finally {
           store.setState({ progress: null });
         }

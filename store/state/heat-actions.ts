@@ -1,35 +1,44 @@
 import type { Core } from './core';
-import type { MeasurementForm } from '../formats/measurement-form';
+import type { FormText } from '../formats/measurement-form';
 import { withBlowEvent, withoutLastBlowEvent } from '../logbook/blow-log';
 import { afterMeasurement, withRefitDue } from '../logbook/calibrating';
-import { withUnexported, type Cover } from '../logbook/cover';
+import { isClosed } from '../logbook/clock';
+import { withUnexported } from '../logbook/facts';
+import { withConverter, withFacts, type Header } from '../logbook/header';
 import type { Heat, MeasurementEntry } from '../logbook/heat';
 import { measure } from '../logbook/measurement';
 import { accepted, refused, type Outcome } from '../logbook/outcome';
-import type { Bath } from '../model/grades';
+import type { Bath } from '../model/quantities';
 
 /** A new measurement brings the next fit nearer; a changed or deleted one calls for it at once. */
-const withLesson = (cover: Cover, before: Heat): Cover =>
-  before.measurement ? withRefitDue(cover) : afterMeasurement(cover);
+const withMeasurementChanged = (header: Header, before: Heat): Header =>
+  withConverter(header, before.measurement ? withRefitDue : afterMeasurement, before.converterId);
 
-export function heatActions({ store, device, change }: Core) {
+export function heatActions({ store, device, logbook, change }: Core) {
   /** Changes the heat as it is stored when its turn comes; null deletes it. */
   function amend<Refusal = never>(
     number: number,
     make: (heat: Heat, now: Date) => Outcome<Heat | null, Refusal>,
   ) {
     const { replacements } = store.getState();
-    return change<null, Refusal | 'noSuchHeat'>(async (book) => {
-      const before = await book.heats().numbered(number);
+    return change<null, Refusal | 'noSuchHeat' | 'tooLate'>(async ({ writeHeat }) => {
+      const before = await logbook().heats().numbered(number);
       // After a restore, the number is another heat's.
       if (!before || store.getState().replacements !== replacements) return refused('noSuchHeat');
       const now = device.now();
       const after = make(before, now);
       if (!after.ok) return after;
-      const cover = withUnexported(book.cover(), now);
+      if (after.value && isClosed(before, store.getState().overview.latest, now))
+        return refused('tooLate');
+      const header = withFacts(logbook().header(), withUnexported(logbook().header().facts, now));
       const teaches = before.measurement !== after.value?.measurement;
-      await book.writeHeat(number, after.value, teaches ? withLesson(cover, before) : cover);
-      if (teaches) store.setState(({ lessons }) => ({ lessons: lessons + 1 }));
+      await writeHeat(
+        number,
+        after.value,
+        teaches ? withMeasurementChanged(header, before) : header,
+      );
+      if (teaches)
+        store.setState((state) => ({ measurementChanges: state.measurementChanges + 1 }));
       return accepted(null);
     });
   }
@@ -53,11 +62,9 @@ export function heatActions({ store, device, change }: Core) {
 
     deleteHeat: (number: number) => amend(number, () => accepted(null)),
 
-    keptMeasurementForm: (heatId: string) => store.getState().measurementForms[heatId],
-
-    keepMeasurementForm: (heatId: string, form: MeasurementForm | undefined) =>
-      store.setState(({ measurementForms }) => ({
-        measurementForms: { ...measurementForms, [heatId]: form },
+    typeMeasurement: (heatId: string, edit: (typed: FormText) => FormText) =>
+      store.setState(({ measurementForms: forms }) => ({
+        measurementForms: { ...forms, [heatId]: edit(forms[heatId] ?? {}) },
       })),
   };
 }

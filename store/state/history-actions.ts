@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+
 import { LIST_STATUSES } from './app-state';
 import type { Core } from './core';
 import { exportFile, openFile } from './files';
@@ -5,14 +7,15 @@ import type { Mapping } from '../formats/csv/mapping';
 import { readHeats, type LogReading } from '../formats/csv/read-heats';
 import { readTable, type Table } from '../formats/csv/table';
 import { historyTemplate } from '../formats/csv/write-heats';
-import type { Observation } from '../learning/observation';
 import { mapInSteps, runPaced } from '../learning/steps';
 import { withRefitDue } from '../logbook/calibrating';
-import { CAPACITY, FILE_NAME_LENGTH, pastHeatCount } from '../logbook/cover';
+import { CAPACITY, FILE_NAME_LENGTH, pastHeatCount } from '../logbook/facts';
+import { converterOf, withConverter, withFacts } from '../logbook/header';
 import { isMeasured } from '../logbook/heat';
 import { observe } from '../logbook/measurement';
 import { accepted, refused, type Progress } from '../logbook/outcome';
-import { fingerprint } from '../logbook/past-heat';
+import { fingerprint, type PastHeat } from '../logbook/past-heat';
+import { withId } from '../model/materials';
 
 /** A plant's log, opened for import. */
 export interface OpenLog {
@@ -32,22 +35,24 @@ export function historyActions(core: Core) {
 
   async function heldHeats(progress: Progress) {
     const held = new Map<string, number>();
-    const count = (heats: Observation[]) =>
+    const count = (heats: Omit<PastHeat, 'grade'>[]) =>
       heats.map(fingerprint).forEach((print) => held.set(print, (held.get(print) ?? 0) + 1));
     const book = logbook();
     await book.heats().scan(
-      { standings: LIST_STATUSES.measured },
+      { statuses: LIST_STATUSES.measured },
       (heats) => count(heats.filter(isMeasured).map((heat) => observe(heat, heat.measurement))),
       (done) => progress(0.8 * done),
     );
-    await book.past().scan(book.cover().imports, count, (done) => progress(0.8 + 0.2 * done));
+    await book
+      .past()
+      .scan(book.header().facts.imports, count, (done) => progress(0.8 + 0.2 * done));
     return held;
   }
 
   return {
     exportTemplate: () =>
       exportFile(core, 'template', 'csv', () => (write) => {
-        write(historyTemplate(store.getState().cover.settings.language));
+        write(historyTemplate(store.getState().header.settings.language));
       }),
 
     openLog: () =>
@@ -60,17 +65,16 @@ export function historyActions(core: Core) {
       }),
 
     /** Each held heat cancels one row, so two heats that happen to be alike both count. */
-    async previewImport(
-      log: OpenLog,
-      mapping: Mapping,
-      progress: Progress,
-    ): Promise<ImportPreview> {
-      const { heats, ...faults } = await readHeats(log.table, mapping, async (done) => {
-        await progress(done);
-        await device.pause();
-      });
+    async previewImport({
+      log,
+      mapping,
+    }: {
+      log: OpenLog;
+      mapping: Mapping;
+    }): Promise<ImportPreview> {
+      const { heats, ...faults } = await readHeats(log.table, mapping, device.pause);
       const seen = new Map<string, number>();
-      const isNew = (heat: Observation) => {
+      const isNew = (heat: PastHeat) => {
         const print = fingerprint(heat);
         const times = (seen.get(print) ?? 0) + 1;
         seen.set(print, times);
@@ -81,24 +85,31 @@ export function historyActions(core: Core) {
       return { ...faults, heats: added, alreadyHeld: heats.length - added.length };
     },
 
-    importHistory: ({ id, name }: OpenLog, heats: Observation[]) =>
+    importHistory: ({ id, name }: OpenLog, heats: PastHeat[]) =>
       withProgress('importing', (progress) =>
-        change<null, 'historyFull'>(async (book) => {
-          const cover = book.cover();
-          if (cover.imports.some((each) => each.id === id)) return accepted(null);
-          const at = device.now().toISOString();
-          const next = {
-            ...cover,
-            imports: [...cover.imports, { id, name, at, heats: heats.length }],
+        change<null, 'historyFull'>(async ({ writePastHeats, writeHeader, tidy }) => {
+          const header = logbook().header();
+          if (withId(header.facts.imports, id)) return accepted(null);
+          const added = {
+            id,
+            name,
+            at: device.now().toISOString(),
+            heats: heats.length,
+            converterId: converterOf(header).id,
+            beforeRestart: false,
           };
-          if (pastHeatCount(next) > CAPACITY.pastHeats || next.imports.length > CAPACITY.imports) {
+          const next = withFacts(header, { imports: [...header.facts.imports, added] });
+          if (
+            pastHeatCount(next.facts) > CAPACITY.pastHeats ||
+            next.facts.imports.length > CAPACITY.imports
+          ) {
             return refused('historyFull');
           }
           try {
-            await book.past().write(id, heats, progress);
-            await book.writeCover(withRefitDue(next));
+            await writePastHeats(id, heats, progress);
+            await writeHeader(withConverter(next, withRefitDue));
           } finally {
-            await book.tidy(() => progress(1));
+            await tidy(() => progress(1));
           }
           return accepted(null);
         }),
@@ -106,10 +117,13 @@ export function historyActions(core: Core) {
 
     removeImport: (id: string) =>
       withProgress('deleting', (progress) =>
-        change(async (book) => {
-          const imports = book.cover().imports.filter((each) => each.id !== id);
-          await book.writeCover(withRefitDue({ ...book.cover(), imports }));
-          return accepted(await book.tidy(progress));
+        change(async ({ writeHeader, tidy }) => {
+          const header = logbook().header();
+          const [[removed], imports] = partition(header.facts.imports, { id });
+          await writeHeader(
+            withConverter(withFacts(header, { imports }), withRefitDue, removed?.converterId),
+          );
+          return accepted(await tidy(progress));
         }),
       ),
   };

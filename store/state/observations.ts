@@ -1,24 +1,28 @@
-import { LIST_STATUSES } from './app-state';
 import type { Observation } from '../learning/observation';
 import { HISTORY_WINDOW } from '../learning/plant-history';
-import { isMeasured } from '../logbook/heat';
+import type { Converter } from '../logbook/converter';
+import { isMeasured, WITH_MEASUREMENT } from '../logbook/heat';
 import { observe } from '../logbook/measurement';
+import { observePast } from '../logbook/past-heat';
 import type { Logbook } from '../storage/logbook';
 
-/** What calibration and plant history learn from, oldest first: imported heats, then the device's. */
+/** What a converter learns from, oldest first: imported heats, then the device's own. */
 export async function readObservations(
   logbook: Logbook,
+  { id, restart }: Converter,
   pause: () => Promise<void>,
 ): Promise<Observation[]> {
-  const { restart, imports } = logbook.cover();
-  const filter = { standings: LIST_STATUSES.measured, above: restart?.afterNumber };
+  const { facts, settings } = logbook.header();
+  const filter = { converterId: id, statuses: WITH_MEASUREMENT, above: restart?.afterNumber };
   const own = (await logbook.heats().find(filter, HISTORY_WINDOW, pause))
     .filter(isMeasured)
     .reverse();
-  const current = imports.filter(({ at }) => !restart || Date.parse(at) > Date.parse(restart.at));
-  const past = await logbook.past().latest(current, HISTORY_WINDOW - own.length);
+  const imports = facts.imports.filter(
+    ({ converterId, beforeRestart }) => converterId === id && !beforeRestart,
+  );
+  const past = await logbook.past().latest(imports, HISTORY_WINDOW - own.length);
   return [
-    ...past.map((heat) => ({ ...heat, imported: true })),
+    ...past.map((heat) => observePast(heat, settings.materials)),
     ...own.map((heat) => observe(heat, heat.measurement)),
   ];
 }

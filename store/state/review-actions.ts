@@ -3,7 +3,8 @@ import dayjs from 'dayjs';
 import { LIST_STATUSES, NO_FILTER, type ListFilter, type TypedNote } from './app-state';
 import type { Core } from './core';
 import { exportFile } from './files';
-import { heatHeadings, heatLines } from '../formats/csv/write-heats';
+import type { Overview } from './overview';
+import { heatsCsv } from '../formats/csv/write-heats';
 import type { Heat } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
 import type { Note, Shift } from '../logbook/shift';
@@ -12,12 +13,15 @@ import type { HeatFilter } from '../storage/page-index';
 
 const heatFilterOf = ({ grade, status, search }: ListFilter): HeatFilter => ({
   grade: grade === 'all' ? undefined : grade,
-  standings: status === 'all' ? undefined : LIST_STATUSES[status],
+  statuses: status === 'all' ? undefined : LIST_STATUSES[status],
   search,
 });
 
 export function reviewActions(core: Core) {
   const { store, device, logbook } = core;
+
+  /** The last rows read, so that scrolling on reads only those that follow. */
+  let listed: { overview: Overview; filter: ListFilter; heats: Heat[] } | undefined;
 
   return {
     readHeat: (number: number) => logbook().heats().numbered(number),
@@ -27,23 +31,30 @@ export function reviewActions(core: Core) {
 
     clearFilter: () => store.setState({ listFilter: NO_FILTER }),
 
-    /** Up to `count` rows that follow `shown`: newest first, but a heat searched by number on top. */
-    async readList(filter: ListFilter, shown: Heat[], count: number): Promise<Heat[]> {
+    /** Newest first, but a heat searched by number on top. */
+    async readList({ filter, rows }: { filter: ListFilter; rows: number }) {
+      const { overview } = store.getState();
+      const shown = listed?.overview === overview && listed.filter === filter ? listed.heats : [];
       const { find } = logbook().heats();
       const wanted = heatFilterOf(filter);
       const sought = Number(/^\s*#?(\d+)\s*$/.exec(filter.search)?.[1] ?? 0);
       const older = shown.filter(({ number }) => number !== sought).at(-1)?.number;
       const exact =
         shown.length > 0 ? [] : await find({ ...wanted, above: sought - 1, below: sought + 1 }, 1);
-      const rest = await find({ ...wanted, below: older }, count + 1);
-      return [...exact, ...rest.filter(({ number }) => number !== sought)].slice(0, count);
+      const rest = await find({ ...wanted, below: older }, rows - shown.length + 1);
+      const heats = [...shown, ...exact, ...rest.filter(({ number }) => number !== sought)].slice(
+        0,
+        rows,
+      );
+      return (listed = { overview, filter, heats });
     },
 
     exportList: (filter: ListFilter) =>
       exportFile(core, 'heats', 'csv', (progress) => (write) => {
-        const { language } = logbook().cover().settings;
-        write(heatHeadings(language));
-        const take = (heats: Heat[]) => write(heatLines(heats, language));
+        const { language, materials } = logbook().header().settings;
+        const csv = heatsCsv(materials, language);
+        write(csv.headings);
+        const take = (heats: Heat[]) => write(csv.lines(heats));
         return logbook().heats().scan(heatFilterOf(filter), take, progress);
       }),
 
@@ -58,15 +69,14 @@ export function reviewActions(core: Core) {
 
     readNotes: (shift: Shift) => logbook().notes().during(shift),
 
-    /** Of the texts that are typed during a slow write, only the last is stored. */
     async writeNote({ at, text }: Note) {
       const show = (typed: TypedNote) =>
         store.setState(({ typedNotes }) => ({ typedNotes: { ...typedNotes, [at]: typed } }));
       const writing: TypedNote = { text, fate: 'writing' };
       const isLast = () => store.getState().typedNotes[at] === writing;
       show(writing);
-      const outcome = await core.write(async (book) =>
-        accepted(isLast() && (await book.notes().write([{ at, text }]))),
+      const outcome = await core.writeLatest(`note ${at}`, ({ writeNote }) =>
+        writeNote({ at, text }),
       );
       if (isLast()) show({ text, fate: outcome.ok ? 'stored' : 'failed' });
       return outcome;

@@ -1,23 +1,23 @@
-import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 
+import { UNREADABLE, type CheckedStore } from './checked-store';
 import { BLOCK_PAGES, blockOf, pageOf, sectionKey } from './layout';
-import { packPage, pageSchema } from './page-format';
+import { createPageCache } from './page-cache';
+import { heatPageSchema, packPage } from './page-format';
 import { blockSchema, countHeat, summarise, type Block, type Tallies } from './page-index';
 import type { Root } from './root';
-import { createShelf } from './shelf';
-import { UNREADABLE, type Vault } from './vault';
 import type { Heat } from '../logbook/heat';
 import type { Progress } from '../logbook/outcome';
 
 /** Pages enough for plant history and a screen of scattered rows; blocks for the whole index. */
-const KEPT = { pages: 48, blocks: 256 };
+const KEPT = { pages: 80, blocks: 256 };
 
 type Journal = Root['journal'];
 
-const entriesOn = (page: number, journal: Journal) =>
+export const entriesOn = (page: number, journal: Journal) =>
   journal.filter(({ number }) => pageOf(number) === page);
 
-function replay(stored: Heat[], entries: Journal): Heat[] {
+export function withJournal(stored: Heat[], entries: Journal): Heat[] {
   if (entries.length === 0) return stored;
   return stored
     .filter((heat) => entries.every(({ number }) => number !== heat.number))
@@ -29,11 +29,11 @@ export const pagesIn = (block: number): number[] =>
   Array.from({ length: BLOCK_PAGES }, (_, i) => block * BLOCK_PAGES + i);
 
 /** One generation's pages of heats and their index, as they stand with a journal laid over them. */
-export function createHeatPages(vault: Vault, generation: number) {
-  const blocks = createShelf(vault, sectionKey(generation, 'index'), blockSchema, {
+export function createHeatPages(store: CheckedStore, generation: number) {
+  const blocks = createPageCache(store, sectionKey(generation, 'index'), blockSchema, {
     keep: KEPT.blocks,
   });
-  const pages = createShelf(vault, sectionKey(generation, 'heats'), pageSchema, {
+  const pages = createPageCache(store, sectionKey(generation, 'heats'), heatPageSchema, {
     keep: KEPT.pages,
     mustExist: isIndexed,
     pack: packPage,
@@ -46,7 +46,7 @@ export function createHeatPages(vault: Vault, generation: number) {
 
   async function heatsOn(page: number, journal: Journal): Promise<Heat[]> {
     const stored = await pages.read(page);
-    return replay(stored === UNREADABLE ? [] : (stored ?? []), entriesOn(page, journal));
+    return withJournal(stored === UNREADABLE ? [] : (stored ?? []), entriesOn(page, journal));
   }
 
   /** What the stored index lacks, or has wrong, is taken from the pages. */
@@ -82,7 +82,7 @@ export function createHeatPages(vault: Vault, generation: number) {
         const stored = await pages.read(page);
         if (stored === UNREADABLE) kept.push(...entries);
         else {
-          await pages.write(page, replay(stored ?? [], entries));
+          await pages.write(page, withJournal(stored ?? [], entries));
           changed.push(entries[0]);
         }
       }
@@ -95,21 +95,24 @@ export function createHeatPages(vault: Vault, generation: number) {
       return kept;
     },
 
-    /** Fills an empty generation. */
-    async fill(heats: Heat[], progress: Progress): Promise<Tallies> {
-      const byPage = groupBy(heats, ({ number }) => pageOf(number));
+    /** Fills an empty generation, a page at a time. */
+    async fill(
+      pageNumbers: number[],
+      heatsFor: (page: number) => Heat[] | Promise<Heat[]>,
+      progress: Progress,
+    ): Promise<Tallies> {
+      const filled = new Set(pageNumbers);
       const tallies: Tallies = {};
       let written = 0;
-      for (const block of new Set(Object.keys(byPage).map((page) => blockOf(Number(page))))) {
+      for (const block of new Set(pageNumbers.map(blockOf))) {
         const index: Block = [];
         for (const page of pagesIn(block)) {
-          const onPage = (byPage[page] ?? []).sort((a, b) => a.number - b.number);
+          const onPage = filled.has(page) ? sortBy(await heatsFor(page), 'number') : [];
           index.push(summarise(onPage));
           if (onPage.length === 0) continue;
           await pages.write(page, onPage);
           for (const heat of onPage) countHeat(tallies, heat, 1);
-          written += onPage.length;
-          await progress(written / heats.length);
+          await progress(++written / filled.size);
         }
         await blocks.write(block, index);
       }

@@ -66,12 +66,13 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
     },
 
     /** Counts whole blocks by their tallies, and reads only the one that `number` is in. */
-    async outliersAbove(number: number): Promise<number> {
+    async outliersAbove(number: number, converterId: string): Promise<number> {
+      const outliers = { statuses: ['outlier'], converterId } as const;
       const block = blockOf(pageOf(number));
       const later = Object.entries(tallies).filter(([each]) => Number(each) > block);
       const below = firstNumberOn((block + 1) * BLOCK_PAGES);
-      const near = await find({ standings: ['outlier'], above: number, below }, Infinity);
-      return near.length + totalOf(Object.fromEntries(later), ['outlier']);
+      const near = await find({ ...outliers, above: number, below }, Infinity);
+      return near.length + totalOf(Object.fromEntries(later), outliers);
     },
 
     /** Brings the index into memory, so that the first search need not wait for it. */

@@ -1,23 +1,29 @@
-import { createDraftSlot } from './draft-slot';
+import groupBy from 'lodash/groupBy';
+
+import { NotStored, type CheckedStore } from './checked-store';
 import { createHeatPages } from './heat-pages';
 import { heatQueries } from './heat-queries';
+import { pageOf } from './layout';
 import { notePages } from './note-pages';
-import { countHeat, totalOf } from './page-index';
+import { countHeat, totalOf, type HeatFilter } from './page-index';
 import { pastPages } from './past-pages';
-import { recoverRoot } from './recover';
-import { blankRoot, COPIES, readRoots, type Root } from './root';
+import { createQueue } from './queue';
+import { blankRoot, COPIES, type Root } from './root';
 import { sweep } from './sweep';
-import { NotStored, type Vault } from './vault';
+import { typedFormsSlot } from './typed-forms';
+import type { TypedForms } from '../formats/typed-forms';
 import type { Contents } from '../logbook/contents';
-import type { Cover } from '../logbook/cover';
-import { STANDINGS, type Heat, type Standing } from '../logbook/heat';
-import { accepted, refused, type Progress } from '../logbook/outcome';
+import type { Header } from '../logbook/header';
+import type { Heat } from '../logbook/heat';
+import { refused, type Outcome, type Progress } from '../logbook/outcome';
+import type { PastHeat } from '../logbook/past-heat';
+import type { Note } from '../logbook/shift';
 
-const sectionsOf = (vault: Vault, generation: number) => ({
-  pages: createHeatPages(vault, generation),
-  past: pastPages(vault, generation),
-  notes: notePages(vault, generation),
-  draft: createDraftSlot(vault, generation),
+const sectionsOf = (store: CheckedStore, generation: number) => ({
+  pages: createHeatPages(store, generation),
+  past: pastPages(store, generation),
+  notes: notePages(store, generation),
+  typed: typedFormsSlot(store, generation),
 });
 
 interface Copies {
@@ -30,16 +36,17 @@ interface Copies {
 /** For work that the next commit or the next start does again if it fails now. */
 const leaveForLater = () => {};
 
-/** Its callers make one change at a time. A change that throws `NotStored` is taken back. */
-function createLogbook(vault: Vault, opened: Root, copies: Copies) {
+export function createLogbook(store: CheckedStore, opened: Root, copies: Copies) {
   let root = opened;
-  let sections = sectionsOf(vault, root.generation);
+  let sections = sectionsOf(store, root.generation);
   /** Whether a copy of the root may still hold a change that was refused. */
   let stray = false;
+  const inTurn = createQueue();
+  root.leftBehind.forEach(store.markUnreadable);
 
   async function writeCopies(value: Root) {
     copies.agreed = false;
-    for (const key of copies.keys) await vault.write(key, value);
+    for (const key of copies.keys) await store.write(key, value);
     copies.agreed = true;
     stray = false;
   }
@@ -58,81 +65,99 @@ function createLogbook(vault: Vault, opened: Root, copies: Copies) {
       await takeBack().catch(leaveForLater);
       throw error;
     }
-    if (next.generation !== root.generation) sections = sectionsOf(vault, next.generation);
+    if (next.generation !== root.generation) sections = sectionsOf(store, next.generation);
     root = next;
   }
 
   async function tidy(progress: Progress) {
-    if (copies.agreed) await sweep(vault, root, progress).catch(leaveForLater);
+    if (copies.agreed) await sweep(store, root, progress).catch(leaveForLater);
   }
 
-  return {
-    cover: () => root.cover,
-    count: (standings: readonly Standing[] = STANDINGS) => totalOf(root.tallies, standings),
-    heats: () => heatQueries(sections.pages, root),
-    past: () => sections.past,
-    notes: () => sections.notes,
-    draft: () => sections.draft,
+  /** Moves the journal into the pages, once no copy of the root is older than they would be. */
+  async function settle() {
+    if (!copies.agreed) return;
+    const journal = await sections.pages.settle(root.journal).catch(() => root.journal);
+    root = { ...root, journal };
+  }
 
-    /** Comes before any other write, which a refused restore would otherwise sweep away. */
-    takeBack,
+  const transaction = {
+    writeHeader: (header: Header) => commit({ ...root, header }),
 
-    /** A root that was rebuilt only guesses at what is live, so nothing is cleared up under it. */
-    tidy: async (progress: Progress) => {
-      if (copies.retiredKeys.length < COPIES) await tidy(progress);
-    },
-
-    /** Moves the journal into the pages, once no copy of the root is older than they would be. */
-    async settle(): Promise<void> {
-      if (!copies.agreed) return;
-      const journal = await sections.pages.settle(root.journal).catch(() => root.journal);
-      root = { ...root, journal };
-    },
-
-    writeCover: (cover: Cover) => commit({ ...root, cover }),
-
-    /** Stores a heat, or with null deletes it, in one write with the cover. */
-    async writeHeat(number: number, heat: Heat | null, cover: Cover): Promise<void> {
+    /** Stores a heat, or with null deletes it, in one write with the header. */
+    async writeHeat(number: number, heat: Heat | null, header: Header): Promise<void> {
       const before = await heatQueries(sections.pages, root).numbered(number);
       const tallies = { ...root.tallies };
       if (before) countHeat(tallies, before, -1);
       if (heat) countHeat(tallies, heat, 1);
       const others = root.journal.filter((entry) => entry.number !== number);
-      await commit({ ...root, cover, tallies, journal: [...others, { number, heat }] });
+      await commit({ ...root, header, tallies, journal: [...others, { number, heat }] });
+    },
+
+    writeNote: (note: Note) => sections.notes.write([note]),
+    writeTyped: (forms: TypedForms) => sections.typed.write(forms),
+    writePastHeats: (id: string, heats: PastHeat[], progress: Progress) =>
+      sections.past.write(id, heats, progress),
+
+    /** A root that was rebuilt only guesses at what is live, so nothing is cleared up under it. */
+    async tidy(progress: Progress) {
+      if (copies.retiredKeys.length < COPIES) await tidy(progress);
     },
 
     /** Writes the contents beside the live data, switches to them, and only then clears up. */
-    async replaceAll({ cover, heats, pastHeats, notes }: Contents, progress: Progress) {
+    async replaceAll({ header, heats, pastHeats, notes }: Contents, progress: Progress) {
       if (!copies.agreed) await writeCopies(root);
-      await sweep(vault, root, () => progress(0)).catch((cause: unknown) => {
+      await sweep(store, root, () => progress(0)).catch((cause: unknown) => {
         throw new NotStored('leftovers', { cause });
       });
       const generation = root.generation + 1;
-      const staged = sectionsOf(vault, generation);
+      const staged = sectionsOf(store, generation);
       try {
-        const tallies = await staged.pages.fill(heats, (done) => progress(0.8 * done));
+        const byPage = groupBy(heats, ({ number }) => pageOf(number));
+        const tallies = await staged.pages.fill(
+          Object.keys(byPage).map(Number),
+          (page) => byPage[page],
+          (done) => progress(0.8 * done),
+        );
         for (const [id, past] of pastHeats) await staged.past.write(id, past, () => progress(0.8));
         await staged.notes.write(notes);
-        await commit({ ...blankRoot(cover, generation, root.sequence), tallies });
+        await commit({ ...blankRoot(header, generation, root.sequence), tallies });
       } finally {
         await tidy((done) => progress(0.8 + 0.2 * done));
       }
-      await Promise.all(copies.retiredKeys.splice(0).map(vault.discard)).catch(leaveForLater);
+      await Promise.all(copies.retiredKeys.splice(0).map(store.discard)).catch(leaveForLater);
     },
+  };
+
+  return {
+    header: () => root.header,
+    count: (filter: Pick<HeatFilter, 'statuses' | 'converterId'> = {}) =>
+      totalOf(root.tallies, filter),
+    heats: () => heatQueries(sections.pages, root),
+    past: (): Reading<typeof sections.past> => sections.past,
+    notes: (): Reading<typeof sections.notes> => sections.notes,
+    readTyped: () => sections.typed.read(),
+
+    /** The only way to write. Transactions take turns; one that storage turns down is taken back and refused. */
+    transact<Value, Refusal = never>(
+      work: (writes: typeof transaction) => Promise<Outcome<Value, Refusal>>,
+    ): Promise<Outcome<Value, Refusal | WriteRefusal>> {
+      const outcome = inTurn(() => takeBack().then(() => work(transaction)));
+      void inTurn(settle);
+      return outcome.catch((error: unknown) => {
+        if (error instanceof NotStored) return refused('notSaved');
+        throw error;
+      });
+    },
+
+    /** Resolves once the transactions begun so far have ended. */
+    idle: () => inTurn(async () => {}),
   };
 }
 
+type Reading<Section> = Omit<Section, 'write'>;
+
+export type WriteRefusal = 'notSaved';
+
 export type Logbook = ReturnType<typeof createLogbook>;
 
-/**
- * Opening writes nothing. `blank` is the cover for a device that has none. A rebuilt root loses the
- * settings for good, so one that merely does not answer is given up only if the user insists.
- */
-export async function openLogbook(vault: Vault, blank: Cover, now: Date, insist: boolean) {
-  const roots = await readRoots(vault);
-  if (!roots.ok) return roots;
-  const { newest, ...copies } = roots.value;
-  const silent = (await Promise.all(copies.retiredKeys.map(vault.answers))).includes(false);
-  if (!newest && silent && !insist) return refused('rootSilent');
-  return accepted(createLogbook(vault, newest ?? (await recoverRoot(vault, blank, now)), copies));
-}
+export type Transaction = Parameters<Parameters<Logbook['transact']>[0]>[0];

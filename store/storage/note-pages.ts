@@ -1,21 +1,21 @@
 import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 
+import { NotStored, pageSchemaOf, UNREADABLE, type CheckedStore } from './checked-store';
 import { sectionKey } from './layout';
-import { NotStored, UNREADABLE, type Vault } from './vault';
 import { isDuring, noteSchema, type Note, type Shift } from '../logbook/shift';
 
-const pageSchema = z.array(noteSchema);
+const pageSchema = pageSchemaOf(z.array(noteSchema));
 
 const monthOf = (time: string | number) => new Date(time).toISOString().slice(0, 7);
 
 /** Handover notes, a month to a key. While that key is unreadable, a spare one takes new notes. */
-export function notePages(vault: Vault, generation: number) {
+export function notePages(store: CheckedStore, generation: number) {
   const prefix = `${sectionKey(generation, 'notes')}/`;
   const keysOf = (month: string) => [prefix + month, `${prefix}${month}/spare`];
 
   async function readable(keys: string[]) {
-    const pages = await Promise.all(keys.map((key) => vault.read(key, pageSchema)));
+    const pages = await Promise.all(keys.map((key) => store.read(key, pageSchema)));
     return pages.flatMap((page, i) =>
       page === UNREADABLE ? [] : { key: keys[i], notes: page ?? [] },
     );
@@ -29,17 +29,21 @@ export function notePages(vault: Vault, generation: number) {
       return (await read([...months].flatMap(keysOf))).filter(({ at }) => isDuring(shift, at));
     },
 
-    all: async () => read((await vault.keys()).filter((key) => key.startsWith(prefix)).sort()),
+    all: async () => read((await store.keys()).filter((key) => key.startsWith(prefix)).sort()),
 
     /** Each note replaces the one of the same time. An empty one only removes it. */
     async write(notes: Note[]): Promise<void> {
       for (const [month, changed] of Object.entries(groupBy(notes, ({ at }) => monthOf(at)))) {
         const isChanged = (note: Note) => changed.some(({ at }) => at === note.at);
         const pages = await readable(keysOf(month));
-        const page = pages.find((each) => each.notes.some(isChanged)) ?? pages.at(0);
+        // Once the spare is in use it stays so: iOS reports a key that it failed to read as missing.
+        const page =
+          pages.find((each) => each.notes.some(isChanged)) ??
+          pages.find((each) => each.notes.length > 0) ??
+          pages.at(0);
         if (!page) throw new NotStored(prefix + month);
         const others = page.notes.filter((note) => !isChanged(note));
-        await vault.write(page.key, [...others, ...changed.filter(({ text }) => text !== '')]);
+        await store.writePage(page.key, [...others, ...changed.filter(({ text }) => text !== '')]);
       }
     },
   };

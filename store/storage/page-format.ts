@@ -1,28 +1,35 @@
 import { z } from 'zod';
 
-import { calibrationAt, createCalibrationTable } from '../formats/calibration-table';
-import { calibrationSchema, count } from '../logbook/fields';
-import { heatSchemaWith, OWN_RECORDS, type Heat } from '../logbook/heat';
+import { pageSchemaOf } from './checked-store';
+import { createSharedLists, PLACES, recordsAt, SHARED_LISTS } from '../formats/shared-records';
+import { additionsSchema } from '../logbook/fields';
+import { heatSchemaWith, OWN_RECORDS, plantSchema, type Heat } from '../logbook/heat';
 
-export const pageSchema: z.ZodType<Heat[]> = z
-  .object({
-    calibrations: z.array(calibrationSchema),
-    heats: z.array(heatSchemaWith({ ...OWN_RECORDS, calibration: count.nullable() })),
-  })
-  .refine(({ calibrations, heats }) =>
-    heats.every((heat) => calibrationAt(calibrations, heat.calibration) !== undefined),
-  )
-  .transform(({ calibrations, heats }) =>
-    heats.map((heat) => ({
-      ...heat,
-      calibration: calibrationAt(calibrations, heat.calibration) ?? null,
-    })),
-  );
+export const heatPageSchema = pageSchemaOf(
+  z
+    .object({
+      grades: z.array(SHARED_LISTS.grades),
+      materialLists: z.array(SHARED_LISTS.materialLists),
+      calibrations: z.array(SHARED_LISTS.calibrations),
+      heats: z.array(
+        heatSchemaWith({
+          ...OWN_RECORDS,
+          ...PLACES,
+          additions: additionsSchema,
+          plant: plantSchema,
+        }),
+      ),
+    })
+    .transform((page) =>
+      page.heats.map((heat): Heat => {
+        const shared = recordsAt(heat, page);
+        if (!shared) throw new Error('The page lacks a record that a heat refers to');
+        return { ...heat, ...shared };
+      }),
+    ),
+);
 
 export function packPage(heats: Heat[]) {
-  const { calibrations, positionOf } = createCalibrationTable();
-  return {
-    calibrations,
-    heats: heats.map((heat) => ({ ...heat, calibration: positionOf(heat.calibration) })),
-  };
+  const { lists, placesOf } = createSharedLists();
+  return { ...lists, heats: heats.map((heat) => ({ ...heat, ...placesOf(heat) })) };
 }

@@ -2,15 +2,15 @@
 
 import { z } from 'zod';
 
-import { blockOf, BLOCK_PAGES, firstNumberOn, PAGE_HEATS, pageOf } from './layout';
-import { count } from '../logbook/fields';
-import { standingOf, STANDINGS, type Heat, type Standing } from '../logbook/heat';
+import { pageSchemaOf } from './checked-store';
+import { BLOCK_PAGES, blockOf, firstNumberOn, PAGE_HEATS, pageOf } from './layout';
+import { count, identifier } from '../logbook/fields';
+import { STATUSES, statusOf, type Heat, type HeatStatus } from '../logbook/heat';
 import { isDuring, type Shift } from '../logbook/shift';
-import { GRADE_CODES, type GradeCode } from '../model/grades';
 
 const summarySchema = z.object({
-  /** For each heat number on the page, a letter for its grade and standing, or a dot. */
-  tags: z.string().length(PAGE_HEATS),
+  /** For each tag, the heats that have it: a character for each one's place on the page. */
+  tags: z.record(z.string(), z.string()),
   /** One to a line, in lower case. */
   plantNumbers: z.string(),
   /** The earliest and latest creation, in epoch milliseconds. */
@@ -20,27 +20,30 @@ const summarySchema = z.object({
 
 type Summary = z.infer<typeof summarySchema>;
 
-export const blockSchema = z.array(summarySchema.nullable()).length(BLOCK_PAGES);
+export const blockSchema = pageSchemaOf(z.array(summarySchema.nullable()).length(BLOCK_PAGES));
 
 export type Block = z.infer<typeof blockSchema>;
 
-const tagOf = (grade: GradeCode, standing: Standing) =>
-  String.fromCharCode(
-    65 + GRADE_CODES.indexOf(grade) * STANDINGS.length + STANDINGS.indexOf(standing),
-  );
+const placeMark = (place: number) => String.fromCharCode(40 + place);
+
+const tagsOf = (heat: Heat) => [
+  `status:${statusOf(heat)}`,
+  `grade:${heat.grade.code}`,
+  `converterId:${heat.converterId}`,
+];
 
 export function summarise(heats: Heat[]): Summary | null {
   if (heats.length === 0) return null;
-  const tags = new Array<string>(PAGE_HEATS).fill('.');
+  const tags: Summary['tags'] = {};
   const plantNumbers = new Array<string>(PAGE_HEATS).fill('');
   for (const heat of heats) {
     const slot = (heat.number - 1) % PAGE_HEATS;
-    tags[slot] = tagOf(heat.gradeCode, standingOf(heat));
+    for (const tag of tagsOf(heat)) tags[tag] = (tags[tag] ?? '') + placeMark(slot);
     plantNumbers[slot] = heat.plantNumber.toLowerCase();
   }
   const times = heats.map(({ createdAt }) => Date.parse(createdAt));
   return {
-    tags: tags.join(''),
+    tags,
     plantNumbers: plantNumbers.join('\n'),
     from: Math.min(...times),
     to: Math.max(...times),
@@ -48,8 +51,9 @@ export function summarise(heats: Heat[]): Summary | null {
 }
 
 export interface HeatFilter {
-  grade?: GradeCode;
-  standings?: readonly Standing[];
+  grade?: string;
+  converterId?: string;
+  statuses?: readonly HeatStatus[];
   /** The start of a heat's number, or any part of its plant number. */
   search?: string;
   during?: Shift;
@@ -59,53 +63,59 @@ export interface HeatFilter {
 }
 
 export function matcherFor(filter: HeatFilter) {
-  const { grade, standings = STANDINGS, during, above = 0, below = Infinity } = filter;
+  const { statuses = STATUSES, during, above = 0, below = Infinity } = filter;
   const search = (filter.search ?? '').trim().toLowerCase().replace(/^#/, '');
-  const grades = grade ? [grade] : GRADE_CODES;
-  const tags = grades
-    .flatMap((code) => standings.map((standing) => tagOf(code, standing)))
-    .join('');
-  const anyTag = new RegExp(`[${tags}]`);
   const mayBeNumber = /^\d*$/.test(search);
+  const statusTags = statuses.map((status) => `status:${status}`);
+  const neededTags = (['grade', 'converterId'] as const).flatMap((name) =>
+    filter[name] ? `${name}:${filter[name]}` : [],
+  );
 
-  const accepts = (number: number, tag: string, plantNumber = '') =>
+  const accepts = (number: number, has: (tag: string) => boolean, plantNumber = '') =>
     number > above &&
     number < below &&
-    tags.includes(tag) &&
-    (plantNumber.includes(search) || String(number).startsWith(search));
+    (plantNumber.includes(search) || String(number).startsWith(search)) &&
+    statusTags.some(has) &&
+    neededTags.every(has);
 
   return {
-    heat: (heat: Heat) =>
-      accepts(
-        heat.number,
-        tagOf(heat.gradeCode, standingOf(heat)),
-        heat.plantNumber.toLowerCase(),
-      ) &&
-      (!during || isDuring(during, heat.createdAt)),
+    heat(heat: Heat): boolean {
+      const tags = tagsOf(heat);
+      return (
+        accepts(heat.number, (tag) => tags.includes(tag), heat.plantNumber.toLowerCase()) &&
+        (!during || isDuring(during, heat.createdAt))
+      );
+    },
 
     page(page: number, index: Block): boolean {
       const summary = index[page % BLOCK_PAGES];
-      if (!summary || !anyTag.test(summary.tags)) return false;
+      if (!summary) return false;
+      const { tags } = summary;
+      if (!statusTags.some((tag) => tags[tag]) || !neededTags.every((tag) => tags[tag]))
+        return false;
       if (during && (summary.to < during.start || summary.from >= during.end)) return false;
       const named = summary.plantNumbers.includes(search);
       if (!named && !mayBeNumber) return false;
       const plantNumbers = named ? summary.plantNumbers.split('\n') : [];
-      const first = firstNumberOn(page);
       for (let slot = 0; slot < PAGE_HEATS; slot++) {
-        if (accepts(first + slot, summary.tags[slot], plantNumbers[slot])) return true;
+        const has = (tag: string) => tags[tag]?.includes(placeMark(slot));
+        if (accepts(firstNumberOn(page) + slot, has, plantNumbers[slot])) return true;
       }
       return false;
     },
 
     block: (block: number, tally: Tally) =>
-      standings.some((standing) => tally[STANDINGS.indexOf(standing)] > 0) &&
+      totalOf({ tally }, filter) > 0 &&
       block >= blockOf(pageOf(above + 1)) &&
       block <= blockOf(pageOf(below - 1)),
   };
 }
 
-/** For each block that holds heats, how many there are of each standing. */
-export const talliesSchema = z.record(z.string().regex(/^\d+$/), z.tuple([count, count, count]));
+/** For each block that holds heats, how many each converter has of each status. */
+export const talliesSchema = z.record(
+  z.string().regex(/^\d+$/),
+  z.record(identifier, z.partialRecord(z.enum(STATUSES), count)),
+);
 
 export type Tallies = z.infer<typeof talliesSchema>;
 
@@ -114,13 +124,23 @@ type Tally = Tallies[string];
 /** Counts a heat in or out. It changes `tallies`, but never a tally within. */
 export function countHeat(tallies: Tallies, heat: Heat, by: 1 | -1): void {
   const block = blockOf(pageOf(heat.number));
-  const standing = STANDINGS.indexOf(standingOf(heat));
-  const tally: Tally = [...(tallies[block] ?? [0, 0, 0])];
-  tally[standing] = Math.max(0, tally[standing] + by);
-  tallies[block] = tally;
+  const status = statusOf(heat);
+  const counts = tallies[block]?.[heat.converterId];
+  tallies[block] = {
+    ...tallies[block],
+    [heat.converterId]: { ...counts, [status]: Math.max(0, (counts?.[status] ?? 0) + by) },
+  };
 }
 
-export const totalOf = (tallies: Tallies, standings: readonly Standing[]): number =>
-  Object.values(tallies)
-    .flatMap((tally) => standings.map((standing) => tally[STANDINGS.indexOf(standing)]))
-    .reduce((sum, heats) => sum + heats, 0);
+export function totalOf(
+  tallies: Tallies,
+  { statuses = STATUSES, converterId }: HeatFilter,
+): number {
+  let heats = 0;
+  for (const tally of Object.values(tallies)) {
+    for (const id of converterId ? [converterId] : Object.keys(tally)) {
+      for (const status of statuses) heats += tally[id]?.[status] ?? 0;
+    }
+  }
+  return heats;
+}

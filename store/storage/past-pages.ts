@@ -1,32 +1,31 @@
 import { z } from 'zod';
 
+import { pageSchemaOf, UNREADABLE, type CheckedStore } from './checked-store';
 import { PAST_PAGE_HEATS, sectionKey } from './layout';
-import { UNREADABLE, type Vault } from './vault';
-import type { Observation } from '../learning/observation';
-import type { HistoryImport } from '../logbook/cover';
+import type { HistoryImport } from '../logbook/facts';
 import type { Progress } from '../logbook/outcome';
-import { pastHeatSchema } from '../logbook/past-heat';
+import { pastHeatSchema, type PastHeat } from '../logbook/past-heat';
 
-const pageSchema = z.array(pastHeatSchema);
+const pageSchema = pageSchemaOf(z.array(pastHeatSchema));
 
 const pagesOf = (imports: HistoryImport[]) =>
   imports.flatMap(({ id, heats }) =>
     Array.from({ length: Math.ceil(heats / PAST_PAGE_HEATS) }, (_, page) => ({ id, page })),
   );
 
-/** Imported heats. They count only once the cover lists their import, and never change. */
-export function pastPages(vault: Vault, generation: number) {
+/** Imported heats. They count only once the header lists their import, and never change. */
+export function pastPages(store: CheckedStore, generation: number) {
   const keyOf = (id: string, page: number) => `${sectionKey(generation, 'past')}/${id}/${page}`;
 
-  async function read(id: string, page: number): Promise<Observation[]> {
-    const stored = await vault.read(keyOf(id, page), pageSchema, async () => true);
+  async function read(id: string, page: number): Promise<PastHeat[]> {
+    const stored = await store.read(keyOf(id, page), pageSchema, async () => true);
     return stored === UNREADABLE ? [] : (stored ?? []);
   }
 
   return {
-    async write(id: string, heats: Observation[], progress: Progress): Promise<void> {
+    async write(id: string, heats: PastHeat[], progress: Progress): Promise<void> {
       for (let from = 0; from < heats.length; from += PAST_PAGE_HEATS) {
-        await vault.write(
+        await store.writePage(
           keyOf(id, from / PAST_PAGE_HEATS),
           heats.slice(from, from + PAST_PAGE_HEATS),
         );
@@ -35,8 +34,8 @@ export function pastPages(vault: Vault, generation: number) {
     },
 
     /** The last `count` heats of these imports, oldest first. */
-    async latest(imports: HistoryImport[], count: number): Promise<Observation[]> {
-      let heats: Observation[] = [];
+    async latest(imports: HistoryImport[], count: number): Promise<PastHeat[]> {
+      let heats: PastHeat[] = [];
       for (const { id, page } of pagesOf(imports).reverse()) {
         if (heats.length >= count) break;
         heats = [...(await read(id, page)), ...heats].slice(-count);
@@ -46,7 +45,7 @@ export function pastPages(vault: Vault, generation: number) {
 
     async scan(
       imports: HistoryImport[],
-      take: (heats: Observation[], importId: string) => void,
+      take: (heats: PastHeat[], importId: string) => void,
       progress: Progress,
     ): Promise<void> {
       const pages = pagesOf(imports);

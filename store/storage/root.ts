@@ -4,12 +4,13 @@
 import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
+import { UNREADABLE, type CheckedStore } from './checked-store';
 import { rootKey } from './layout';
 import { talliesSchema } from './page-index';
-import { UNREADABLE, type Vault } from './vault';
-import { SCHEMA_VERSION } from '../formats/backup/schema';
-import { coverSchema, type Cover } from '../logbook/cover';
+import { SCHEMA_VERSION } from '../formats/version';
+import { V1 } from '../formats/version-1/schemas';
 import { count } from '../logbook/fields';
+import { headerSchema, type Header } from '../logbook/header';
 import { heatSchema } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
 
@@ -21,10 +22,12 @@ const rootSchema = z.object({
   /** Rises with each commit; the highest copy is the truth. */
   sequence: count,
   generation: count,
-  cover: coverSchema,
+  header: headerSchema,
   tallies: talliesSchema,
   /** Heats that changed (null: were deleted) and may not have reached their page yet. */
   journal: z.array(z.object({ number: count, heat: heatSchema.nullable() })),
+  /** Keys of an earlier format that its upgrade could not read. They stay as they are. */
+  leftBehind: z.array(z.string()),
 });
 
 export type Root = z.infer<typeof rootSchema>;
@@ -32,22 +35,24 @@ export type Root = z.infer<typeof rootSchema>;
 const anyRootSchema = z.union([
   z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) }).transform(() => 'newer' as const),
   rootSchema,
+  V1.root,
 ]);
 
-export const blankRoot = (cover: Cover, generation: number, sequence: number): Root => ({
+export const blankRoot = (header: Header, generation: number, sequence: number): Root => ({
   schemaVersion: SCHEMA_VERSION,
   sequence,
   generation,
-  cover,
+  header,
   tallies: {},
   journal: [],
+  leftBehind: [],
 });
 
-export async function readRoots(vault: Vault) {
+export async function readRoots(store: CheckedStore) {
   const slots = await Promise.all(
     Array.from({ length: SLOTS }, async (_, slot) => {
       const key = rootKey(slot);
-      return { key, copy: await vault.read(key, anyRootSchema) };
+      return { key, copy: await store.read(key, anyRootSchema) };
     }),
   );
   if (slots.some(({ copy }) => copy === 'newer')) return refused('newerVersion');
@@ -58,6 +63,7 @@ export async function readRoots(vault: Vault) {
   const free = keysWhere((copy) => copy === undefined);
   /** Where the root is written from now on. */
   const keys = [...held, ...free].slice(0, Math.max(COPIES, held.length));
+  if (keys.length === 0) store.forgetFailures();
   if (keys.length < COPIES) return refused('storageFailed');
 
   const roots = slots.map(({ copy }) => copy).filter((copy) => typeof copy === 'object');

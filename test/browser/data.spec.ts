@@ -34,7 +34,7 @@ test('a file that is refused says why, and changes nothing', async ({ ui, page }
   await ui.expectWords('Backup written');
   const before = await storedValues(page);
   for (const [cause, text] of [
-    ['newer version', good.replace('"schemaVersion":1', '"schemaVersion":2')],
+    ['newer version', good.replace('"schemaVersion":2', '"schemaVersion":3')],
     ['damaged', good.slice(0, 900)],
     ['not a Turndown backup', '{"name":"x"}'],
   ]) {
@@ -64,7 +64,7 @@ test('a plant’s log is mapped, previewed and imported, and calibrates on a tap
   await ui.expectWords('No heats yet');
   await ui.expectText('open-calibration', /, calibrated/);
   await ui.tap('open-calibration');
-  await ui.expectText('learned', /1\st of scrap cools \d+\s°C here/);
+  await ui.expectText('learned', /Scrap \+1\st cools \d+\s°C here/);
   await ui.tap('nav-start', 'new-heat');
   await ui.expectText('results', /History 16\d\d–16\d\d\s°C.*Second opinion/);
 });

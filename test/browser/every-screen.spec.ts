@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { tour } from '@/dev/tour';
+import { operatorAt } from '@/dev/operator';
+import { NOW, tour } from '@/dev/tour';
 
 import { test } from './fixtures';
 
@@ -70,7 +71,8 @@ for (const view of VIEWS) {
         ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
       }
       const found = [];
-      await tour(page, locale, async (screen) => {
+      await page.clock.install({ time: NOW });
+      await tour(operatorAt(page), locale, async (screen) => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         const words = (await page.locator('body').innerText()).replace(KEPT_IN_GREEK, '');
         const faults = [

@@ -147,3 +147,25 @@ test('the keypad, a keyboard or any mix of them give the same text, and store it
     await expect.poll(async () => (await storedValues(page)).join()).toContain(`"lime":"${text}"`);
   }
 });
+
+test('a tap on a field starts it over, in Settings too, and Forecast moves on to the oxygen', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('input-lime', 'key-4', 'input-lime', 'key-5', 'mode-forecast', 'key-7');
+  await ui.expectValue('lime', '5');
+  await ui.expectValue('o2Volume', '7');
+  await ui.tap('back', 'nav-settings');
+  for (const capacity of ['170', '180']) {
+    await ui.tap('input-capacity');
+    await page.keyboard.type(capacity);
+    await ui.expectValue('capacity', capacity);
+  }
+});
+
+test('a double tap on a field types nothing on the keypad that opens under it', async ({ ui }) => {
+  const scrap = await ui.control('input-scrap').inputValue();
+  await ui.control('input-scrap').dblclick({ delay: 20 });
+  await ui.settle();
+  await ui.expectValue('scrap', scrap);
+});

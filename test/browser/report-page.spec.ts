@@ -5,7 +5,7 @@ import { reportPage } from '@/components/shift/report-page';
 import { samplePlant } from '@/dev/sample-plant';
 import { NOTE_LENGTH, shiftAt } from '@/store/logbook/shift';
 import { shiftReport } from '@/store/logbook/shift-report';
-import { GRADE_CODES } from '@/store/model/grades';
+import { STANDARD_GRADES } from '@/store/model/grades';
 import { WARNINGS } from '@/store/model/warnings';
 
 import { test } from './fixtures';
@@ -14,7 +14,7 @@ for (const language of ['en', 'el']) {
   test(`the fullest report prints on one page in ${language}`, async ({ page }, { outputDir }) => {
     const heats = samplePlant(60).heats.map((heat, i) => ({
       ...heat,
-      gradeCode: GRADE_CODES[i % 8],
+      gradeCode: STANDARD_GRADES.map(({ code }) => code)[i % 8],
       warnings: WARNINGS,
       measurement: i % 2 ? undefined : heat.measurement,
     }));

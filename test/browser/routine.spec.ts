@@ -69,3 +69,55 @@ test('a heat measured from the waiting list stays on screen, with how to finish 
   await ui.expectText('detail', /^Heat 2.*Measured/);
   await ui.expectText('finish', /From 0\.200/);
 });
+
+for (const [width, height] of [
+  [960, 600],
+  [1024, 600],
+  [1280, 728],
+]) {
+  test(`at ${width} × ${height} the answer, the warnings and the cards are in view`, async ({
+    ui,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await ui.tap('new-heat');
+    await ui.type({ hmMass: 160, scrap: 5, hmSi: 1.2, hmS: 0.05 });
+    await ui.expectWords('Target not reachable');
+    for (const id of [
+      'result-o2Volume',
+      'warning-overload',
+      'warning-sulphur',
+      'apply-lime',
+      'apply-all',
+    ])
+      await expect(ui.control(id)).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('the address is never behind the screen when a form has been saved', async ({ ui, page }) => {
+  await ui.tap('measure-1');
+  await ui.type({ t: 1650 });
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      if (document.querySelector('[data-testid=new-heat]')) window.address ??= location.pathname;
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await ui.tap('save-measurement');
+  await expect.poll(() => page.evaluate(() => window.address)).toBe('/');
+});
+
+test('the screen is kept awake again after a switch of apps', async ({ ui, page }) => {
+  await page.evaluate(() => {
+    window.locks = 0;
+    navigator.wakeLock.request = async () => ({ number: ++window.locks });
+  });
+  await ui.tap('new-heat');
+  await ui.find('save-heat');
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate((state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  }
+  await expect.poll(() => page.evaluate(() => window.locks)).toBe(2);
+});

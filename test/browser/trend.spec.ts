@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { emptyContents } from '@/store/logbook/contents';
-import { blankCover } from '@/store/logbook/cover';
+import { blankHeader } from '@/store/logbook/header';
 
 import { INK, pixelsOf, test } from './fixtures';
 import { conditions, measuredHeat, savedHeat } from '../support/heats';
@@ -14,7 +14,7 @@ test.beforeEach(async ({ ui }) => {
   const heats = [12, 3, -3, 400, 0, 3, -3].map((t, i) =>
     measuredHeat(savedHeat({ number: i + 1, under, createdAt: '2027-01-07T06:00:00.000Z' }), 0, t),
   );
-  await ui.restore({ ...emptyContents({ ...blankCover('en'), lastNumber: 7 }), heats });
+  await ui.restore({ ...emptyContents({ ...blankHeader('en'), lastNumber: 7 }), heats });
   await ui.tap('nav-trend');
   await ui.expectCharts();
 });

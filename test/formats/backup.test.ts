@@ -24,7 +24,7 @@ test('export, Delete all data and import give the same heats, logs, settings and
   const app = await fullLogbook();
   const held = async () => [
     await app.allHeats(),
-    app.state().cover.settings,
+    app.state().header.settings,
     app.state().overview.memory,
   ];
   const before = await held();
@@ -35,7 +35,7 @@ test('export, Delete all data and import give the same heats, logs, settings and
   expect([...app.storage.data.keys()]).toEqual(['root/0', 'root/1']);
   expect(await held()).toEqual([
     [],
-    expect.objectContaining({ capacity: 160 }),
+    expect.objectContaining({ alpha: 0.3 }),
     expect.objectContaining({ heatIds: [] }),
   ]);
 
@@ -73,7 +73,7 @@ test('it reads the same after an editor has sorted, indented and re-encoded it',
 test.each([
   [
     { cause: 'newerVersion' },
-    () => edited((backup) => Object.assign(backup, { schemaVersion: 2, heats: [{}] })),
+    () => edited((backup) => Object.assign(backup, { schemaVersion: 3, heats: [{}] })),
   ],
   [{ cause: 'notABackup' }, () => '{"schemaVersion":1,"heats":[]}'],
   [{ cause: 'notABackup' }, () => '[1,2]'],

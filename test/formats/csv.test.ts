@@ -5,9 +5,10 @@ import { fileOf } from '@/dev/file-of';
 import { matchColumns, unmappedFields } from '@/store/formats/csv/mapping';
 import { readHeats } from '@/store/formats/csv/read-heats';
 import { readTable } from '@/store/formats/csv/table';
-import { heatHeadings, heatLines, historyTemplate } from '@/store/formats/csv/write-heats';
+import { heatsCsv, historyTemplate } from '@/store/formats/csv/write-heats';
 import { observe } from '@/store/logbook/measurement';
 import { pastHeatSchema } from '@/store/logbook/past-heat';
+import { STANDARD_MATERIALS } from '@/store/model/materials';
 
 import { measuredHeat, savedHeat } from '../support/heats';
 import { mutationsOf } from '../support/mutations';
@@ -30,7 +31,7 @@ async function read(content, remap = {}) {
 
 test('a clean log', async () => {
   expect(await read(CLEAN)).toMatchObject({
-    heats: [{ grade: 'Ст3', hmMass: 131.5, c: 0.045, coal: 0 }, { dolomite: 1.125 }],
+    heats: [{ grade: 'Ст3', hmMass: 131.5, c: 0.045 }, { additions: { dolomite: 1.125 } }],
     leftOut: [],
   });
 });
@@ -104,7 +105,7 @@ test('a column that is missing or doubled needs a choice, such as one value', as
     hmC: { column: null, value: '4,6' },
     scrap: { column: 8, unit: 't', value: '' },
   });
-  expect(heats).toMatchObject([{ hmC: 4.6, scrap: 28 }, { hmC: 4.6 }]);
+  expect(heats).toMatchObject([{ hmC: 4.6, additions: { scrap: 28 } }, { hmC: 4.6 }]);
 });
 
 test('a long file loses no row between its pieces', async () => {
@@ -145,7 +146,9 @@ describe.each([
 ])('what is written in %s', (language, delimiter) => {
   test('reads back', async () => {
     const heat = measuredHeat(savedHeat(), -0.015, -7);
-    const text = heatHeadings(language) + heatLines([heat], language);
+    const text =
+      heatsCsv(STANDARD_MATERIALS, language).headings +
+      heatsCsv(STANDARD_MATERIALS, language).lines([heat]);
     expect(text).toMatch(
       language === 'en'
         ? /^\uFEFFHeat,.*,-0\.015,-7,.*\r\n$/s
@@ -162,9 +165,12 @@ describe.each([
   test.each(['=1+1', '+A1', '-1+1', '@SUM(A1)', '=HYPERLINK("x";"y")'])(
     'keeps %s as text',
     (plantNumber) => {
-      const [cells] = Papa.parse(heatLines([savedHeat({ plantNumber })], language), {
-        delimiter,
-      }).data;
+      const [cells] = Papa.parse(
+        heatsCsv(STANDARD_MATERIALS, language).lines([savedHeat({ plantNumber })]),
+        {
+          delimiter,
+        },
+      ).data;
       expect(cells[1]).toBe(`'${plantNumber}`);
     },
   );

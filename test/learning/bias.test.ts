@@ -1,5 +1,5 @@
 import { hitRate, isHit } from '@/store/learning/accuracy';
-import { biasFrom, isOutlier, remembered } from '@/store/learning/bias';
+import { biasFrom, isOutlier, latestInMemory } from '@/store/learning/bias';
 import { errorOf } from '@/store/learning/observation';
 import { trackRecord } from '@/store/learning/track-record';
 
@@ -17,7 +17,9 @@ test('it is clamped at each step, not at the end', () => {
 
 test('the memory is the last ten that are no outliers', () => {
   const all = lessons(...Array.from({ length: 12 }, (_, i) => [0, i]), [0, 61]);
-  expect(remembered(all).map(({ error }) => error.t)).toEqual([2, 3, 4, 5, 6, 7, 8, 9, 10, 11]);
+  expect(latestInMemory(all, ({ error }) => error).memory.map(({ error }) => error.t)).toEqual([
+    2, 3, 4, 5, 6, 7, 8, 9, 10, 11,
+  ]);
 });
 
 // In floating point 0.14 − 0.125 is above 0.015, and 0.4 − 0.3 is above 0.1.

@@ -1,30 +1,36 @@
 import chunk from 'lodash/chunk';
+import mapValues from 'lodash/mapValues';
 import mean from 'lodash/mean';
 
 import { seededRandom } from '@/dev/random';
 import { simulate } from '@/dev/simulation';
-import { weighCalibration } from '@/store/learning/calibration-offer';
+import { NO_BIAS } from '@/store/learning/bias';
 import { summarise } from '@/store/learning/calibration-summary';
+import { typicalCharge } from '@/store/learning/effects';
 import { fitCalibration } from '@/store/learning/fit-calibration';
+import { learn } from '@/store/learning/learn';
 import { runAtOnce } from '@/store/learning/steps';
 import { calibrationSchema } from '@/store/logbook/fields';
+import { choiceOf, conditionsOf } from '@/store/logbook/header';
 import { observe } from '@/store/logbook/measurement';
+import { assessPlan } from '@/store/logbook/new-heat';
+import { fieldOf, withField } from '@/store/model/charge';
 import { predict } from '@/store/model/prediction';
 
-import { BASE, conditions, forecastOn } from '../support/heats';
+import { BASE, conditions, forecastOn, planWith } from '../support/heats';
 
 const run = (count, converter) => simulate(count, new Date(0), converter);
 const logOf = ({ heats }) => heats.map((heat) => observe(heat, heat.measurement));
 
 describe.each([
-  { seed: 1, offsetC: 80, oxygenFactor: 1.06 },
-  { seed: 2, offsetC: -80, oxygenFactor: 1.06 },
-  { seed: 3, offsetC: 80, oxygenFactor: 0.94 },
-  { seed: 4, offsetC: -80, oxygenFactor: 0.94 },
+  { seed: 1, offsetCelsius: 80, oxygenFactor: 1.06 },
+  { seed: 2, offsetCelsius: -80, oxygenFactor: 1.06 },
+  { seed: 3, offsetCelsius: 80, oxygenFactor: 0.94 },
+  { seed: 4, offsetCelsius: -80, oxygenFactor: 0.94 },
 ])(
-  'an operator follows the advice on a plant off by $offsetC °C and × $oxygenFactor',
+  'an operator follows the advice on a plant off by $offsetCelsius °C and × $oxygenFactor',
   (converter) => {
-    const { heats, ends, cover } = run(150, { ...converter, typoEvery: 13 });
+    const { heats, ends, header } = run(150, { ...converter, typoEvery: 13 });
     const misses = ends.map((end, i) => ({
       c: end.c - heats[i].targetC,
       t: end.t - heats[i].targetT,
@@ -43,13 +49,13 @@ describe.each([
     });
 
     test('what was learned is the hidden offset', () => {
-      const { oxygenFactor, shiftC } = summarise(
+      const { oxygenFactor, shiftCelsius } = summarise(
         'balance',
-        cover.calibration.fit,
-        cover.calibration.typical,
+        choiceOf(header).calibration,
+        typicalCharge(heats),
       );
       expect(Math.abs(oxygenFactor - converter.oxygenFactor)).toBeLessThan(0.01);
-      expect(Math.abs(shiftC - converter.offsetC)).toBeLessThan(12);
+      expect(Math.abs(shiftCelsius - converter.offsetCelsius)).toBeLessThan(12);
     });
   },
 );
@@ -58,14 +64,16 @@ test.each([1, 2, 3, 4, 5, 6])(
   'a plant that matches the model is never offered calibration (seed %d)',
   (seed) => {
     expect(
-      run(60, { seed, offsetC: 0, oxygenFactor: 1, driftC: 0, typoEvery: 13 }).cover.calibration,
+      choiceOf(
+        run(60, { seed, offsetCelsius: 0, oxygenFactor: 1, driftCelsius: 0, typoEvery: 13 }).header,
+      ).calibration,
     ).toBeNull();
   },
 );
 
 test('the offer comes at five heats, not four, with the error before and after', () => {
-  const log = logOf(run(5, { offsetC: -90, oxygenFactor: 1, calibrate: false }));
-  const weigh = (heats) => runAtOnce(weighCalibration({ model: 'balance', alpha: 0.3 }, heats));
+  const log = logOf(run(5, { offsetCelsius: -90, oxygenFactor: 1, calibrate: false }));
+  const weigh = (heats) => runAtOnce(learn({ model: 'balance', alpha: 0.3 }, heats)).offer;
   expect(weigh(log.slice(0, 4))).toBeNull();
   expect(weigh(log).before.t).toBeGreaterThan(75);
   expect(weigh(log).after.t).toBeLessThan(15);
@@ -84,7 +92,7 @@ describe.each(['balance', 'linear'])(
   '%s, fitted to a log in which operators hid every slope',
   (model) => {
     const { normal } = seededRandom(7);
-    const typical = { ...BASE, ore: 1.5, limestone: 1.5, rawDolomite: 1.5 };
+    const typical = planWith({ ore: 1.5, limestone: 1.5, rawDolomite: 1.5 });
     const scatter = {
       hmMass: 3,
       hmTemp: 25,
@@ -98,10 +106,7 @@ describe.each(['balance', 'linear'])(
       rawDolomite: 0.5,
     };
     const log = Array.from({ length: 300 }, () => ({
-      ...typical,
-      ...Object.fromEntries(
-        Object.entries(scatter).map(([field, by]) => [field, normal(typical[field], by)]),
-      ),
+      ...planWith(mapValues(scatter, (by, field) => normal(fieldOf(typical, field), by))),
       ...{ grade: '', o2Volume: normal(7300, 50), c: normal(0.06, 0.005), t: normal(1660, 4) },
     }));
     const calibration = runAtOnce(fitCalibration(model, log));
@@ -111,8 +116,12 @@ describe.each(['balance', 'linear'])(
         const under = conditions({ model, calibration: fit });
         const start = mode === 'recipe' ? plan : forecastOn(plan, predict(plan, under).o2Volume);
         return (
-          predict({ ...start, [field]: start[field] + step }, under)[figure] -
-          predict(start, under)[figure]
+          predict(
+            field === 'targetC'
+              ? { ...start, targetC: start.targetC + step }
+              : withField(start, field, fieldOf(start, field) + step),
+            under,
+          )[figure] - predict(start, under)[figure]
         );
       });
       return fitted / physical;
@@ -155,4 +164,60 @@ test('even an absurd log leaves a point of carbon 50–150 % of its oxygen', () 
       0.5,
     );
   }
+});
+
+test('an oxygen error that the carbon floor hides is a clear gain', () => {
+  const { normal } = seededRandom(3);
+  const { predT } = predict(forecastOn(BASE, 8400), conditions());
+  const log = Array.from({ length: 30 }, () => ({
+    ...BASE,
+    gradeName: '',
+    imported: true,
+    o2Volume: normal(8400, 30),
+    c: 0.03,
+    t: normal(predT, 5),
+  }));
+  const { before, after, clearGain } = runAtOnce(
+    learn({ model: 'balance', alpha: 0.3 }, log),
+  ).offer;
+  expect([before.c, clearGain]).toEqual([0.01, true]);
+  expect(before.oxygenNm3).toBeGreaterThan(10 * after.oxygenNm3);
+});
+
+test('imported heats are credited with no bias', () => {
+  const log = logOf(
+    run(20, { offsetCelsius: 20, oxygenFactor: 1, driftCelsius: 0, calibrate: false }),
+  );
+  const before = (imported) =>
+    runAtOnce(
+      learn(
+        { model: 'balance', alpha: 0.3 },
+        log.map((heat) => ({ ...heat, imported })),
+      ),
+    ).offer.before.t;
+  expect([before(false) < 10, before(true) > 15]).toEqual([true, true]);
+});
+
+describe('what earlier heats say of a prediction', () => {
+  const plant = run(120);
+  const learned = runAtOnce(learn(plant.header.settings, logOf(plant)));
+  const outlookOf = (changes) =>
+    assessPlan(
+      planWith({ hmMass: 127, lime: 4, ...changes }),
+      conditionsOf(plant.header, NO_BIAS),
+      learned,
+    ).outlook;
+
+  test('the range stands around the prediction, also for a grade that the plant has never made', () => {
+    const { range, opinion } = outlookOf({ gradeCode: 'C45', targetC: 0.4 });
+    expect([range.c.min < 0.4, range.c.max > 0.4, opinion.unlike]).toEqual([true, true, true]);
+    expect(outlookOf({})).toMatchObject({ farFrom: null, opinion: { unlike: false } });
+  });
+
+  test('a prediction far from any heat questions the weights', () => {
+    expect(outlookOf({ scrap: 50 })).toMatchObject({
+      farFrom: { min: expect.any(Number) },
+      opinion: { unlike: true },
+    });
+  });
 });

@@ -29,14 +29,17 @@ test.each([
 test.each([
   [{}, false],
   [{ hmMass: 200 }, true],
-  [{ scrap: 5 }, true],
+  [{ additions: { scrap: 5, lime: 4 } }, true],
   [{ o2Volume: 4000 }, true],
 ])('a heat changed by %j is unlike the history: %s', (change, unlike) => {
   expect(isUnlike(learn(log), { ...log.at(-1), ...change })).toBe(unlike);
 });
 
 test('identical heats give their own result back, for any grade name', () => {
-  const opinion = secondOpinion(learn(Array(30).fill(log[0])), { ...log[0], grade: '__proto__' });
+  const opinion = secondOpinion(learn(Array(30).fill(log[0])), {
+    ...log[0],
+    gradeName: '__proto__',
+  });
   expect([opinion.likelyC, opinion.likelyT]).toEqual([
     expect.closeTo(log[0].c, 5),
     expect.closeTo(log[0].t, 3),

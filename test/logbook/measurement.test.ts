@@ -1,5 +1,6 @@
-import { measurementFormFor, readMeasurementForm } from '@/store/formats/measurement-form';
+import { readMeasurementForm } from '@/store/formats/measurement-form';
 import { sampleToFinish, withBlowEvent } from '@/store/logbook/blow-log';
+import { isClosed } from '@/store/logbook/clock';
 import { measure, predictionError } from '@/store/logbook/measurement';
 import { predict } from '@/store/model/prediction';
 
@@ -8,7 +9,7 @@ import { BASE, conditions, forecastOn, measuredHeat, offBy, savedHeat } from '..
 const heat = savedHeat({ createdAt: '2027-01-07T10:00:30.000Z' });
 const NOW = new Date('2027-01-07T10:20:10Z');
 const read = (typed, of = heat, now = NOW) =>
-  readMeasurementForm({ ...measurementFormFor(of, 'en'), c: '0,06', t: '1650', ...typed }, of, now);
+  readMeasurementForm({ c: '0,06', t: '1650', ...typed }, of, 'en', now);
 
 test('model error leaves the bias out, prediction error takes it in, and the saved figures add up', () => {
   const biased = savedHeat({ under: conditions({ bias: { c: 0.0065, t: -4.5 } }) });
@@ -40,7 +41,7 @@ describe('the time of a measurement', () => {
     ['12.21', 'inFuture'],
     ['24:00', 'notATime'],
   ])('%s in Athens, for a heat of 12:00:30 at 12:20:10, is %s', (time, problem) => {
-    expect(read({ taken: { date: '7.1.27', time } }).timeProblem).toBe(problem);
+    expect(read({ date: '7.1.27', time }).timeProblem).toBe(problem);
   });
 
   test.each([
@@ -49,15 +50,22 @@ describe('the time of a measurement', () => {
   ])('as the clocks go back, %s is the one after the heat', (time, utc) => {
     const night = savedHeat({ createdAt: '2026-10-25T00:50:00.000Z' });
     expect(
-      read({ taken: { date: '25/10/2026', time } }, night, new Date('2026-10-25T01:15:00Z')).entry
-        .takenAt,
+      read({ date: '25/10/2026', time }, night, new Date('2026-10-25T01:15:00Z')).entry.takenAt,
     ).toBe(utc);
   });
 
+  test.each([{}, { date: '0701' }, { date: '7,1' }, { date: '070127' }])(
+    'at 00:05, 2358 with %j is yesterday',
+    (typed) => {
+      expect(
+        read({ time: '2358', ...typed }, heat, new Date('2027-01-07T22:05Z')).entry.takenAt,
+      ).toBe('2027-01-07T21:58:00.000Z');
+    },
+  );
+
   test('as they go forward, the skipped hour is refused', () => {
     expect(
-      read({ taken: { date: '28/03/2027', time: '03:30' } }, heat, new Date('2027-03-28T05:00Z'))
-        .timeProblem,
+      read({ date: '28/03/2027', time: '03:30' }, heat, new Date('2027-03-28T05:00Z')).timeProblem,
     ).toBe('skippedByClockChange');
   });
 });
@@ -66,6 +74,7 @@ test.each([
   [{ c: '0', t: '1200' }, true],
   [{ c: '5', t: '2200' }, true],
   [{ c: '5.001' }, false],
+  [{ dolomite: '999999999' }, false],
   [{ t: '1199' }, false],
   [{ t: '2201' }, false],
   [{ c: '', t: '' }, false],
@@ -105,9 +114,12 @@ describe('a correction', () => {
   });
 
   test('has 24 real hours from the first entry', () => {
-    const second = correct(first, 9, '2026-10-25T12:00:00.000Z');
-    expect(second.ok).toBe(true);
-    expect(correct(second.value, 7, '2026-10-25T12:00:00.001Z').refusal).toBe('tooLate');
+    const { value: second } = correct(first, 9, '2026-10-25T11:00:00.000Z');
+    const closedAt = (time) => isClosed(second, [second], new Date(time));
+    expect(['2026-10-25T12:00:00.000Z', '2026-10-25T12:00:00.001Z'].map(closedAt)).toEqual([
+      false,
+      true,
+    ]);
   });
 });
 

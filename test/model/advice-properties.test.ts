@@ -6,7 +6,7 @@ import { fitCalibration } from '@/store/learning/fit-calibration';
 import { runAtOnce } from '@/store/learning/steps';
 import { observe } from '@/store/logbook/measurement';
 import { advise } from '@/store/model/advice';
-import { planFields } from '@/store/model/heat-plan';
+import { tonnesOf } from '@/store/model/charge';
 import { invalidFields } from '@/store/model/limits';
 import { predict } from '@/store/model/prediction';
 
@@ -65,7 +65,10 @@ describe.each([
   test('a temperature is called unreachable only with the coolant at its limit', () => {
     forAny(workablePlans, (under, plan) => {
       const { suggestions } = advise(plan, under);
-      const { hmMass, scrap, ore } = applied(plan, suggestions.all);
+      const {
+        hmMass,
+        additions: { scrap = 0, ore = 0 },
+      } = applied(plan, suggestions.all);
       const atLimit = {
         coolantFull: ore > 0.05 * (hmMass + scrap) - 0.011,
         noCoolantLeft: scrap + ore === 0,
@@ -78,12 +81,14 @@ describe.each([
     forAny(eitherMode(validPlans), (under, plan) => {
       const { lime, coolant, all } = advise(plan, under).suggestions;
       for (const after of [lime, coolant, all].map((suggestion) => applied(plan, suggestion))) {
-        expect(invalidFields(after, planFields(plan.mode))).toEqual([]);
-        expect(after.scrap).toBeLessThanOrEqual(
-          Math.max(plan.scrap, under.plant.capacity - plan.hmMass + 1e-9),
+        expect(
+          invalidFields(after.additions, Object.keys(after.additions), plan.materials),
+        ).toEqual([]);
+        expect(tonnesOf(after, 'scrap')).toBeLessThanOrEqual(
+          Math.max(tonnesOf(plan, 'scrap'), under.plant.capacity - plan.hmMass + 1e-9),
         );
-        expect(after.ore).toBeLessThanOrEqual(
-          Math.max(plan.ore, 0.05 * (after.hmMass + after.scrap) + 1e-9),
+        expect(tonnesOf(after, 'ore')).toBeLessThanOrEqual(
+          Math.max(tonnesOf(plan, 'ore'), 0.05 * (after.hmMass + tonnesOf(after, 'scrap')) + 1e-9),
         );
       }
     });
@@ -98,6 +103,16 @@ describe.each([
         expect(advise(after, under).suggestions[kind]).toBeNull();
       },
     );
+  });
+
+  test('following the advice holds a forecast’s carbon', () => {
+    forAny(workablePlans, (under, recipe) => {
+      const plan = forecastOn(recipe, Math.round(predict(recipe, under).o2Volume));
+      const { predC, suggestions } = advise(plan, under);
+      expect(Math.abs(predict(applied(plan, suggestions.all), under).predC - predC)).toBeLessThan(
+        0.0015,
+      );
+    });
   });
 
   test('more oxygen never raises carbon', () => {

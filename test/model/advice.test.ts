@@ -1,12 +1,12 @@
 import { advise } from '@/store/model/advice';
-import { CHARGE_FIELDS } from '@/store/model/charge';
 import { invalidFields } from '@/store/model/limits';
+import { STANDARD_MATERIALS } from '@/store/model/materials';
 import { typicalHeat } from '@/store/model/typical-heat';
 
-import { BASE, conditions, forecastOn } from '../support/heats';
+import { BASE, conditions, forecastOn, gradeOf, planWith } from '../support/heats';
 
 const on = (change, under, scrapCharged) =>
-  advise({ ...BASE, ...change }, conditions(under), scrapCharged);
+  advise(planWith(change), conditions(under), scrapCharged);
 const moves = ({ changes }) =>
   changes.map(({ field, from, to }) => `${field} ${to > from ? 'up' : 'down'}`);
 
@@ -24,7 +24,7 @@ describe('warnings, on each side of their thresholds', () => {
       on({ gradeCode: 'DD11', targetC: 0.039 }),
     ],
     ['carbonOffGrade', on({ targetC: 0.08 }), on({ targetC: 0.081 })],
-    ['basicity', on(limeFor(2.8)), on(limeFor(2.79))],
+    ['basicity', on(limeFor(2.796)), on(limeFor(2.79))],
     ['basicity', on(limeFor(4)), on(limeFor(4.01))],
     ['pReversion', endingAt(1670, limeFor(2.9)), endingAt(1671, limeFor(2.9))],
     ['pReversion', endingAt(1671, limeFor(3)), endingAt(1671, limeFor(2.99))],
@@ -38,7 +38,7 @@ describe('warnings, on each side of their thresholds', () => {
 
   test('an overblow is over-oxidised whatever the bias, and the worst comes first', () => {
     const advice = advise(
-      forecastOn({ ...BASE, scrap: 30, hmS: 0.05 }, 12000),
+      forecastOn(planWith({ scrap: 30, hmS: 0.05 }), 12000),
       conditions({ bias: { c: 0.03, t: 0 } }),
     );
     expect(advice.predC).toBe(0.05);
@@ -64,18 +64,25 @@ describe('coolant', () => {
     expect(moves(on(change, under, scrapCharged).suggestions.coolant)).toEqual(expected);
   });
 
-  test('a forecast is cooled only if it overheats', () => {
-    const forecast = (change) =>
-      advise(forecastOn({ ...BASE, ...change }, 7400), conditions()).suggestions.coolant;
-    expect(moves(forecast({ scrap: 20 }))[0]).toBe('scrap up');
-    expect(forecast({ scrap: 50 })).toBeNull();
+  test('a forecast is steered only out of a warning, and not while it lacks oxygen', () => {
+    const forecast = (change, o2Volume = 7300) =>
+      advise(forecastOn(planWith(change), o2Volume), conditions()).suggestions.coolant;
+    expect(moves(forecast({ scrap: 20 }))).toEqual(['scrap up', 'ore up', 'o2Volume down']);
+    expect(moves(forecast({ scrap: 50 }, 7700))[0]).toBe('scrap down');
+    expect(forecast({ scrap: 32 }, 7400)).toBeNull();
+    expect(forecast({ scrap: 50 }, 5000)).toBeNull();
+  });
+
+  test('a card says which warning it would raise', () => {
+    const { lime, all } = on({ lime: 1, scrap: 40 }, { capacity: 200 }).suggestions;
+    expect([lime.raises, all.raises]).toEqual([['coldCharge'], []]);
   });
 });
 
 test('lime rounds up to 0.1 t', () => {
   // 3.2 × 1.4124 t SiO₂ / 0.92 is 4.913 t.
   expect(on({ lime: 3, dolomite: 0 }).suggestions.lime.changes).toEqual([
-    { field: 'lime', from: 3, to: 5 },
+    { field: 'lime', from: 3, to: 5, reason: 'basicity' },
   ]);
 });
 
@@ -83,6 +90,7 @@ test.each([
   ['carbonFloor', { targetC: 0.035 }, { bias: { c: 0.03, t: 0 } }, false],
   ['mostOxygen', { hmMass: 400, scrap: 90, lime: 16 }, { capacity: 600 }, false],
   ['coolantFull', { hmMass: 160, scrap: 0, hmSi: 1.2, hmTemp: 1450 }, {}, false],
+  ['oreFull', { scrap: 0, hmSi: 1.2 }, {}, true],
   ['noCoolantLeft', { lime: 40 }, {}, false],
   ['noOreLeft', { scrap: 50 }, {}, true],
 ])('an unreachable target names its limit: %s', (limit, change, under, scrapCharged) => {
@@ -97,13 +105,24 @@ test.each([
   expect(advise(forecastOn(BASE, o2Volume), conditions()).oddBlow).toEqual({ kind, neededNm3 });
 });
 
-test('scrap may be exactly 35 % of the charge', () => {
-  expect(invalidFields({ hmMass: 117, scrap: 63 }, ['scrap'])).toEqual([]);
-  expect(invalidFields({ hmMass: 117, scrap: 63.01 }, ['scrap'])).toEqual(['scrap']);
+test.each([
+  ['scrap', 63],
+  ['dolomite', 45],
+  ['coal', 45],
+])('%s may be exactly %d t of a charge of 180', (field, most) => {
+  const invalidAt = (tonnes) =>
+    invalidFields({ hmMass: 117, scrap: 63, [field]: tonnes }, [field], STANDARD_MATERIALS);
+  expect([invalidAt(most), invalidAt(most + 0.01)]).toEqual([[], [field]]);
 });
 
-test.each([50, 60, 160, 650])('the first heat is valid and fits a vessel of %d t', (capacity) => {
-  const heat = typicalHeat(conditions({ capacity }).plant);
-  expect(invalidFields(heat, [...CHARGE_FIELDS, 'o2Volume'])).toEqual([]);
-  expect(heat.hmMass + heat.scrap).toBeLessThanOrEqual(capacity);
-});
+test.each([70, 160, 350, 650])(
+  'the first heat in a vessel of %d t raises no warning and no card',
+  (capacity) => {
+    const under = conditions({ capacity });
+    const { warnings, suggestions } = advise(
+      typicalHeat(gradeOf('S235JR'), STANDARD_MATERIALS, under),
+      under,
+    );
+    expect([warnings, suggestions.all]).toEqual([[], null]);
+  },
+);

@@ -1,13 +1,16 @@
 import * as fc from 'fast-check';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
 
 import { balance } from '@/store/model/balance/balance';
 import * as assumed from '@/store/model/balance/constants';
 import { contentsOf, massBalance } from '@/store/model/balance/mass-balance';
+import { fieldOf } from '@/store/model/charge';
 import { predict } from '@/store/model/prediction';
 
-import { BASE, between, conditions, validPlans } from '../support/heats';
+import { BASE, between, conditions, planWith, validPlans } from '../support/heats';
 
-const recipe = (change = {}) => predict({ ...BASE, ...change }, conditions());
+const recipe = (change = {}) => predict(planWith(change), conditions());
 
 function expectBetween(value, [low, high]) {
   expect(value).toBeGreaterThanOrEqual(low);
@@ -29,7 +32,7 @@ test.each([
   ['hmSi', 0.1, [20, 32]],
   ['hmTemp', 10, [6.5, 9.5]],
 ])('%s up by %d moves the temperature by %j °C', (field, step, range) => {
-  expectBetween(recipe({ [field]: BASE[field] + step }).predT - recipe().predT, range);
+  expectBetween(recipe({ [field]: fieldOf(BASE, field) + step }).predT - recipe().predT, range);
 });
 
 test('a tonne of ore saves 150–220 Nm³', () => {
@@ -57,29 +60,29 @@ const forAnyBlow = (check) =>
     }),
   );
 
+/** [t] Of one component, in all additions. */
+const added = ({ materials, additions }, component, wanted = (_) => true) =>
+  sumBy(
+    materials.filter(wanted),
+    ({ id, analysis }) => ((additions[id] ?? 0) * (analysis[component] ?? 0)) / 100,
+  );
+
 test('mass, carbon, iron and oxygen are conserved', () => {
   forAnyBlow(({ charge: c, lance, contents: { dust, gangue }, out, blow }) => {
     const { burnt, ...masses } = out;
     expect(Math.min(...Object.values(burnt), ...Object.values(masses))).toBeGreaterThanOrEqual(0);
 
-    const solids =
-      c.hmMass + c.scrap + c.lime + c.dolomite + c.ore + c.limestone + c.rawDolomite + c.coal;
+    const solids = c.hmMass + sum(Object.values(c.additions));
     expect(out.steel + out.slag + gangue + out.offGas + dust).toBeCloseTo(solids + lance, 6);
 
     const carbonLeft = (out.steel * blow.carbonPct) / 100;
-    expect(carbonLeft + out.carbonBurnt).toBeCloseTo(
-      (c.hmMass * c.hmC) / 100 + 0.0015 * c.scrap + 0.75 * c.coal,
-      6,
-    );
+    expect(carbonLeft + out.carbonBurnt).toBeCloseTo((c.hmMass * c.hmC) / 100 + added(c, 'c'), 6);
 
-    const impurities = (c.hmMass * (c.hmSi + c.hmMn + c.hmP)) / 100;
-    const ironIn =
-      c.hmMass * (1 - c.hmC / 100) -
-      impurities +
-      0.9985 * c.scrap +
-      (0.9 * c.ore * 111.69) / 159.687;
-    const ironLeft = out.steel - carbonLeft - (impurities - burnt.si - burnt.mn - burnt.p);
-    expect(ironLeft + out.ironBurnt + dust).toBeCloseTo(ironIn, 6);
+    const metalIn =
+      c.hmMass * (1 - c.hmC / 100) +
+      sumBy(['fe', 'oxideFe', 'si', 'mn', 'p'], (part) => added(c, part));
+    const metalLeft = out.steel - carbonLeft;
+    expect(metalLeft + sum(Object.values(burnt)) + out.ironBurnt + dust).toBeCloseTo(metalIn, 6);
 
     const atoms =
       ((1 + assumed.CO2_SHARE) * out.carbonBurnt) / 12.011 +
@@ -87,15 +90,12 @@ test('mass, carbon, iron and oxygen are conserved', () => {
       burnt.mn / 54.938 +
       (2.5 * burnt.p) / 30.974 +
       ((1 + assumed.FE2O3_SHARE / 2) * out.ironBurnt) / 55.845;
-    expect(15.999 * atoms + out.unusedOxygen).toBeCloseTo(
-      lance + (0.9 * c.ore * 47.997) / 159.687,
-      6,
-    );
+    expect(15.999 * atoms + out.unusedOxygen).toBeCloseTo(lance + added(c, 'oxideO'), 6);
   });
 });
 
-test('energy is conserved, by the handbook values', () => {
-  forAnyBlow(({ charge: c, contents, out, blow: { temperatureC: t } }) => {
+test('energy is conserved', () => {
+  forAnyBlow(({ charge: c, contents, out, blow: { celsius: t } }) => {
     const { CO2_SHARE: co2, FE2O3_SHARE: fe2o3 } = assumed;
     const heatIn =
       c.hmMass * (1221 + 0.837 * (c.hmTemp - 1340)) +
@@ -109,9 +109,9 @@ test('energy is conserved, by the handbook values', () => {
       (out.slag + contents.gangue) * (1.247 * (t - 25) + 209) +
       out.offGas * 1620 +
       contents.dust * (1426 - 0.837 * 200) +
-      contents.oreIron * 6460 +
-      (0.42 * c.limestone + 0.45 * c.rawDolomite) * 4040 +
-      0.75 * c.coal * 2440;
+      ((added(c, 'oxideO') * 111.69) / 47.997) * 6460 +
+      added(c, 'co2') * 4040 +
+      added(c, 'c', ({ analysis }) => !analysis.fe) * 2440;
     expect(heatOut / heatIn).toBeCloseTo(1 - assumed.HEAT_LOSS_SHARE, 5);
   });
 });

@@ -2,10 +2,17 @@ import * as fc from 'fast-check';
 
 import { advise } from '@/store/model/advice';
 import { finishBlow } from '@/store/model/finish';
-import { GRADES } from '@/store/model/grades';
 import { predict } from '@/store/model/prediction';
 
-import { applied, BASE, between, conditions, forecastOn, workablePlans } from '../support/heats';
+import {
+  applied,
+  BASE,
+  between,
+  conditions,
+  forecastOn,
+  gradeOf,
+  workablePlans,
+} from '../support/heats';
 
 describe.each(['balance', 'linear'])('finishing under %s', (model) => {
   const under = conditions({ model, capacity: 220 });
@@ -48,7 +55,7 @@ describe.each(['balance', 'linear'])('finishing under %s', (model) => {
     ['S235JR', 0.08],
     ['DC04', 0.03],
   ])('a cold %s is blown to %d % and no further, and that is said', (gradeCode, lowest) => {
-    const finish = from(0.2, 1500, forecastOn({ ...plan, gradeCode }, 7000));
+    const finish = from(0.2, 1500, forecastOn({ ...plan, grade: gradeOf(gradeCode) }, 7000));
     expect(finish).toMatchObject({
       ore: 0,
       predC: expect.closeTo(lowest, 6),
@@ -57,7 +64,7 @@ describe.each(['balance', 'linear'])('finishing under %s', (model) => {
   });
 
   test('a forecast heat aims at the middle of its window', () => {
-    const finish = from(0.6, 1640, forecastOn({ ...plan, gradeCode: 'S235JR' }, 7000));
+    const finish = from(0.6, 1640, forecastOn({ ...plan, grade: gradeOf('S235JR') }, 7000));
     expect(finish).toMatchObject({
       predC: expect.closeTo(0.125, 6),
       predT: expect.closeTo(1645, 0),
@@ -74,7 +81,7 @@ describe.each(['balance', 'linear'])('finishing under %s', (model) => {
           const finish = from(c, t, heat);
           expect(Math.min(finish.o2Volume, finish.ore, finish.predT)).toBeGreaterThanOrEqual(0);
           expect(finish.predC).toBeGreaterThanOrEqual(
-            Math.min(c, Math.max(0.03, GRADES[heat.gradeCode].cMin)) - 1e-6,
+            Math.min(c, Math.max(0.03, heat.grade.cMin)) - 1e-6,
           );
         },
       ),

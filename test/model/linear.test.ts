@@ -1,8 +1,9 @@
 import { advise } from '@/store/model/advice';
 
-import { BASE, conditions, forecastOn } from '../support/heats';
+import { conditions, forecastOn, planWith } from '../support/heats';
 
-const HEAT = { ...BASE, hmMass: 150, scrap: 30, lime: 8, dolomite: 2, ore: 1, targetC: 0.1 };
+const TYPED = { hmMass: 150, scrap: 30, lime: 8, dolomite: 2, ore: 1, targetC: 0.1 };
+const HEAT = planWith(TYPED);
 const shop = (plan) => advise(plan, conditions({ model: 'linear' }));
 
 test('the shop formula, worked by hand', () => {
@@ -27,7 +28,7 @@ test('carbon stops at its floor, and so does the heat from it', () => {
 });
 
 test('raw stone counts toward basicity but has no heat term', () => {
-  const withStone = shop({ ...HEAT, limestone: 2, rawDolomite: 1, coal: 1 });
+  const withStone = shop(planWith({ ...TYPED, limestone: 2, rawDolomite: 1, coal: 1 }));
   expect(withStone.predT).toBe(shop(HEAT).predT);
   expect(withStone.basicity - shop(HEAT).basicity).toBeCloseTo(1.36 / 1.605, 9);
 });

@@ -6,5 +6,8 @@ module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await loadCanvasKit({});
+    this.global.openFont = require('fontkit').openSync;
+    // Yoga is an ES module, which a test itself could not load.
+    this.global.Yoga = await (await import('yoga-layout/load')).loadYoga();
   }
 };

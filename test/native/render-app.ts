@@ -1,6 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { renderRouter } from 'expo-router/testing-library';
+
+import { asBackup, textOf } from '@/dev/sample-plant';
 
 /** In steps, since a screen draws over several frames and each step ends one. */
 async function wait(milliseconds) {
@@ -9,14 +13,40 @@ async function wait(milliseconds) {
 }
 
 /** The whole app on empty storage, with the calls that the acceptance checks need. */
-export async function renderApp() {
+export async function renderApp(now = new Date('2027-01-07T08:00:00Z')) {
+  async function open(initialUrl) {
+    renderRouter('./app', { initialUrl });
+    jest.setSystemTime(now);
+    await wait(400);
+  }
   await AsyncStorage.clear();
-  renderRouter('./app');
-  jest.setSystemTime(new Date('2027-01-07T08:00:00Z'));
-  await wait(400);
+  await open('/');
   const control = (id) => screen.getByTestId(id);
 
-  return {
+  const ui = {
+    async open(path) {
+      screen.unmount();
+      await open(path);
+    },
+
+    async pick(id, name, content) {
+      const file = new File(Paths.document, name);
+      file.write(content);
+      getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, name }] });
+      await ui.tap(id);
+    },
+
+    async restore(contents) {
+      await ui.tap('nav-settings');
+      await ui.pick('import-backup', 'backup.json', await textOf(asBackup(contents)));
+      await ui.tap('confirm', 'nav-start');
+    },
+
+    damage: AsyncStorage.setItem,
+    find: (id) => screen.findByTestId(id),
+    hideKeypad: async () => screen.queryByTestId('key-hide') && ui.tap('key-hide'),
+    chartsDrawn: () => ui.expectCharts(),
+
     async tap(...ids) {
       for (const id of ids) {
         await waitFor(() => expect(control(id)).toBeEnabled());
@@ -55,4 +85,5 @@ export async function renderApp() {
       expect(network).not.toHaveBeenCalled();
     },
   };
+  return ui;
 }

@@ -1,4 +1,4 @@
-import { createRollover } from '@/components/ui/rollover';
+import { createRollover } from '@/components/ui/typing/rollover';
 
 /**
  * Plays fingers on a row of keys 0 to 9, as Android reports them: "1" touches key 1, "-1" lets it

@@ -1,4 +1,5 @@
-import { isExportOverdue } from '@/store/logbook/cover';
+import { isExportOverdue } from '@/store/logbook/facts';
+import { assess } from '@/store/state/assess';
 
 import { startApp } from '../support/app';
 
@@ -20,9 +21,10 @@ test('results follow 300 ms after the last edit', async () => {
 
 test('Apply and Save work on what is typed, even inside the 300 ms', async () => {
   const app = await startApp();
+  app.type('hmMass', '128');
   app.type('hmSi', '1');
   app.apply('lime');
-  expect(app.state().draft.text.lime).toBe('9.6');
+  expect(app.draft().text.lime).toBe('9.6');
   app.type('hmMass', '100');
   const heat = await app.readHeat(await app.addHeat());
   expect(heat).toMatchObject({ hmMass: 100, basicity: 4.1271, targetT: 1645 });
@@ -32,24 +34,25 @@ test('Apply and Save work on what is typed, even inside the 300 ms', async () =>
 test('Undo takes back the Apply and its log for five seconds, and keeps later edits', async () => {
   const app = await startApp();
   app.type('lime', '2');
-  const before = app.state().draft;
+  app.type('scrap', '20');
+  const before = app.draft();
   app.apply('all');
-  expect(app.state().draft.changeLog.length).toBeGreaterThan(1);
+  expect(app.draft().changeLog.length).toBeGreaterThan(1);
   app.type('hmMn', '0,4');
   jest.advanceTimersByTime(4999);
   app.undoApply();
-  expect(app.state().draft).toMatchObject({ text: { ...before.text, hmMn: '0,4' }, changeLog: [] });
+  expect(app.draft()).toMatchObject({ text: { ...before.text, hmMn: '0,4' }, changeLog: [] });
 
   app.apply('lime');
   jest.advanceTimersByTime(5000);
   app.undoApply();
-  expect(app.state().draft.changeLog).toHaveLength(1);
+  expect(app.draft().changeLog).toHaveLength(1);
 });
 
 test('a grade refills the targets, and Forecast takes the recipe’s oxygen', async () => {
   const app = await startApp();
   app.chooseGrade('C45');
-  expect(app.state().draft.text).toMatchObject({ targetC: '0.4', targetT: '1625' });
+  expect(app.draft().text).toMatchObject({ targetC: '0.4', targetT: '1625' });
   app.chooseMode('forecast');
   expect(adviceOf(app).predC).toBeCloseTo(0.4, 3);
 });
@@ -62,7 +65,7 @@ test('a new heat carries the last one over, without its ore', async () => {
   app.typePlantNumber(' K-09 ');
   await app.addHeat();
   app.type('hmSi', '0.6');
-  const { draft } = app.state();
+  const draft = app.draft();
   expect(draft).toMatchObject({
     gradeCode: 'DD11',
     plantNumber: 'K-10',
@@ -76,7 +79,7 @@ test('the draft survives a restart and a change of language, as typed', async ()
   const app = await startApp();
   app.type('hmC', '4.5.1');
   await app.changeSettings({ language: 'el' });
-  expect((await app.restart()).state().draft.text.hmC).toBe('4.5.1');
+  expect((await app.restart()).draft().text.hmC).toBe('4.5.1');
   expect(await app.saveHeat()).toEqual({ ok: false, refusal: 'invalid' });
 });
 
@@ -93,10 +96,45 @@ test('heat numbers are not reused after a delete or an import', async () => {
 test('an export is overdue seven days after the first change that it would hold', async () => {
   const app = await startApp();
   const overdueAfter = (days) =>
-    isExportOverdue(app.state().cover, new Date(app.clock.time + days * 86_400_000));
+    isExportOverdue(app.state().header.facts, new Date(app.clock.time + days * 86_400_000));
   expect(overdueAfter(30)).toBe(false);
   await app.addHeat();
   expect([overdueAfter(6.9), overdueAfter(7)]).toEqual([false, true]);
   await app.exported();
   expect(overdueAfter(30)).toBe(false);
+});
+
+test('typed oxygen outlasts a look at Recipe, and typed targets the heat', async () => {
+  const app = await startApp();
+  app.type('targetT', '1652');
+  await app.addHeat();
+  app.chooseMode('forecast');
+  app.type('o2Volume', '6500');
+  app.chooseMode('recipe');
+  app.chooseMode('forecast');
+  expect(app.draft().text).toMatchObject({ o2Volume: '6500', targetT: '1652' });
+});
+
+test('Undo in Forecast gives the oxygen of the charge that it brings back', async () => {
+  const app = await startApp();
+  app.type('hmTemp', '1450');
+  const { o2Volume } = assess(app.state()).advice;
+  app.apply('coolant');
+  app.chooseMode('forecast');
+  expect(Number(app.draft().text.o2Volume)).toBeLessThan(o2Volume - 100);
+  app.undoApply();
+  expect(app.draft().text.o2Volume).toBe(o2Volume.toFixed(0));
+});
+
+test('advice that is typed over leaves the log, and a fresh start can be undone', async () => {
+  const app = await startApp();
+  const { text } = app.draft();
+  app.type('lime', '2');
+  app.apply('lime');
+  app.type('lime', '3');
+  expect(app.draft().changeLog).toEqual([]);
+  app.startAfresh();
+  expect(app.draft().text).toEqual(text);
+  app.undoApply();
+  expect(app.draft().text.lime).toBe('3');
 });

@@ -11,7 +11,7 @@ const at = '2027-01-07T08:00:00.000Z';
 
 const REMOVALS = [
   ['Delete all data', (app) => app.deleteAllData()],
-  ['removing an import', (app) => app.removeImport(app.state().cover.imports[0].id)],
+  ['removing an import', (app) => app.removeImport(app.state().header.facts.imports[0].id)],
 ];
 
 /** Starts some work, and holds its first read of imported heats until the given function is called. */
@@ -44,10 +44,10 @@ test('a heat is saved and the next one typed during an export, and is still to b
   await app.settled();
   expect((await app.restart()).state()).toMatchObject({
     overview: { heats: 61 },
-    draft: { text: { hmMass: '123' } },
+    drafts: { first: { text: { hmMass: '123' } } },
   });
   expect((await finish()).heats).toHaveLength(60);
-  expect(app.state().cover.unexportedSince).toBe('2027-01-07T10:00:00.000Z');
+  expect(app.state().header.facts.unexportedSince).toBe('2027-01-07T10:00:00.000Z');
 });
 
 test.each(REMOVALS)('%s takes nothing from an export that has begun', async (_, act) => {
@@ -92,6 +92,6 @@ test.each(REMOVALS)(
     await act(app);
     goOn();
     await app.settled();
-    expect(app.state()).toMatchObject({ unreadableKeys: [], learned: { heats: 0 } });
+    expect(app.state()).toMatchObject({ unreadableKeys: [], learned: { first: { heats: [] } } });
   },
 );

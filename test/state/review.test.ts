@@ -1,15 +1,16 @@
 import { samplePlant } from '@/dev/sample-plant';
-import { standingOf } from '@/store/logbook/heat';
+import { statusOf } from '@/store/logbook/heat';
 import { shiftAt } from '@/store/logbook/shift';
 import { NO_FILTER } from '@/store/state/app-state';
 
 import { startApp } from '../support/app';
+import { gradeOf } from '../support/heats';
 
 const numbers = (heats) => heats.map(({ number }) => number);
 
 describe('a logbook of 3,100 heats', () => {
   const plant = samplePlant(3100, { until: new Date('2027-01-07T10:00Z') });
-  plant.heats[6].gradeCode = 'C45';
+  plant.heats[6].grade = gradeOf('C45');
   let app;
   beforeAll(async () => {
     const first = await startApp();
@@ -20,30 +21,28 @@ describe('a logbook of 3,100 heats', () => {
   test.each([
     [
       { grade: 'DD11', status: 'outlier' },
-      (heat) => heat.gradeCode === 'DD11' && standingOf(heat) === 'outlier',
+      (heat) => heat.grade.code === 'DD11' && statusOf(heat) === 'outlier',
     ],
     [{ status: 'predicted' }, (heat) => !heat.measurement],
     [{ search: ' k2-0010' }, ({ number }) => number >= 1000 && number < 1100],
     [{ search: 'nothing' }, () => false],
   ])('lists %j newest first, a screenful at a time', async (changes, wanted) => {
-    const shown = [];
-    while (
-      shown.length < shown.push(...(await app.readList({ ...NO_FILTER, ...changes }, shown, 7)))
-    );
+    const filter = { ...NO_FILTER, ...changes };
+    let shown = [];
+    for (let rows = 7; shown.length === rows - 7; rows += 7)
+      shown = (await app.readList({ filter, rows })).heats;
     expect(numbers(shown)).toEqual(numbers(plant.heats.filter(wanted)).reverse());
   });
 
   test('puts the heat that is searched by number on top', async () => {
-    expect(numbers(await app.readList({ ...NO_FILTER, search: '#30' }, [], 3))).toEqual([
-      30, 3099, 3098,
-    ]);
+    expect(numbers(await app.list({ search: '#30' }, 3))).toEqual([30, 3099, 3098]);
   });
 
   test('reads one page to find one old heat, and none that are old to save a new one', async () => {
     const fresh = await app.restart();
     expect(fresh.storage.reads.filter((key) => key.includes('heats')).length).toBeLessThan(15);
     fresh.storage.reads = [];
-    expect(numbers(await fresh.readList({ ...NO_FILTER, grade: 'C45' }, [], 10))).toEqual([7]);
+    expect(numbers(await fresh.list({ grade: 'C45' }, 10))).toEqual([7]);
     await fresh.addHeat();
     expect(fresh.storage.reads).toEqual(['1/heats/0', '1/heats/62']);
   });
@@ -67,7 +66,7 @@ test.each([
     app.clock.time = time;
     await app.saveHeat();
   }
-  const shift = shiftAt(end - 1, app.state().cover.settings.shiftStarts);
+  const shift = shiftAt(end - 1, app.state().header.settings.shiftStarts);
   expect(shift).toEqual({ start, end });
   expect(numbers((await app.readReport(shift)).waiting)).toEqual([2, 3, 4, 5]);
 });

@@ -47,7 +47,7 @@ describe.each(Object.entries(DAMAGE))('a value that is %s', (_, damage) => {
     await elsewhere.restoreFrom(await app.exported());
     expect(await elsewhere.allHeats()).toEqual(await app.allHeats());
     expect(app.state().unreadableKeys).toEqual(keys);
-    expect(app.state().cover.imports).toHaveLength(1);
+    expect(app.state().header.facts.imports).toHaveLength(1);
     expect(keys.map((key) => app.storage.data.get(key))).toEqual(damaged);
     expect([...app.storage.data.keys()]).toEqual(expect.arrayContaining([...stored.keys()]));
   });
@@ -72,10 +72,10 @@ test.each(['1/heats/0', '1/past/'])(
   async (prefix) => {
     const key = [...stored.keys()].find((each) => each.startsWith(prefix));
     const app = await startApp(faultyStore([...stored].filter(([each]) => each !== key)));
-    const { cover, unreadableKeys } = app.state();
+    const { header, unreadableKeys } = app.state();
     expect(unreadableKeys).toEqual([key]);
     expect(await app.exportBackup()).toEqual({ ok: false, refusal: 'partlyExported' });
-    expect(app.state().cover.lastExportAt).toBe(cover.lastExportAt);
+    expect(app.state().header.facts.lastExportAt).toBe(header.facts.lastExportAt);
   },
 );
 
@@ -91,6 +91,20 @@ test('a month whose notes cannot be read takes new ones, and has both once the f
     { text: 'Note' },
     { text: 'Lime low' },
   ]);
+});
+
+test('a key that is dropped after a failed read, as on iOS, is not taken for an empty one', async () => {
+  const storage = faultyStore(stored);
+  const { load } = storage;
+  let reads = 0;
+  storage.load = (key) =>
+    key !== '1/notes/2027-01'
+      ? load(key)
+      : reads++
+        ? Promise.resolve(null)
+        : Promise.reject(new Error('Locked'));
+  await (await startApp(storage)).writeNote({ at: '2027-01-07T16:00:00.000Z', text: 'Lime' });
+  expect(storage.data.get('1/notes/2027-01')).toBe(stored.get('1/notes/2027-01'));
 });
 
 test('roots that do not answer are given up only if the user insists', async () => {
@@ -124,7 +138,7 @@ test('the raw export holds the damaged text, and Delete all data clears it', asy
 });
 
 test('data from a newer version is not touched', async () => {
-  const app = await startApp(faultyStore([...stored, ['root/0', '{"schemaVersion":2}']]));
+  const app = await startApp(faultyStore([...stored, ['root/0', '{"schemaVersion":3}']]));
   expect([app.state().phase, app.storage.writes]).toEqual(['newerVersion', 0]);
 });
 

@@ -1,5 +1,4 @@
 import { samplePlant } from '@/dev/sample-plant';
-import { NO_FILTER } from '@/store/state/app-state';
 
 import { startApp } from '../support/app';
 import { faultyStore } from '../support/faulty-store';
@@ -24,8 +23,7 @@ const ACTIONS = {
 async function found(stopped) {
   const app = await stopped.restart();
   const { overview, unreadableKeys } = app.state();
-  const listed = async (status) =>
-    (await app.readList({ ...NO_FILTER, status }, [], 99)).map(({ number }) => number);
+  const listed = async (status) => (await app.list({ status }, 99)).map(({ number }) => number);
   const indexed = [
     overview.heats,
     overview.waiting,
@@ -121,7 +119,7 @@ test('a full disk refuses a save, keeps the form, and loses no confirmed heat', 
   while ((await app.saveHeat()).ok && ++confirmed < 50);
 
   expect(confirmed).toBeLessThan(50);
-  expect(app.state().draft.text.hmMass).toBe('131,5');
+  expect(app.draft().text.hmMass).toBe('131,5');
   expect(await (await app.restart()).allHeats()).toHaveLength(50 + confirmed);
   app.storage.quota = Infinity;
   expect(await app.saveHeat()).toEqual({ ok: true, value: 51 + confirmed });
@@ -158,6 +156,6 @@ test('a draft that was saved just before the power went does not come back', asy
   await app.saveHeat();
   expect((await app.restart()).state()).toMatchObject({
     overview: { heats: 51 },
-    draftEdited: false,
+    drafts: { first: { edited: false } },
   });
 });

@@ -2,7 +2,7 @@
 
 import * as fc from 'fast-check';
 
-import { NO_FILTER } from '@/store/state/app-state';
+import { converterOf } from '@/store/logbook/header';
 
 import { startApp } from '../support/app';
 import { plantLog } from '../support/full-logbook';
@@ -87,7 +87,7 @@ const ACTIONS = {
   ],
   history: ({ app, book }) =>
     book.past
-      ? [app.removeImport(app.state().cover.imports[0].id), { ...book, past: 0 }]
+      ? [app.removeImport(app.state().header.facts.imports[0].id), { ...book, past: 0 }]
       : [app.importLog(LOG), { ...book, past: 3 }],
   async export(world) {
     world.backup = { text: await world.app.exported(), book: world.book };
@@ -104,7 +104,7 @@ const ACTIONS = {
 };
 
 async function bookOf(app) {
-  const { cover } = app.state();
+  const { header } = app.state();
   const notes = await app.readNotes({
     start: Date.parse(NOTE_AT),
     end: Date.parse(NOTE_AT) + 1,
@@ -112,36 +112,36 @@ async function bookOf(app) {
   return {
     heats: (await app.allHeats()).map((heat) => ({
       number: heat.number,
-      grade: heat.gradeCode,
+      grade: heat.grade.code,
       errT: heat.measurement?.errT,
       half: Boolean(heat.pending),
       events: heat.blowLog.length,
     })),
-    last: cover.lastNumber,
-    resetAfter: cover.resets.at(-1)?.afterNumber ?? 0,
-    alpha: cover.settings.alpha,
-    model: cover.settings.model,
-    past: cover.imports[0]?.heats ?? 0,
+    last: header.facts.lastNumber,
+    resetAfter: converterOf(header).resets.at(-1)?.afterNumber ?? 0,
+    alpha: header.settings.alpha,
+    model: header.settings.model,
+    past: header.facts.imports[0]?.heats ?? 0,
     note: notes[0]?.text ?? '',
   };
 }
 
 async function expectToMatch({ app, book }) {
   expect(await bookOf(app)).toEqual(book);
-  const { overview, cover, unreadableKeys } = app.state();
+  const { overview, unreadableKeys } = app.state();
   const waiting = book.heats.filter(({ errT }) => errT === undefined);
   expect([overview.heats, overview.waiting, unreadableKeys]).toEqual([
     book.heats.length,
     waiting.length,
     [],
   ]);
-  expect(
-    await app.readList({ ...NO_FILTER, status: 'predicted', grade: 'C45' }, [], 99),
-  ).toHaveLength(waiting.filter(({ grade }) => grade === 'C45').length);
+  expect(await app.list({ status: 'predicted', grade: 'C45' }, 99)).toHaveLength(
+    waiting.filter(({ grade }) => grade === 'C45').length,
+  );
 
   // The list knows no physics, so it can tell the bias only while no error has to be taken again.
   if (
-    cover.calibration ||
+    app.calibration() ||
     overview.measured.some((heat) => heat.calibration || heat.model !== book.model)
   )
     return;

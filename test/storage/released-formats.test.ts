@@ -3,6 +3,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import omit from 'lodash/omit';
+
 import { startApp } from '../support/app';
 import { faultyStore } from '../support/faulty-store';
 
@@ -12,8 +14,17 @@ describe.each(readdirSync(FIXTURES))('%s', (version) => {
   const [storage, backup] = ['storage.json', 'backup.json'].map((name) =>
     readFileSync(join(FIXTURES, version, name), 'utf8'),
   );
-  const { schemaVersion, exportedAt, lastExportAt, unexportedSince, modelState, ...records } =
-    JSON.parse(backup);
+  const { modelState, ...exported } = JSON.parse(backup);
+  // A fit is kept by field from version 2 on; `upgrade.test.ts` checks what it then advises.
+  const records = omit(
+    exported,
+    'schemaVersion',
+    'exportedAt',
+    'lastExportAt',
+    'unexportedSince',
+    'calibration',
+    'calibrations',
+  );
 
   async function expectWhole(app) {
     expect(JSON.parse(await app.exported())).toMatchObject(records);
@@ -26,7 +37,7 @@ describe.each(readdirSync(FIXTURES))('%s', (version) => {
 
   test('its storage opens whole, with the draft and a change that was still in the journal', async () => {
     const app = await startApp(faultyStore(Object.entries(JSON.parse(storage))));
-    expect(app.state().draft.text.hmMass).toBe('131,');
+    expect(app.draft().text.hmMass).toBe('131,');
     await expectWhole(app);
   });
 

@@ -2,8 +2,9 @@ import { fileOf } from '@/dev/file-of';
 import { headlessDevice } from '@/dev/headless-device';
 import { asBackup, textOf } from '@/dev/sample-plant';
 import { matchColumns } from '@/store/formats/csv/mapping';
+import { converterOf } from '@/store/logbook/header';
 import { createApp } from '@/store/state/app';
-import { NO_FILTER } from '@/store/state/app-state';
+import { draftOf, learnedOf, NO_FILTER } from '@/store/state/app-state';
 
 import { faultyStore } from './faulty-store';
 import { offBy } from './heats';
@@ -31,13 +32,22 @@ export async function startApp(
   const { actions } = app;
   const driver = {
     ...actions,
+    type: (field, text) => actions.type(field, () => text),
+    draft: () => draftOf(app.store.getState()),
+    learned: () => learnedOf(app.store.getState()),
+    calibration: () =>
+      converterOf(app.store.getState().header).calibrations[
+        app.store.getState().header.settings.model
+      ],
+    list: async (filter, rows = Infinity) =>
+      (await actions.readList({ filter: { ...NO_FILTER, ...filter }, rows })).heats,
     storage,
     clock,
     settled: app.settled,
     state: app.store.getState,
     subscribe: app.store.subscribe,
     bias: () => app.store.getState().overview.memory.bias,
-    allHeats: async () => (await actions.readList(NO_FILTER, [], Infinity)).reverse(),
+    allHeats: async () => [...(await driver.list())].reverse(),
     lastShared: () => shared.at(-1),
     pick: (content, name = 'file') => (picked = fileOf(name, content)),
 
@@ -65,7 +75,10 @@ export async function startApp(
     async importLog(text) {
       driver.pick(text, 'log.csv');
       const log = (await actions.openLog()).value;
-      const preview = await actions.previewImport(log, matchColumns(log.table.headings), () => {});
+      const preview = await actions.previewImport({
+        log,
+        mapping: matchColumns(log.table.headings),
+      });
       return {
         ...preview,
         ...(preview.heats.length > 0 && (await actions.importHistory(log, preview.heats))),

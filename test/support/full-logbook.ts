@@ -9,8 +9,8 @@ export const plantLog = (heats, options) =>
 /** An app that holds one of everything that can be stored. */
 export async function fullLogbook() {
   const app = await startApp();
+  await app.changeBasicSetting('capacity', 170);
   await app.changeSettings({
-    capacity: 170,
     alpha: 0.4,
     language: 'el',
     shiftStarts: ['07:00', '19:00'],
@@ -30,13 +30,7 @@ export async function fullLogbook() {
   const corrected = await app.readHeat(await app.addHeat(0.01, 30));
   const asBlown = {
     o2Volume: corrected.o2Volume - 50,
-    scrap: 31,
-    lime: 5,
-    dolomite: 0,
-    ore: 0.2,
-    limestone: 0,
-    rawDolomite: 0,
-    coal: 0,
+    additions: { scrap: 31, lime: 5, ore: 0.2 },
   };
   await app.measure(3, { ...offBy(corrected, 0.02, 3), source: 'sublance', asBlown });
   await app.logReblow(3, { o2Volume: 120, ore: 0 });

@@ -1,16 +1,27 @@
 import * as fc from 'fast-check';
 
 import { measure } from '@/store/logbook/measurement';
-import { newHeat } from '@/store/logbook/new-heat';
-import { advise } from '@/store/model/advice';
-import { GRADE_CODES } from '@/store/model/grades';
-import { windowMiddle } from '@/store/model/window';
+import { assessPlan, newHeat } from '@/store/logbook/new-heat';
+import { withField } from '@/store/model/charge';
+import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
+import { planOf } from '@/store/model/heat-plan';
+import { STANDARD_MATERIALS } from '@/store/model/materials';
 
-export const BASE = {
+export const INPUTS = {
   ...{ gradeCode: 'DC01', mode: 'recipe', targetC: 0.06, targetT: 1660 },
   ...{ hmMass: 132, hmTemp: 1340, hmC: 4.5, hmSi: 0.5, hmMn: 0.3, hmP: 0.08, hmS: 0.02 },
   ...{ scrap: 28, lime: 5.5, dolomite: 1.5, ore: 0, limestone: 0, rawDolomite: 0, coal: 0 },
 };
+
+/** The base heat with some inputs changed, as a form gives them. */
+export function planWith(changes = {}, materials = STANDARD_MATERIALS) {
+  const inputs = { ...INPUTS, ...changes };
+  return planOf(gradeOf(inputs.gradeCode), inputs.mode, materials, inputs);
+}
+
+export const gradeOf = (code) => STANDARD_GRADES.find((grade) => grade.code === code);
+
+export const BASE = planWith();
 
 export const conditions = ({
   model = 'balance',
@@ -21,15 +32,17 @@ export const conditions = ({
   model,
   calibration,
   bias,
-  plant: { capacity, o2Flow: 600, limeCaO: 0.92 },
+  plant: { capacity, o2Flow: 600 },
 });
 
 export const forecastOn = (plan, o2Volume) => ({ ...plan, mode: 'forecast', o2Volume });
 
-export const applied = (plan, suggestion) => ({
-  ...plan,
-  ...Object.fromEntries((suggestion?.changes ?? []).map(({ field, to }) => [field, to])),
-});
+export const applied = (plan, suggestion) =>
+  (suggestion?.changes ?? []).reduce(
+    (changed, { field, to }) =>
+      field === 'o2Volume' ? { ...changed, o2Volume: to } : withField(changed, field, to),
+    plan,
+  );
 
 export function savedHeat({
   number = 1,
@@ -38,8 +51,15 @@ export function savedHeat({
   under = conditions(),
   plantNumber = '',
 } = {}) {
-  const identity = { id: `id-${number}`, number, createdAt, plantNumber, changeLog: [] };
-  return newHeat(identity, { plan, conditions: under, advice: advise(plan, under), opinion: null });
+  const identity = {
+    id: `id-${number}`,
+    number,
+    createdAt,
+    plantNumber,
+    converterId: 'first',
+    changeLog: [],
+  };
+  return newHeat(identity, assessPlan(plan, under));
 }
 
 /** An entry that is off the heat's model value by so much. */
@@ -61,7 +81,7 @@ export const between = (min, max, decimals) =>
 const plansWith = (hmMass, additionShare) =>
   fc
     .record({
-      gradeCode: fc.constantFrom(...GRADE_CODES),
+      gradeCode: fc.constantFrom(...STANDARD_GRADES.map(({ code }) => code)),
       hmMass,
       hmTemp: between(1250, 1450, 0),
       hmC: between(3.5, 5, 2),
@@ -75,8 +95,8 @@ const plansWith = (hmMass, additionShare) =>
     .map(({ scrapShare, shares, ...heat }) => {
       const tonnes = (share) => Math.floor(share * heat.hmMass * 10) / 10;
       const [lime, dolomite, ore, limestone, rawDolomite, coal] = shares.map(tonnes);
-      const { c: targetC, t: targetT } = windowMiddle(heat.gradeCode);
-      return {
+      const { c: targetC, t: targetT } = windowMiddle(gradeOf(heat.gradeCode));
+      return planWith({
         ...heat,
         scrap: tonnes(scrapShare),
         lime,
@@ -88,7 +108,7 @@ const plansWith = (hmMass, additionShare) =>
         mode: 'recipe',
         targetC,
         targetT,
-      };
+      });
     });
 
 /** Recipes whose oxygen lies within its limits. */
@@ -97,5 +117,5 @@ export const workablePlans = plansWith(between(50, 200, 1), between(0, 0.02, 3))
 /** Anything that the form accepts, however absurd. */
 export const validPlans = plansWith(
   between(50, 400, 1),
-  fc.oneof(between(0, 0.05, 3), between(0, 100, 1)),
+  fc.oneof(between(0, 0.05, 3), between(0, 0.25, 3)),
 );

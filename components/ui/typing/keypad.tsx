@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import Delete from 'lucide-react-native/icons/delete';
 import { use, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { FieldOrderContext, useForm, useTyping } from './form';
 import { BACKSPACE } from './reducer';
@@ -137,8 +137,9 @@ function OpenDock() {
   }, [form, navigation]);
 
   return (
-    <View style={[styles.dock, !armed && styles.deaf]} {...KEEP_FOCUS}>
+    <View style={styles.dock} {...KEEP_FOCUS}>
       <Keypad docked />
+      {!armed && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -162,7 +163,7 @@ const useStyles = themed((colours) => ({
   tall: { height: 68 },
   docked: { flexDirection: 'row' },
   digits: { flex: 3 },
-  deaf: { pointerEvents: 'box-only' },
+
   dock: {
     padding: space.s,
     backgroundColor: colours.panel,

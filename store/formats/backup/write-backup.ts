@@ -1,38 +1,66 @@
-import type { Observation } from '../../learning/observation';
-import type { Cover } from '../../logbook/cover';
-import { standingOf, type Heat } from '../../logbook/heat';
+import { BACKUP_FORMAT, flattened, type Collection } from './schema';
+import { basicSettingsOf, limeCaOIn } from '../../logbook/basic-settings';
+import { converterOf, type Header } from '../../logbook/header';
+import { statusOf, type Heat, type MeasurementEntry } from '../../logbook/heat';
 import type { Memory } from '../../logbook/memory';
+import type { PastHeat } from '../../logbook/past-heat';
 import type { Note } from '../../logbook/shift';
-import { createCalibrationTable } from '../calibration-table';
 import type { FileContent } from '../file';
-import { BACKUP_FORMAT, SCHEMA_VERSION, type Collection } from './schema';
+import { createSharedLists } from '../shared-records';
+import { SCHEMA_VERSION } from '../version';
 
 interface BackupSource {
-  cover: Cover;
+  header: Header;
   memory: Memory;
   exportedAt: string;
   notes: Note[];
   eachHeats: (take: (heats: Heat[]) => void) => Promise<void>;
-  eachPastHeats: (take: (heats: Observation[], importId: string) => void) => Promise<void>;
+  eachPastHeats: (take: (heats: PastHeat[], importId: string) => void) => Promise<void>;
   /** Lets the screen draw. */
   pause: () => Promise<void>;
 }
 
 const linesOf = (records: object[]) => records.map((record) => JSON.stringify(record)).join(',\n');
 
+const flatEntry = (entry: MeasurementEntry) => ({
+  ...entry,
+  asBlown: entry.asBlown && flattened(entry.asBlown),
+});
+
+/** Repeats, for readers of the file, what is in force on the converter that the screens show. */
+function inForce({ header, memory, exportedAt }: BackupSource) {
+  const { resets, restart, calibrations } = converterOf(header);
+  return {
+    settings: { ...basicSettingsOf(header), ...header.settings },
+    calibration: calibrations[header.settings.model] ?? null,
+    resets,
+    restart,
+    modelState: {
+      biasC: memory.bias.c,
+      biasT: memory.bias.t,
+      memoryHeatIds: memory.heatIds,
+      updatedAt: exportedAt,
+    },
+  };
+}
+
 /** Plain JSON, one record to a line, written a page of heats at a time. */
 export const backupOf =
   (source: BackupSource): FileContent =>
   async (write) => {
-    const { cover, memory, exportedAt } = source;
+    const { header, exportedAt } = source;
     const measurements: string[] = [];
     const changeLog: string[] = [];
-    const { calibrations, positionOf } = createCalibrationTable();
+    const { lists, placesOf } = createSharedLists();
 
     function split(heats: Heat[]): string {
       const measured = heats.flatMap((heat) =>
         heat.measurement
-          ? { heatId: heat.id, ...heat.measurement, inMemory: standingOf(heat) === 'sound' }
+          ? {
+              heatId: heat.id,
+              ...flatEntry(heat.measurement),
+              inMemory: statusOf(heat) === 'measured',
+            }
           : [],
       );
       measurements.push(linesOf(measured));
@@ -43,9 +71,13 @@ export const backupOf =
       );
       return linesOf(
         heats.map((heat) => ({
-          ...heat,
+          ...flattened(heat),
+          ...placesOf(heat),
+          gradeCode: heat.grade.code,
+          plant: { ...heat.plant, limeCaO: limeCaOIn(heat.materials) },
+          pending: heat.pending && flatEntry(heat.pending),
           status: heat.measurement ? 'measured' : 'predicted',
-          calibration: positionOf(heat.calibration),
+
           measurement: undefined,
           changeLog: undefined,
         })),
@@ -71,21 +103,23 @@ export const backupOf =
         }
       });
 
-    const modelState = {
-      biasC: memory.bias.c,
-      biasT: memory.bias.t,
-      memoryHeatIds: memory.heatIds,
-      updatedAt: exportedAt,
-    };
     const head = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, exportedAt };
-    write(JSON.stringify({ ...head, ...cover, modelState }).slice(0, -1));
+    write(
+      JSON.stringify({
+        ...head,
+        ...inForce(source),
+        converters: header.converters,
+        ...header.facts,
+      }).slice(0, -1),
+    );
     await list('heats', (add) => source.eachHeats((heats) => add(split(heats))));
     await listOf('measurements', measurements);
     await listOf('changeLog', changeLog);
-    await listOf('calibrations', calibrations);
+    for (const name of ['grades', 'materialLists', 'calibrations'] as const)
+      await listOf(name, lists[name]);
     await list('pastHeats', (add) =>
       source.eachPastHeats((heats, importId) =>
-        add(linesOf(heats.map((heat) => ({ importId, ...heat })))),
+        add(linesOf(heats.map((heat) => ({ importId, ...flattened(heat) })))),
       ),
     );
     await listOf('notes', source.notes);

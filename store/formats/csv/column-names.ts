@@ -1,5 +1,12 @@
-import { OBSERVED_FIELDS } from '../../logbook/past-heat';
 import { LANGUAGES, type Language } from '../../logbook/settings';
+import { HOT_METAL_FIELDS } from '../../model/charge';
+import { BATH } from '../../model/quantities';
+
+export const MORE_ADDITIONS = ['limestone', 'rawDolomite', 'coal'] as const;
+export const ADDITIONS = ['scrap', 'lime', 'dolomite', 'ore', ...MORE_ADDITIONS] as const;
+export const OBSERVED_FIELDS = [...HOT_METAL_FIELDS, ...ADDITIONS, 'o2Volume', ...BATH] as const;
+
+export type ObservedField = (typeof OBSERVED_FIELDS)[number];
 
 export const LOG_FIELDS = ['grade', ...OBSERVED_FIELDS] as const;
 

@@ -1,8 +1,18 @@
-import { OBSERVED_FIELDS, type ObservedField } from '../../logbook/past-heat';
-import { ADDITIONS, byField, MORE_ADDITIONS } from '../../model/charge';
-import { limitOf, SAMPLE_LIMITS, type Range } from '../../model/limits';
+import {
+  ADDITIONS,
+  fieldNamed,
+  LOG_FIELDS,
+  MORE_ADDITIONS,
+  OBSERVED_FIELDS,
+  type LogField,
+  type ObservedField,
+} from './column-names';
+import { byField } from '../../model/by-field';
+import { limitOf } from '../../model/limits';
+import { STANDARD_MATERIALS } from '../../model/materials';
+import { MEASURED } from '../../model/quantities';
+import type { Range } from '../../model/range';
 import { numberProblem } from '../numbers';
-import { fieldNamed, LOG_FIELDS, type LogField } from './column-names';
 
 export const MASS_UNITS = ['t', 'kg'] as const;
 
@@ -26,8 +36,8 @@ export const isSmallAddition = (field: LogField): boolean =>
 
 /** The input limits, and no more of any one addition than of scrap: that would be kilograms. */
 export function loggedLimit(field: ObservedField, hmMass?: number): Range {
-  if (field === 'c' || field === 't') return SAMPLE_LIMITS[field];
-  return limitOf(isSmallAddition(field) ? 'scrap' : field, hmMass);
+  if (field === 'c' || field === 't') return MEASURED[field].limits;
+  return limitOf(field, { hmMass }, STANDARD_MATERIALS);
 }
 
 /** Matches columns by name. One of two alike, or a mass in kg/t or %, is left for the user. */

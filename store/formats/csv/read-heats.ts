@@ -1,13 +1,15 @@
-import type { Observation } from '../../learning/observation';
-import { median } from '../../learning/statistics';
-import type { Progress } from '../../logbook/outcome';
-import { GRADE_NAME_LENGTH, OBSERVED_FIELDS, type ObservedField } from '../../logbook/past-heat';
-import { within, type Range } from '../../model/limits';
-import { round } from '../../model/precision';
-import { MOST_DECIMALS, parseNumber } from '../numbers';
 import { cellNumber, markShownBy, type Mark } from './cell-number';
+import { OBSERVED_FIELDS, type ObservedField } from './column-names';
 import { isMass, isSmallAddition, loggedLimit, type Mapping } from './mapping';
 import type { Row, Table } from './table';
+import { median } from '../../learning/statistics';
+import { NAME_LENGTH } from '../../logbook/fields';
+import type { Progress } from '../../logbook/outcome';
+import type { PastHeat } from '../../logbook/past-heat';
+import { round } from '../../model/precision';
+import { within, type Range } from '../../model/range';
+import { nested } from '../backup/schema';
+import { MOST_DECIMALS, parseNumber } from '../numbers';
 
 /** A row that is not imported, with the first cell that is wrong in it. */
 export interface LeftOut {
@@ -19,7 +21,7 @@ export interface LeftOut {
 }
 
 export interface LogReading {
-  heats: Observation[];
+  heats: PastHeat[];
   leftOut: LeftOut[];
   /** Rows whose cells do not line up with the headings, so that none of them can be trusted. */
   misaligned: number[];
@@ -82,8 +84,8 @@ export async function readHeats(
 
   function read(row: Row) {
     if (!linesUp(row)) return void reading.misaligned.push(row.row);
-    const grade = (row.cells[mapping.grade.column ?? -1] ?? '').trim().slice(0, GRADE_NAME_LENGTH);
-    const heat = { grade } as Observation;
+    const grade = (row.cells[mapping.grade.column ?? -1] ?? '').trim().slice(0, NAME_LENGTH);
+    const heat = {} as Record<ObservedField, number>;
     for (const { field, valueOf, cellIn } of readers) {
       const cell = cellIn(row);
       const value = valueOf(cell);
@@ -95,7 +97,7 @@ export async function readHeats(
       }
       heat[field] = value;
     }
-    reading.heats.push(heat);
+    reading.heats.push({ grade, ...nested(heat) });
   }
 
   for (let from = 0; from < table.rows.length; from += ROWS_PER_STEP) {

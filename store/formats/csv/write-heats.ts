@@ -1,13 +1,15 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 
+import { COLUMN_NAMES, LOG_FIELDS, type LogField } from './column-names';
 import { reblowsOf } from '../../logbook/blow-log';
-import { BLOWN_FIELDS, isMeasured, standingOf, type Heat } from '../../logbook/heat';
-import { predictionError } from '../../logbook/measurement';
-import type { Language } from '../../logbook/settings';
-import { HOT_METAL_FIELDS } from '../../model/charge';
+import { isMeasured, statusOf, type Heat } from '../../logbook/heat';
+import { blownOf, predictionError } from '../../logbook/measurement';
+import { LANGUAGES, type Language } from '../../logbook/settings';
+import { byField } from '../../model/by-field';
+import { HOT_METAL_FIELDS, tonnesOf } from '../../model/charge';
+import type { Material } from '../../model/materials';
 import { writeNumber } from '../numbers';
-import { COLUMN_NAMES, LOG_FIELDS } from './column-names';
 
 /** Excel splits on the system's list separator, which is a semicolon where commas mark decimals. */
 const SEPARATOR: Record<Language, string> = { en: ',', el: ';' };
@@ -23,7 +25,7 @@ const needsQuotes = (cell: unknown) => /[;,]\D/.test(String(cell));
 
 const WORDS = {
   predicted: { en: 'awaiting', el: 'σε αναμονή' },
-  sound: { en: 'measured', el: 'μετρημένη' },
+  measured: { en: 'measured', el: 'μετρημένη' },
   outlier: { en: 'outlier', el: 'ακραία τιμή' },
   sublance: { en: 'sublance', el: 'βοηθητική λόγχη' },
   lab: { en: 'lab', el: 'εργαστήριο' },
@@ -34,16 +36,22 @@ type Column = [heading: Words, cell: (heat: Heat) => number | string | Words | u
 
 const errorOf = (heat: Heat) => (isMeasured(heat) ? predictionError(heat) : undefined);
 
-const COLUMNS: Column[] = [
+const nameOf = ({ id, name = id }: Material): Words =>
+  COLUMN_NAMES[id as LogField] ?? byField(LANGUAGES, () => `${name} (t)`);
+
+const blown = (heat: Heat) => blownOf(heat, heat.measurement ?? heat.pending);
+
+const columnsFor = (materials: Material[]): Column[] => [
   [{ en: 'Heat', el: 'Χύτευση' }, (heat) => heat.number],
   [{ en: 'Plant number', el: 'Αρ. χύτευσης εργοστασίου' }, (heat) => heat.plantNumber],
   [{ en: 'Time', el: 'Ώρα' }, (heat) => dayjs(heat.createdAt).format('YYYY-MM-DD HH:mm')],
-  [COLUMN_NAMES.grade, (heat) => heat.gradeCode],
-  [{ en: 'Status', el: 'Κατάσταση' }, (heat) => WORDS[standingOf(heat)]],
+  [COLUMN_NAMES.grade, (heat) => heat.grade.code],
+  [{ en: 'Status', el: 'Κατάσταση' }, (heat) => WORDS[statusOf(heat)]],
   ...HOT_METAL_FIELDS.map((field): Column => [COLUMN_NAMES[field], (heat) => heat[field]]),
-  ...BLOWN_FIELDS.map((field): Column => [
-    COLUMN_NAMES[field],
-    (heat) => ((heat.measurement ?? heat.pending)?.asBlown ?? heat)[field],
+  [COLUMN_NAMES.o2Volume, (heat) => blown(heat).o2Volume],
+  ...materials.map((material): Column => [
+    nameOf(material),
+    (heat) => tonnesOf(blown(heat), material.id),
   ]),
   [{ en: 'Predicted C (%)', el: 'Πρόβλεψη C (%)' }, (heat) => heat.predC],
   [{ en: 'Predicted T (°C)', el: 'Πρόβλεψη T (°C)' }, (heat) => heat.predT],
@@ -64,21 +72,23 @@ function lines(rows: string[][], language: Language): string {
 const headingLine = (headings: Words[], language: Language) =>
   BYTE_ORDER_MARK + lines([headings.map((heading) => heading[language])], language);
 
-export const heatHeadings = (language: Language): string =>
-  headingLine(
-    COLUMNS.map(([heading]) => heading),
-    language,
-  );
-
-export function heatLines(heats: Heat[], language: Language): string {
+export function heatsCsv(materials: Material[], language: Language) {
+  const columns = columnsFor(materials);
   const write = (cell: ReturnType<Column[1]> = '') => {
     if (typeof cell === 'number') return writeNumber(cell, language);
     return typeof cell === 'string' ? cell : cell[language];
   };
-  return lines(
-    heats.map((heat) => COLUMNS.map(([, cell]) => write(cell(heat)))),
-    language,
-  );
+  return {
+    headings: headingLine(
+      columns.map(([heading]) => heading),
+      language,
+    ),
+    lines: (heats: Heat[]) =>
+      lines(
+        heats.map((heat) => columns.map(([, cell]) => write(cell(heat)))),
+        language,
+      ),
+  };
 }
 
 /** The headings that the history import looks for, with no rows. */

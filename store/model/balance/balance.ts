@@ -8,12 +8,12 @@ export const balance: Model = (charge) => {
   const contents = contentsOf(charge);
   return (o2Volume) => {
     const products = massBalance(contents, o2Volume);
-    const temperatureC = endTemperature(contents, products);
+    const celsius = endTemperature(contents, products);
     return {
-      carbonPct: (100 * (contents.carbon - products.carbonBurnt)) / products.steel,
-      temperatureC,
+      carbonPct: (100 * (contents.inventory.c - products.carbonBurnt)) / products.steel,
+      celsius,
       slagTonnes: products.slag,
-      terms: () => termsOf(contents, products, temperatureC),
+      terms: () => termsOf(contents, products, celsius),
     };
   };
 };

@@ -1,7 +1,7 @@
-// Handbook values come from steelmaking course material and share one reference state, 25 °C.
-// "Centred" ones were set within their handbook range on two plants' heats; see docs/models.md.
+// Heats and heat contents are assumed, as one set from 25 °C; do not mix in another reference state.
+// "Centred" values were set within their usual range on two plants' heats; see docs/models.md.
 
-/** [MJ / t of the element] Handbook heats of oxidation, from solution in iron. */
+/** [MJ / t of the element] Heats of oxidation, from solution in iron. */
 export const HEAT_OF = {
   co: 11_640,
   co2: 34_830,
@@ -12,22 +12,22 @@ export const HEAT_OF = {
   fe2o3: 6_460,
 };
 
-/** [MJ / t of the oxide] Handbook heats of binding with lime. */
+/** [MJ / t of the oxide] Heats of binding with lime. */
 export const SLAG_FORMING_HEAT = { sio2: 1_620, p2o5: 4_880 };
 
-/** [MJ / t CO₂] Handbook. */
+/** [MJ / t CO₂] Assumed. */
 export const CALCINATION_HEAT = 4_040;
 
 /** [MJ / t C] Dissolved carbon gives 11,640 as CO and graphite 9,200; coal pays the difference. */
 export const CARBON_SOLUTION_HEAT = 2_440;
 
-/** [MJ/t/°C] Handbook. */
+/** [MJ/t/°C] Assumed. */
 export const SPECIFIC_HEAT = { metal: 0.837, slag: 1.247 };
 
-/** [°C] Handbook. Dust leaves as hot as the gas. */
-export const OFF_GAS_C = 1450;
+/** [°C] Assumed. Dust leaves as hot as the gas. */
+export const OFF_GAS_CELSIUS = 1450;
 
-/** [MJ/t] Handbook heat contents. */
+/** [MJ/t] Heat contents. */
 export const HEAT_CONTENT = {
   hotMetal: (celsius: number) => 1_221 + SPECIFIC_HEAT.metal * (celsius - 1340),
   steel: (celsius: number) => 1_426 + SPECIFIC_HEAT.metal * (celsius - 1650),
@@ -35,13 +35,13 @@ export const HEAT_CONTENT = {
   offGas: 1_620,
 };
 
-/** Share of the carbon that burns on to CO₂. Centred; the handbook gives 0.10–0.22. */
+/** Share of the carbon that burns on to CO₂. Centred; the usual range is 0.10–0.22. */
 export const CO2_SHARE = 0.1;
 
-/** Share of the heat input that is lost. Centred; the handbook gives 0.013–0.059. */
+/** Share of the heat input that is lost. Centred; the usual range is 0.013–0.059. */
 export const HEAT_LOSS_SHARE = 0.035;
 
-/** Share of the charge that leaves as iron dust. Centred; the handbook gives 0.01–0.016. */
+/** Share of the charge that leaves as iron dust. Centred; the usual range is 0.01–0.016. */
 export const DUST_SHARE = 0.01;
 
 /** Share of each impurity that a full blow burns. Assumed. */
@@ -61,9 +61,3 @@ export const IRON_OXYGEN_SHARE = 0.85;
 
 /** Share of the iron that an overblow can burn; further oxygen passes unused. Assumed. */
 export const MAX_IRON_BURNT_SHARE = 0.2;
-
-/** [t Fe₂O₃ / t ore] The rest is gangue. Assumed. */
-export const ORE_FE2O3 = 0.9;
-
-/** [t C / t] The rest of scrap counts as iron, and the rest of coal as ash. Assumed. */
-export const CARBON_IN = { scrap: 0.0015, coal: 0.75 };

@@ -1,5 +1,5 @@
-/** [%] Below this, carbon reaches the jet more slowly than oxygen does. Handbook. */
-const CRITICAL_PCT = 0.3;
+/** [%] Below this, carbon reaches the jet more slowly than oxygen does. Assumed. */
+export const CRITICAL_PCT = 0.3;
 
 /** Share of full pace that the slag's iron oxide keeps up at the end of a blow. Fitted. */
 const LATE_PACE = 0.124;

@@ -1,19 +1,17 @@
-import { OXYGEN_IN } from '../chemistry';
-import { fluxCo2Tonnes } from '../slag';
 import {
   CALCINATION_HEAT,
-  CARBON_IN,
   CARBON_SOLUTION_HEAT,
   CO2_SHARE,
   FE2O3_SHARE,
   HEAT_CONTENT,
   HEAT_LOSS_SHARE,
   HEAT_OF,
-  OFF_GAS_C,
+  OFF_GAS_CELSIUS,
   SLAG_FORMING_HEAT,
   SPECIFIC_HEAT,
 } from './constants';
 import type { Contents, Products } from './mass-balance';
+import { OXYGEN_IN } from '../chemistry';
 
 /** [MJ / t burnt] For the mix of oxides that each forms, slag forming included. */
 export const HEAT_PER_TONNE = {
@@ -22,6 +20,8 @@ export const HEAT_PER_TONNE = {
   mn: HEAT_OF.mno,
   p: HEAT_OF.p2o5 + (1 + OXYGEN_IN.p2o5) * SLAG_FORMING_HEAT.p2o5,
   iron: (1 - FE2O3_SHARE) * HEAT_OF.feo + FE2O3_SHARE * HEAT_OF.fe2o3,
+  /** What it costs to free oxygen from iron, which is nearly the same for every oxide. */
+  oxideO: HEAT_OF.fe2o3 / OXYGEN_IN.fe2o3,
 };
 
 /** [MJ/°C] Of all that stays in the vessel. */
@@ -30,7 +30,7 @@ export const heatCapacity = (contents: Contents, products: Products): number =>
 
 /** [°C] The temperature at which steel and slag hold just the heat that is left for them. */
 export function endTemperature(contents: Contents, products: Products): number {
-  const { charge } = contents;
+  const { charge, inventory } = contents;
   const { burnt } = products;
   const input =
     charge.hmMass * HEAT_CONTENT.hotMetal(charge.hmTemp) +
@@ -42,10 +42,10 @@ export function endTemperature(contents: Contents, products: Products): number {
   const spent =
     input * HEAT_LOSS_SHARE +
     products.offGas * HEAT_CONTENT.offGas +
-    contents.dust * HEAT_CONTENT.steel(OFF_GAS_C) +
-    contents.oreIron * HEAT_OF.fe2o3 +
-    fluxCo2Tonnes(charge) * CALCINATION_HEAT +
-    charge.coal * CARBON_IN.coal * CARBON_SOLUTION_HEAT;
+    contents.dust * HEAT_CONTENT.steel(OFF_GAS_CELSIUS) +
+    inventory.oxideO * HEAT_PER_TONNE.oxideO +
+    inventory.co2 * CALCINATION_HEAT +
+    inventory.graphite * CARBON_SOLUTION_HEAT;
   const heldAtStart =
     products.steel * HEAT_CONTENT.steel(charge.hmTemp) +
     (products.slag + contents.gangue) * HEAT_CONTENT.slag(charge.hmTemp);

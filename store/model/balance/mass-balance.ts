@@ -1,3 +1,14 @@
+import {
+  BURNT_SHARE,
+  CARBON_OXYGEN_SHARE,
+  CO2_SHARE,
+  DUST_SHARE,
+  FE2O3_SHARE,
+  IMPURITY_OXYGEN_SHARE,
+  IRON_OXYGEN_SHARE,
+  MAX_IRON_BURNT_SHARE,
+} from './constants';
+import { carbonLeftPct } from './decarburisation';
 import { chargeTonnes, type Charge } from '../charge';
 import {
   impurityOxygenTonnes,
@@ -6,20 +17,8 @@ import {
   OXYGEN_NM3_PER_TONNE,
   type Impurities,
 } from '../chemistry';
-import { fluxCo2Tonnes, hotMetalImpurities, slagTonnes } from '../slag';
-import {
-  BURNT_SHARE,
-  CARBON_IN,
-  CARBON_OXYGEN_SHARE,
-  CO2_SHARE,
-  DUST_SHARE,
-  FE2O3_SHARE,
-  IMPURITY_OXYGEN_SHARE,
-  IRON_OXYGEN_SHARE,
-  MAX_IRON_BURNT_SHARE,
-  ORE_FE2O3,
-} from './constants';
-import { carbonLeftPct } from './decarburisation';
+import { inventoryOf, type Inventory } from '../inventory';
+import { burntFluxTonnes, slagTonnes } from '../slag';
 
 /** [t O / t burnt] For the mix of oxides that each forms. */
 export const OXYGEN_PER_TONNE = {
@@ -30,36 +29,27 @@ export const OXYGEN_PER_TONNE = {
 /** [t] A charge, sorted by what the blow does with it. */
 export interface Contents {
   charge: Charge;
-  carbon: number;
-  /** What stays in the vessel: the ore's is included and the dust's is not. */
+  inventory: Inventory;
+  /** What stays in the vessel: that of oxides is included and the dust's is not. */
   iron: number;
-  impurities: Impurities;
   burnable: Impurities;
-  oreIron: number;
-  oreOxygen: number;
-  /** Ore's gangue and coal's ash. */
+  flux: number;
   gangue: number;
   dust: number;
 }
 
 export function contentsOf(charge: Charge): Contents {
-  const impurities = hotMetalImpurities(charge);
-  const metalCarbon = (charge.hmMass * charge.hmC) / 100 + charge.scrap * CARBON_IN.scrap;
-  const oreIron = (charge.ore * ORE_FE2O3) / (1 + OXYGEN_IN.fe2o3);
+  const inventory = inventoryOf(charge);
+  const { fe, oxideFe, si, mn, p } = inventory;
   const dust = chargeTonnes(charge) * DUST_SHARE;
+  const flux = burntFluxTonnes(charge);
   return {
     charge,
-    carbon: metalCarbon + charge.coal * CARBON_IN.coal,
-    iron: chargeTonnes(charge) - metalCarbon - impurityTonnes(impurities) + oreIron - dust,
-    impurities,
-    burnable: {
-      si: impurities.si * BURNT_SHARE.si,
-      mn: impurities.mn * BURNT_SHARE.mn,
-      p: impurities.p * BURNT_SHARE.p,
-    },
-    oreIron,
-    oreOxygen: oreIron * OXYGEN_IN.fe2o3,
-    gangue: charge.ore * (1 - ORE_FE2O3) + charge.coal * (1 - CARBON_IN.coal),
+    inventory,
+    iron: fe + oxideFe - dust,
+    burnable: { si: si * BURNT_SHARE.si, mn: mn * BURNT_SHARE.mn, p: p * BURNT_SHARE.p },
+    flux,
+    gangue: inventory.cao + inventory.mgo + inventory.sio2 + inventory.inert - flux,
     dust,
   };
 }
@@ -77,8 +67,9 @@ export interface Products {
 
 /** Shares out the lance's and the ore's oxygen: to impurities, to carbon, and the rest to iron. */
 export function massBalance(contents: Contents, o2Volume: number): Products {
-  const { charge, carbon, iron, impurities, burnable } = contents;
-  const oxygen = o2Volume / OXYGEN_NM3_PER_TONNE + contents.oreOxygen;
+  const { inventory, iron, burnable } = contents;
+  const carbon = inventory.c;
+  const oxygen = o2Volume / OXYGEN_NM3_PER_TONNE + inventory.oxideO;
 
   const demand = impurityOxygenTonnes(burnable);
   const done = Math.min(1, (oxygen * IMPURITY_OXYGEN_SHARE) / demand);
@@ -102,8 +93,8 @@ export function massBalance(contents: Contents, o2Volume: number): Products {
     carbonBurnt,
     ironBurnt,
     unusedOxygen,
-    steel: iron - ironBurnt + carbonLeft + impurityTonnes(impurities) - impurityTonnes(burnt),
-    slag: slagTonnes(charge, burnt, ironBurnt + ironOxygen),
-    offGas: carbonBurnt * (1 + OXYGEN_PER_TONNE.carbon) + fluxCo2Tonnes(charge) + unusedOxygen,
+    steel: iron - ironBurnt + carbonLeft + impurityTonnes(inventory) - impurityTonnes(burnt),
+    slag: slagTonnes(contents.flux, burnt, ironBurnt + ironOxygen),
+    offGas: carbonBurnt * (1 + OXYGEN_PER_TONNE.carbon) + inventory.co2 + unusedOxygen,
   };
 }

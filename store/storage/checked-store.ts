@@ -1,6 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { KeyValueStore } from './key-value-store';
+import { SCHEMA_VERSION } from '../formats/version';
 
 /** Android writes a value of over 2 MB and then cannot read it. Ours are nearly all ASCII. */
 const LONGEST_VALUE = 1_500_000;
@@ -10,8 +11,12 @@ export const UNREADABLE = 'unreadable';
 /** A write that was not stored. */
 export class NotStored extends Error {}
 
+/** Every page says which format version it is in. */
+export const pageSchemaOf = <Content>(content: z.ZodType<Content>): z.ZodType<Content> =>
+  z.object({ version: z.literal(SCHEMA_VERSION), content }).transform((page) => page.content);
+
 /** Checked JSON over a store. A key that failed to load is never written over. */
-export function createVault(store: KeyValueStore, onUnreadable: (keys: string[]) => void) {
+export function createCheckedStore(store: KeyValueStore, onUnreadable: (keys: string[]) => void) {
   const unreadable = new Set<string>();
   const unanswered = new Set<string>();
   /** Background work may still ask for these, and their absence is no damage. */
@@ -42,8 +47,40 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
     }
   }
 
+  /** Undefined if there is no such key, unless `mustExist` then says that there has to be. */
+  async function read<Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+    mustExist?: () => Promise<boolean>,
+  ) {
+    try {
+      const text = await load(key).catch(() => load(key));
+      if (text === null && (await mustExist?.()) && !discarded.has(key)) throw new Error('Missing');
+      const value = text === null ? undefined : schema.parse(JSON.parse(text));
+      mark(key, false);
+      return value;
+    } catch {
+      mark(key, true);
+      return UNREADABLE;
+    }
+  }
+
+  async function write(key: string, value: unknown): Promise<void> {
+    const text = JSON.stringify(value);
+    if (unreadable.has(key) || text.length > LONGEST_VALUE) throw new NotStored(key);
+    await save(key, text);
+    discarded.delete(key);
+  }
+
   return {
     keys: store.keys,
+    read,
+    write,
+    /** For a schema made by `pageSchemaOf`. */
+    writePage: (key: string, content: unknown) => write(key, { version: SCHEMA_VERSION, content }),
+    /** For when storage as a whole has failed, which says nothing of any one key. */
+    forgetFailures: () => unanswered.clear(),
+    markUnreadable: (key: string) => mark(key, true),
 
     /** False while storage itself turns the read down, which unlike damage may pass. */
     answers: (key: string) =>
@@ -51,28 +88,6 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
         () => true,
         () => false,
       ),
-
-    /** Undefined if there is no such key, unless `mustExist` then says that there has to be. */
-    async read<Value>(key: string, schema: z.ZodType<Value>, mustExist?: () => Promise<boolean>) {
-      try {
-        const text = await load(key).catch(() => load(key));
-        if (text === null && (await mustExist?.()) && !discarded.has(key))
-          throw new Error('Missing');
-        const value = text === null ? undefined : schema.parse(JSON.parse(text));
-        mark(key, false);
-        return value;
-      } catch {
-        mark(key, true);
-        return UNREADABLE;
-      }
-    },
-
-    async write(key: string, value: unknown): Promise<void> {
-      const text = JSON.stringify(value);
-      if (unreadable.has(key) || text.length > LONGEST_VALUE) throw new NotStored(key);
-      await save(key, text);
-      discarded.delete(key);
-    },
 
     /** Only for what the user has given up: it removes unreadable keys too. */
     async discard(key: string): Promise<void> {
@@ -84,4 +99,4 @@ export function createVault(store: KeyValueStore, onUnreadable: (keys: string[])
   };
 }
 
-export type Vault = ReturnType<typeof createVault>;
+export type CheckedStore = ReturnType<typeof createCheckedStore>;

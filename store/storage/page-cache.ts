@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { UNREADABLE, type Vault } from './vault';
+import { UNREADABLE, type CheckedStore } from './checked-store';
 
 interface Options<Value> {
   /** How many values stay in memory. */
@@ -11,15 +11,15 @@ interface Options<Value> {
 }
 
 /** Numbered values of one kind under one prefix, the most recently used kept in memory. */
-export function createShelf<Value>(
-  vault: Vault,
+export function createPageCache<Value>(
+  store: CheckedStore,
   prefix: string,
   schema: z.ZodType<Value>,
   { keep, mustExist, pack = (value) => value }: Options<Value>,
 ) {
   const cache = new Map<number, ReturnType<typeof peek>>();
   const peek = (place: number) =>
-    vault.read(`${prefix}/${place}`, schema, mustExist && (() => mustExist(place)));
+    store.read(`${prefix}/${place}`, schema, mustExist && (() => mustExist(place)));
 
   function remember(place: number, value: ReturnType<typeof peek>) {
     cache.delete(place);
@@ -40,7 +40,7 @@ export function createShelf<Value>(
     },
 
     async write(place: number, value: Value): Promise<void> {
-      await vault.write(`${prefix}/${place}`, pack(value));
+      await store.writePage(`${prefix}/${place}`, pack(value));
       void remember(place, Promise.resolve(value));
     },
   };

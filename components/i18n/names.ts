@@ -1,0 +1,24 @@
+import { withId, type Material } from '@/store/model/materials';
+
+import { en } from './en';
+import { quantityOf } from './format';
+import type { Words } from './words';
+
+const isStandard = (id: string): id is keyof typeof en.material => id in en.material;
+
+/** `name` stands alone, and `object` inside a sentence. A plant's own material has one name for both. */
+export function materialName(
+  { t }: Words,
+  materials: { id: string; name?: string }[],
+  id: string,
+  form: 'name' | 'object' = 'name',
+): string {
+  return withId(materials, id)?.name ?? (isStandard(id) ? t(`material.${id}.${form}`) : id);
+}
+
+export function fieldName(words: Words, materials: Material[], field: string): string {
+  const quantity = quantityOf(field);
+  return quantity === 'mass'
+    ? materialName(words, materials, field)
+    : words.t(`quantity.${quantity}`);
+}

@@ -1,0 +1,2 @@
+/** Of backups and of storage alike. */
+export const SCHEMA_VERSION = 2;
