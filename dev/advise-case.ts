@@ -1,62 +1,95 @@
+import pick from 'lodash/pick';
 import { z } from 'zod';
 
-import { MORE_ADDITIONS } from '@/store/formats/csv/column-names';
 import { draftGrade } from '@/store/formats/draft';
-import { limeCaOIn, withLimeCaO } from '@/store/logbook/basic-settings';
-import { bathFields } from '@/store/logbook/fields';
-import { defaultSettings } from '@/store/logbook/settings';
-import { advise } from '@/store/model/advice';
+import type { Learned } from '@/store/learning/learn';
+import { withLimeCaO } from '@/store/logbook/basic-settings';
+import { bathFields, numberIn } from '@/store/logbook/fields';
+import { conditionsOf, type Header } from '@/store/logbook/header';
+import { assessPlan } from '@/store/logbook/new-heat';
+import { gradesOf, practiceSchema, type Settings } from '@/store/logbook/settings';
 import { byField } from '@/store/model/by-field';
+import { OXYGEN_IN } from '@/store/model/chemistry';
 import { finishBlow } from '@/store/model/finish';
-import { STANDARD_GRADES } from '@/store/model/grades';
 import { MODES, planFields, planOf } from '@/store/model/heat-plan';
-import { invalidFields } from '@/store/model/limits';
-import { STANDARD_MATERIALS } from '@/store/model/materials';
-import type { ModelChoice } from '@/store/model/models';
-import { DEFAULT_VESSEL } from '@/store/model/plant';
+import { INPUT_LIMITS, invalidFields } from '@/store/model/limits';
+import { idsOf, MAIN_MATERIALS, mayCool, withId, type Material } from '@/store/model/materials';
 
-const setting = (fallback: number) => z.number().positive().default(fallback);
+const positive = z.number().positive().optional();
 
 /** All of a case but its inputs, which the model's own limits judge. */
-const contextSchema = z.object({
-  gradeCode: z.enum(STANDARD_GRADES.map(({ code }) => code)),
-  mode: z.enum(MODES),
-  biasC: z.number().default(0),
-  biasT: z.number().default(0),
-  capacity: setting(DEFAULT_VESSEL.capacity),
-  o2Flow: setting(DEFAULT_VESSEL.o2Flow),
-  limeCaO: setting(limeCaOIn(STANDARD_MATERIALS)),
-  scrapCharged: z.boolean().default(false),
-  sample: z.object(bathFields).optional(),
-});
+const contextSchemaFor = (settings: Settings) =>
+  z.object({
+    gradeCode: z.enum(gradesOf(settings).map(({ code }) => code)),
+    mode: z.enum(MODES),
+    biasC: z.number().default(0),
+    biasT: z.number().default(0),
+    capacity: positive,
+    o2Flow: positive,
+    limeCaO: positive,
+    coolant: z.enum(idsOf(settings.materials.filter(mayCool))).optional(),
+    fuel: z.enum(idsOf(settings.materials.filter(({ role }) => role === 'fuel'))).nullish(),
+    mgOAim: practiceSchema.shape.mgOAim.optional(),
+    tapWeight: numberIn(INPUT_LIMITS.tapWeight).optional(),
+    scrapCharged: z.boolean().default(false),
+    sample: z.object(bathFields).optional(),
+  });
 
-/** Answers one case of `npm run advise`. */
-export function adviseCase(heat: Record<string, unknown>, choice: ModelChoice) {
-  const given: Record<string, unknown> = { ...byField(MORE_ADDITIONS, () => 0), ...heat };
-  const fields = planFields(given.mode === 'forecast' ? 'forecast' : 'recipe', STANDARD_MATERIALS);
-  const values = byField(fields, (field) =>
-    typeof given[field] === 'number' ? given[field] : NaN,
-  );
-  const context = contextSchema.safeParse(given);
-  const badContext = context.error?.issues.map(({ path }) => String(path[0])) ?? [];
-  const invalid = [...new Set(badContext), ...invalidFields(values, fields, STANDARD_MATERIALS)];
-  if (!context.success || invalid.length > 0) return { invalid };
+/** Answers one case of `npm run advise`, on a device with that header that has learned that much. */
+export function adviseCase(given: Record<string, unknown>, header: Header, learned?: Learned) {
+  const { settings } = header;
+  const inUse = ({ id }: Material) =>
+    !settings.unusedMaterials.includes(id) ||
+    id in given ||
+    id === given.coolant ||
+    id === given.fuel;
+  const materials = settings.materials.filter(inUse);
+  const fields = planFields(given.mode === 'forecast' ? 'forecast' : 'recipe', materials);
+  const mayLack = (field: string) => withId(materials, field) && !MAIN_MATERIALS.includes(field);
+  const inputs = byField(fields, (field) => {
+    const value = given[field] ?? (mayLack(field) ? 0 : NaN);
+    return typeof value === 'number' ? value : NaN;
+  });
+  const parsed = contextSchemaFor(settings).safeParse(given);
+  const badContext = parsed.error?.issues.map(({ path }) => String(path[0])) ?? [];
+  const invalid = [...new Set(badContext), ...invalidFields(inputs, fields, materials)];
+  if (!parsed.success || invalid.length > 0) return { invalid };
 
-  const { gradeCode, mode, biasC, biasT, scrapCharged, sample, limeCaO, ...plant } = context.data;
+  const { gradeCode, mode, biasC, biasT, limeCaO, tapWeight, scrapCharged, sample, ...plant } =
+    parsed.data;
   const plan = planOf(
-    draftGrade({ gradeCode }, defaultSettings('en')),
+    draftGrade({ gradeCode }, settings),
     mode,
-    withLimeCaO(STANDARD_MATERIALS, limeCaO),
-    values,
+    limeCaO ? withLimeCaO(materials, limeCaO) : materials,
+    inputs,
   );
-  const conditions = { ...choice, plant, bias: { c: biasC, t: biasT } };
-  const advice = advise(plan, conditions, scrapCharged);
-  const { o2Volume, predC, predT, basicity, blowTimeMin, slagMass, steelYield, warnings } = advice;
+  const inForce = conditionsOf(header, { c: biasC, t: biasT });
+  const conditions = { ...inForce, plant: { ...inForce.plant, ...plant } };
+  const { advice, quiet } = assessPlan(plan, conditions, learned, { scrapCharged, tapWeight });
+  const {
+    suggestions,
+    terms: { slag },
+  } = advice;
+  const followed = tapWeight === undefined ? suggestions.all : suggestions.order;
   return {
-    ...{ o2Volume, predC, predT, basicity, blowTimeMin, slagMass, steelYield },
+    ...pick(
+      advice,
+      'o2Volume',
+      'predC',
+      'predT',
+      'basicity',
+      'blowTimeMin',
+      'slagMass',
+      'steelYield',
+      'endP',
+      'endS',
+      'warnings',
+    ),
+    slagMgO: slag.mgo,
+    slagFeO: slag.fe * (1 + OXYGEN_IN.feo),
     reachable: advice.shortfalls.length === 0,
-    warnings,
-    suggestions: advice.suggestions.all?.changes.map(({ reason, ...change }) => change) ?? [],
+    alarms: advice.warnings.filter((warning) => !quiet.includes(warning)),
+    suggestions: followed?.changes.map(({ reason, ...change }) => change) ?? [],
     finish: sample && finishBlow(plan, sample, conditions),
   };
 }

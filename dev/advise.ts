@@ -3,11 +3,14 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { FEWEST_CALIBRATION_HEATS, fitCalibration } from '@/store/learning/fit-calibration';
+import { FEWEST_CALIBRATION_HEATS } from '@/store/learning/fit-calibration';
+import { HISTORY_WINDOW } from '@/store/learning/plant-history';
 import { runAtOnce } from '@/store/learning/steps';
+import { keepLearning, withFreshFit } from '@/store/logbook/calibrating';
+import { FIRST_CONVERTER } from '@/store/logbook/converter';
+import { blankHeader, withConverter, withSettings, type Header } from '@/store/logbook/header';
 import { observePast } from '@/store/logbook/past-heat';
 import { STANDARD_MATERIALS } from '@/store/model/materials';
-import type { ModelId } from '@/store/model/models';
 
 import { adviseCase } from './advise-case';
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
@@ -15,17 +18,21 @@ import { readLog } from './read-log';
 
 const USAGE = 'usage: advise CASES.json [--model balance|linear] [--history HEATS.csv]';
 
-async function calibrateOn(path: string, model: ModelId) {
+async function calibrateOn(path: string, blank: Header) {
   const { heats } = await readLog(typedPath(path));
   if (heats.length < FEWEST_CALIBRATION_HEATS) {
     fail(`Calibration needs ${FEWEST_CALIBRATION_HEATS} heats; ${path} has ${heats.length}`);
   }
-  return runAtOnce(
-    fitCalibration(
-      model,
-      heats.map((heat) => observePast(heat, STANDARD_MATERIALS)),
-    ),
+  const observations = heats
+    .slice(-HISTORY_WINDOW)
+    .map((heat) => observePast(heat, STANDARD_MATERIALS));
+  const fitted = runAtOnce(
+    withFreshFit(FIRST_CONVERTER, blank.settings.model, observations, new Date()),
   );
+  const { converter, learned } = runAtOnce(
+    keepLearning(fitted, blank.settings, observations, undefined, new Date()),
+  );
+  return { header: withConverter(blank, () => converter), learned };
 }
 
 run(async () => {
@@ -39,7 +46,10 @@ run(async () => {
   if (!cases.success) fail(`${path} must hold an array of heats`);
 
   const model = modelNamed(values.model);
-  const calibration = values.history ? await calibrateOn(values.history, model) : null;
-  const answers = cases.data.map((heat) => adviseCase(heat, { model, calibration }));
+  const blank = withSettings(blankHeader('en'), { model });
+  const { header, learned } = values.history
+    ? await calibrateOn(values.history, blank)
+    : { header: blank };
+  const answers = cases.data.map((heat) => adviseCase(heat, header, learned));
   console.log(JSON.stringify(answers, null, 2));
 });

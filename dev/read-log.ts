@@ -4,6 +4,8 @@ import { basename } from 'node:path';
 import { matchColumns, unmappedFields } from '@/store/formats/csv/mapping';
 import { readHeats } from '@/store/formats/csv/read-heats';
 import { readTable } from '@/store/formats/csv/table';
+import { LAB, MEASURED } from '@/store/model/quantities';
+import { within } from '@/store/model/range';
 
 import { fail } from './command';
 import { fileOf } from './file-of';
@@ -33,5 +35,12 @@ export async function readLog(path: string) {
   const names = rows
     .filter(({ row }) => !skipped.has(row))
     .map(({ cells }, i) => cells[nameColumn]?.trim() ?? String(i + 1));
+  const lab = { p: 'endP', mn: 'endMn', s: 'endS' } as const;
+  heats.forEach((heat, i) =>
+    LAB.forEach((q) => {
+      const v = Number(rows[i].cells[headings.indexOf(lab[q])]);
+      if (within(v, MEASURED[q].limits)) heat[q] = v;
+    }),
+  );
   return { heats, names };
 }

@@ -1,15 +1,20 @@
 import { parseArgs } from 'node:util';
 
+import pick from 'lodash/pick';
+
 import { medianBath } from '@/store/learning/accuracy';
+import { likelyManganese, likelyPhosphorus } from '@/store/learning/lab-estimates';
 import { BASELINE_HEATS } from '@/store/learning/track-record';
 import { FIRST_CONVERTER } from '@/store/logbook/converter';
 import { blankHeader } from '@/store/logbook/header';
 import { statusOf } from '@/store/logbook/heat';
 import { assessPlan, newHeat } from '@/store/logbook/new-heat';
+import { observePast } from '@/store/logbook/past-heat';
 import { hotMetalOf } from '@/store/model/charge';
 import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
 import { planOf, type Mode } from '@/store/model/heat-plan';
 import { predict } from '@/store/model/prediction';
+import { ALL_MEASURED } from '@/store/model/quantities';
 import type { Range } from '@/store/model/range';
 
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
@@ -18,7 +23,7 @@ import { readLog } from './read-log';
 
 const USAGE = 'usage: replay HEATS.csv [--model balance|linear] [--no-calibration]';
 
-/** A prediction does not depend on the grade. Its window gives the very first heat an aim. */
+/** Its window gives the very first heat an aim. */
 const GRADE = STANDARD_GRADES[1];
 
 const ends = ({ min, max }: Range) => [min, max];
@@ -43,8 +48,16 @@ run(async () => {
       targetC: aim.c,
       targetT: aim.t,
     };
-    const planIn = (mode: Mode) =>
-      planOf({ ...GRADE, code: heat.grade }, mode, header.settings.materials, inputs);
+    // A log has no windows, so each heat aims at where the last ones ended.
+    const grade = {
+      ...GRADE,
+      code: heat.grade,
+      cMin: aim.c,
+      cMax: aim.c,
+      tMin: aim.t,
+      tMax: aim.t,
+    };
+    const planIn = (mode: Mode) => planOf(grade, mode, header.settings.materials, inputs);
     const assessment = assessPlan(planIn('forecast'), plant.conditions(), plant.learned());
     const {
       advice,
@@ -61,7 +74,9 @@ run(async () => {
       createdAt: now.toISOString(),
       changeLog: [],
     };
-    const measured = plant.measure(newHeat(identity, assessment), { c: heat.c, t: heat.t }, now);
+    const atSample = observePast(heat, header.settings.materials);
+    const lab = plant.learned()?.lab ?? {};
+    const measured = plant.measure(newHeat(identity, assessment), pick(heat, ALL_MEASURED), now);
     return JSON.stringify({
       heat: names[i],
       predC: advice.predC,
@@ -69,6 +84,10 @@ run(async () => {
       outlier: statusOf(measured) === 'outlier',
       advisedO2: predict(planIn('recipe'), conditions).o2Volume,
       ...(range && { modelRangeC: ends(range.c), modelRangeT: ends(range.t) }),
+      endP: advice.endP,
+      endS: advice.endS,
+      endPAtSample: likelyPhosphorus(atSample, lab, conditions.chemistry).likely,
+      endMnAtSample: likelyManganese(atSample, lab),
       // The screen gives no figure for an unlike heat. Here it is scored all the same, and flagged.
       ...opinion,
     });

@@ -2,11 +2,12 @@ import type { MeasurementForm } from '@/store/formats/measurement-form';
 import { parseNumber } from '@/store/formats/numbers';
 import { SOURCES, type Heat } from '@/store/logbook/heat';
 import { predictedBath } from '@/store/model/prediction';
-import type { Bath } from '@/store/model/quantities';
+import { LAB, type Bath } from '@/store/model/quantities';
 
 import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
+import { Disclosure } from '../ui/disclosure';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
@@ -100,6 +101,23 @@ export function SampleFields(props: FieldsProps) {
             onChange={(source) => onEdit('source', '', () => source)}
           />
         </Grid>
+        <Disclosure
+          testID="lab-results"
+          label={t('measure.lab')}
+          pinned={LAB.some((quantity) => form.text[quantity] !== '')}
+        >
+          <Grid cell={146} gap="s">
+            {LAB.map((quantity) => (
+              <NumberField
+                key={quantity}
+                field={quantity}
+                value={form.text[quantity]}
+                problem={form.problems[quantity]}
+                onEdit={(edit) => onEdit(quantity, form.text[quantity], edit)}
+              />
+            ))}
+          </Grid>
+        </Disclosure>
       </Column>
       {!heat.measurement && <Hint>{t('measure.mayWait')}</Hint>}
     </Panel>

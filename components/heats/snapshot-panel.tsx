@@ -68,7 +68,13 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
           (field) => blownValue(asBlown, field),
         )}
       {heat.warnings.length > 0 && (
-        <WarningChips warnings={heat.warnings} plan={heat} plant={heat.plant} />
+        <WarningChips
+          warnings={heat.warnings}
+          quiet={heat.quiet}
+          estimates={heat}
+          plan={heat}
+          plant={heat.plant}
+        />
       )}
     </Panel>
   );

@@ -85,6 +85,11 @@ export const en = {
     biasC: 'Bias C',
     biasT: 'Bias T',
     mass: 'Mass',
+    p: 'Phosphorus',
+    mn: 'Manganese',
+    s: 'Sulphur',
+    tapWeight: 'Steel wanted',
+    kilograms: 'Mass',
   },
   problem: {
     empty: 'Enter {{range}}',
@@ -110,7 +115,7 @@ export const en = {
       sentence:
         'A straight-line rule of thumb. Uncalibrated, it reads 150–240 °C too hot on real heats.',
       ignores:
-        'The shop formula has no heat term for limestone, raw dolomite or coal. The temperature leaves them out.',
+        'The shop formula has heat terms only for scrap, lime, dolomite and ore. The temperature leaves the other additions out.',
     },
   },
   source: {
@@ -200,6 +205,8 @@ export const en = {
     likely: '8 in 10: {{range}}',
     checkWeights: 'Check the weights',
     farFrom: 'This is far from any heat here. They end at {{range}}.',
+    endP: 'End P',
+    quiet: 'A grey warning is likely, not certain: part of the model’s range would not raise it.',
   },
   warning: {
     overload: {
@@ -242,18 +249,25 @@ export const en = {
       short: 'over {{sMax}}',
       long: 'About {{sulphur}} of sulphur will be left, and the grade allows {{sMax}}. Desulphurise the hot metal, or in the ladle.',
     },
+    phosphorus: {
+      name: 'Phosphorus',
+      short: 'over {{pMax}}',
+      long: 'About {{phosphorus}} of phosphorus will be left, and the grade allows {{pMax}}. More lime and a cooler end take it out.',
+    },
   },
   unreachable: {
     title: 'Target not reachable',
-    coolantFull: 'Scrap and ore are at their limits.',
+    coolantFull: 'Scrap and coolant are at their limits.',
     noCoolantLeft: 'Too cold even with no scrap or ore.',
     noOreLeft: 'Too cold with no ore, and the scrap is charged.',
     carbonFloor: 'The model blows no lower than {{carbonFloor}} before bias.',
     mostOxygen: 'That carbon needs more than the limit of {{mostOxygen}}.',
     leastOxygen: 'That carbon needs less than the limit of {{leastOxygen}}.',
-    oreFull: 'The ore is at its limit, and the scrap is charged.',
+    oreFull: 'The coolant is at its limit, and the scrap is charged.',
     nearest: 'The nearest is {{nearest}}.',
     nearestAdvised: 'With all advice applied, the nearest is {{nearest}}.',
+    fuelFull: 'Too cold even with the fuel at its limit.',
+    vessel: 'No charge within the vessel’s limits makes that weight of steel.',
   },
   oddBlow: {
     tooShort: 'This blow is far too short',
@@ -263,7 +277,6 @@ export const en = {
   suggestion: {
     add: 'Add {{amount}} {{material}}',
     remove: 'Take out {{amount}} {{material}}',
-    cools: 'Cools the heat to {{temperature}}',
     oxygen: {
       recipe: 'Oxygen {{change}}',
       forecast: 'With oxygen {{change}}, so carbon holds',
@@ -273,6 +286,13 @@ export const en = {
     undo: 'Undo',
     raises: 'Then warns: {{warnings}}',
     done: 'Done',
+    then: 'Heat then {{temperature}}',
+    order: '{{hotMetal}} hot metal, {{scrap}} scrap',
+    for: {
+      basicity: 'For basicity',
+      phosphorus: 'For phosphorus, {{phosphorus}} on target',
+      mgO: 'For MgO {{mgO}}',
+    },
   },
   why: {
     title: 'Why this number',
@@ -283,7 +303,7 @@ export const en = {
       iron: 'Burning iron',
       constant: 'The formula’s constant',
       scrap: 'Scrap',
-      ore: 'Iron ore',
+      ore: 'Ore and other coolant',
       fluxes: 'Fluxes',
       offGas: 'Off-gas',
       losses: 'Losses',
@@ -296,6 +316,11 @@ export const en = {
       '8 in 10 heats like this one ended at {{carbon}} carbon and {{temperature}}. That includes what the blowers corrected on the way, so it barely moves with a wrong charge, and drives no advice.',
     unlike:
       'It has no heat with a charge, target and prediction like these, so it gives no figure.',
+    slag: 'Slag, {{mass}} with gangue',
+    lime: {
+      basicity: 'Basicity sets the lime: {{lime}} reaches {{basicity}}.',
+      phosphorus: 'Phosphorus sets the lime: {{lime}} holds it to {{pMax}} on target.',
+    },
   },
   log: {
     title: 'Change log',
@@ -312,6 +337,10 @@ export const en = {
       text: 'It is taken out of this heat’s log and of the shift report.',
     },
     holdCarbon: 'to hold the carbon',
+    tooBasic: 'basicity was high',
+    phosphorus: 'for phosphorus',
+    mgO: 'for the MgO aim',
+    order: 'for the steel wanted',
   },
   heat: {
     title: 'Heat {{number}}',
@@ -386,6 +415,7 @@ export const en = {
       notATime: 'Enter as 1430',
       skippedByClockChange: 'The clocks skipped this time',
     },
+    lab: 'Lab results',
   },
   outlier: {
     ask: 'Is this right?',
@@ -757,6 +787,40 @@ export const en = {
     coal: {
       name: 'Coal',
       object: 'coal',
+    },
+    sinter: {
+      name: 'Sinter',
+      object: 'sinter',
+    },
+    millScale: {
+      name: 'Mill scale',
+      object: 'mill scale',
+    },
+    dri: {
+      name: 'Sponge iron (DRI)',
+      object: 'DRI',
+    },
+    pigIron: {
+      name: 'Pig iron',
+      object: 'pig iron',
+    },
+    magnesite: {
+      name: 'Burnt magnesite',
+      object: 'magnesite',
+    },
+    fuelFeSi: {
+      name: 'FeSi fuel',
+      object: 'FeSi',
+    },
+  },
+  slagLimit: {
+    phosphorus: {
+      title: 'No sensible lime meets the phosphorus limit',
+      text: 'Use a double slag, or dephosphorise the hot metal.',
+    },
+    slopping: {
+      title: 'So much slag may slop',
+      text: 'Deslag in mid-blow, or desiliconise the hot metal.',
     },
   },
 };

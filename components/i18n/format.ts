@@ -24,6 +24,8 @@ export const UNITS = {
   mass: 't',
   targetC: '%',
   targetT: '°C',
+  tapWeight: 't',
+  kilograms: 'kg',
   o2Volume: 'Nm³',
   ...byField(ALL_MEASURED, (quantity) => MEASURED[quantity].unit),
   capacity: 't',
@@ -48,6 +50,7 @@ export const quantityOf = (field: string): Quantity =>
 /** Of what is calculated. What was entered is shown with the decimals that it has. */
 const DECIMALS: Partial<Record<Quantity, number>> = {
   o2Volume: 0,
+  kilograms: 0,
   ...byField(ALL_MEASURED, (quantity) => MEASURED[quantity].decimals),
   blowTimeMin: 1,
   basicity: 2,

@@ -1,5 +1,6 @@
 import type { Assessment } from '@/store/logbook/new-heat';
-import { MAIN_MATERIALS } from '@/store/model/materials';
+import { tonnesOf } from '@/store/model/charge';
+import { knows } from '@/store/model/models';
 import { round } from '@/store/model/precision';
 
 import { useWords } from '../i18n/use-words';
@@ -10,15 +11,15 @@ export function AdviceNotices({
   plan,
   conditions,
   outlook,
-  advice: { shortfalls, oddBlow, suggestions },
+  advice: { shortfalls, oddBlow, suggestions, slagLimit },
 }: Assessment) {
   const { t, f } = useWords();
-  const ignored =
-    conditions.model === 'linear' &&
-    Object.keys(plan.additions).some((id) => !MAIN_MATERIALS.includes(id));
+  const ignored = plan.materials.some(
+    (material) => tonnesOf(plan, material.id) > 0 && !knows(conditions, material),
+  );
   const limits = shortfalls.map(
     ({ quantity, limit, nearest }) =>
-      `${t(`unreachable.${limit}`)} ${t(suggestions.all ? 'unreachable.nearestAdvised' : 'unreachable.nearest', { nearest: f.amount(quantity, nearest) })}`,
+      `${t(`unreachable.${limit}`)} ${t((suggestions.order ?? suggestions.all) ? 'unreachable.nearestAdvised' : 'unreachable.nearest', { nearest: f.amount(quantity, nearest) })}`,
   );
   return (
     <>
@@ -31,6 +32,13 @@ export function AdviceNotices({
       )}
       {limits.length > 0 && (
         <Notice tone="warning" title={t('unreachable.title')} text={limits.join(' ')} />
+      )}
+      {slagLimit && (
+        <Notice
+          tone="warning"
+          title={t(`slagLimit.${slagLimit}.title`)}
+          text={t(`slagLimit.${slagLimit}.text`)}
+        />
       )}
       {oddBlow && (
         <Notice

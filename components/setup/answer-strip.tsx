@@ -2,7 +2,7 @@ import { Fading } from './fading';
 import { useAssessment, useDraft, useInvalidNames } from './use-draft';
 import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
-import { warningTone } from '../shared/warning-chips';
+import { alarmsFirst, warningTone } from '../shared/warning-chips';
 import { Figure } from '../ui/figure';
 import { Icon } from '../ui/icon';
 import { TONE_ICONS } from '../ui/notice';
@@ -13,17 +13,17 @@ import { useLayout } from '../ui/use-layout';
 
 function useWorst(): { tone: keyof typeof TONE_ICONS; text: string } {
   const { t } = useWords();
-  const { advice, outlook } = useAssessment() ?? {};
+  const { advice, outlook, quiet = [] } = useAssessment() ?? {};
   const names = useInvalidNames();
   if (!advice)
     return names
       ? { tone: 'danger', text: t('setup.check', { names }) }
       : { tone: 'muted', text: NO_FIGURE };
   if (outlook?.farFrom) return { tone: 'warning', text: t('results.checkWeights') };
-  const [warning, ...others] = advice.warnings;
+  const [warning, ...others] = alarmsFirst(advice.warnings, quiet);
   if (warning) {
     const more = others.length > 0 ? ` +${others.length}` : '';
-    return { tone: warningTone(warning), text: t(`warning.${warning}.name`) + more };
+    return { tone: warningTone(warning, quiet), text: t(`warning.${warning}.name`) + more };
   }
   if (advice.shortfalls.length > 0) return { tone: 'warning', text: t('unreachable.title') };
   return { tone: 'muted', text: t('results.noWarnings') };

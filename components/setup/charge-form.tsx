@@ -69,7 +69,7 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
       <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
         {fields(more)}
       </Disclosure>
-      {fields(MODE_FIELDS[mode])}
+      {fields(mode === 'recipe' ? [...MODE_FIELDS.recipe, 'tapWeight'] : MODE_FIELDS.forecast)}
     </Column>
   );
 }

@@ -35,6 +35,7 @@ export function DraftField({ field, autoFocus }: { field: string; autoFocus?: bo
       hint={origin && t(`setup.${origin}`)}
       faint={origin !== undefined}
       autoFocus={autoFocus}
+      {...(field === 'tapWeight' && { hint: t('common.optional') })}
     />
   );
 }

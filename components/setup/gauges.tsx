@@ -1,10 +1,10 @@
 import { converterOf } from '@/store/logbook/header';
 import { chargeTonnes } from '@/store/model/charge';
 import { gradeWindow } from '@/store/model/grades';
+import { basicityRange } from '@/store/model/plant';
 import { round } from '@/store/model/precision';
 import { asShown, type Bath } from '@/store/model/quantities';
 import { within, type Range } from '@/store/model/range';
-import { BASICITY_RANGE } from '@/store/model/warnings';
 import { useApp } from '@/store/state/hooks';
 
 import { useAssessment, useDraft, useGrade } from './use-draft';
@@ -24,7 +24,9 @@ export function Gauges() {
   const { t, f } = useWords();
   const { roomy } = useLayout();
   const assessment = useAssessment();
-  const window = gradeWindow(useGrade());
+  const grade = useGrade();
+  const window = gradeWindow(grade);
+  const practice = useApp((state) => state.header.settings.practice);
   const recipe = useDraft((draft) => draft.mode === 'recipe');
   const capacity = useApp((state) => converterOf(state.header).capacity);
   const { advice, plan, outlook } = assessment ?? {};
@@ -44,6 +46,10 @@ export function Gauges() {
   const likely = (quantity: keyof Bath) =>
     outlook?.range && {
       bracketTestID: `likely-${quantity}`,
+      // Like a warning, the pointer is an alarm only if all of the range is outside.
+      outside:
+        outlook.range[quantity].min > window[quantity].max ||
+        outlook.range[quantity].max < window[quantity].min,
       bracket: outlook.range[quantity],
       bracketText: t('results.likely', { range: f.range(quantity, outlook.range[quantity]) }),
     };
@@ -66,7 +72,12 @@ export function Gauges() {
       <Grid cell={152} gap="l">
         <Gauge
           testID="result-basicity"
-          {...reading('basicity', advice && round(advice.basicity, 2), BASICITY_RANGE)}
+          {...reading(
+            'basicity',
+            advice && round(advice.basicity, 2),
+            basicityRange(practice, grade),
+          )}
+          outside={advice?.warnings.includes('basicity') ?? false}
         />
         <Gauge
           {...reading('load', plan && chargeTonnes(plan), { min: 0, max: capacity })}

@@ -22,14 +22,16 @@ export function Warnings({ mostExplained }: { mostExplained?: number }) {
   const assessment = useAssessment();
   const names = useInvalidNames();
   if (!assessment) return <Notice tone="danger" title={t('results.invalid')} text={names} />;
-  const { advice, plan, conditions } = assessment;
+  const { advice, plan, conditions, quiet } = assessment;
   return (
     <Fading>
       {advice.warnings.length > 0 ? (
         <WarningChips
           warnings={advice.warnings}
+          quiet={quiet}
           plan={plan}
           plant={conditions.plant}
+          estimates={advice}
           mostExplained={mostExplained}
         />
       ) : (
@@ -46,6 +48,7 @@ export function Results() {
   const styles = useStyles();
   const { t, f } = useWords();
   const assessment = useAssessment();
+  const hasPhosphorus = useApp((state) => state.header.settings.model !== 'linear');
   const bias = useApp((state) => state.overview.memory.bias);
 
   const fact = (quantity: Quantity, value: string) => (
@@ -67,6 +70,14 @@ export function Results() {
       <Row wrap spread style={styles.facts}>
         {(['blowTimeMin', 'steelYield', 'slagMass'] as const).map((quantity) =>
           fact(quantity, f.figure(quantity, assessment?.advice[quantity])),
+        )}
+        {hasPhosphorus && (
+          <Figure
+            testID="result-endP"
+            label={t('results.endP')}
+            value={f.figure('p', assessment?.advice.endP ?? undefined)}
+            unit={UNITS.p}
+          />
         )}
         {fact('biasC', f.signed('biasC', bias.c))}
         {fact('biasT', f.signed('biasT', bias.t))}

@@ -14,10 +14,13 @@ export function SetupScreen() {
   const { wide, tablet, cramped } = useLayout();
 
   const number = useApp((state) => state.header.facts.lastNumber + 1);
-  const fields = planFields(
-    useDraft((draft) => draft.mode),
-    useMaterials(),
-  );
+  const fields = [
+    ...planFields(
+      useDraft((draft) => draft.mode),
+      useMaterials(),
+    ),
+    'tapWeight',
+  ];
   return (
     <Screen
       title={t('heat.title', { number })}

@@ -1,18 +1,26 @@
 import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
 import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
 
 import type { Assessment } from '@/store/logbook/new-heat';
+import { basicity } from '@/store/model/basicity';
+import { steelYield, tonnesOf } from '@/store/model/charge';
+import { limeNeed } from '@/store/model/flux';
+import { targetOf } from '@/store/model/heat-plan';
 import { round } from '@/store/model/precision';
-import type { Suggestion } from '@/store/model/suggestions';
+import { endPhosphorusPct } from '@/store/model/residuals';
+import type { Suggestion, SuggestionKind } from '@/store/model/suggestions';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { Fading } from './fading';
 import { HoldHeight } from './hold-height';
-import { useAssessment, useMaterials } from './use-draft';
-import { materialName } from '../i18n/names';
+import { useAssessment } from './use-draft';
+import { withUnit } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
+import type { Words } from '../i18n/words';
+import { changesIn, ordersIn } from '../shared/advice-text';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Icon } from '../ui/icon';
@@ -20,9 +28,6 @@ import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { RADIUS, space, themed } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
-
-const materialChanges = ({ changes }: Suggestion) =>
-  changes.filter(({ field }) => field !== 'o2Volume');
 
 function Raises({ raises }: Suggestion) {
   const { t } = useWords();
@@ -37,43 +42,79 @@ function Raises({ raises }: Suggestion) {
 }
 
 interface CardProps {
-  kind: 'lime' | 'coolant';
+  kind: Exclude<SuggestionKind, 'all'>;
   suggestion: Suggestion;
   assessment: Assessment;
 }
 
-function Card({ kind, suggestion, assessment: { plan, advice } }: CardProps) {
+function cardText(
+  words: Words,
+  { kind, suggestion, assessment: { advice, conditions } }: CardProps,
+) {
+  const { t, f } = words;
+  const { plan, after, changes } = suggestion;
+  const temperature = f.amount('t', after.predT);
+  const oxygenChange = round(after.o2Volume, 0) - round(advice.o2Volume, 0);
+  const oxygen = t(`suggestion.oxygen.${plan.mode}`, {
+    change: f.change('o2Volume', oxygenChange),
+  });
+  const orders = ordersIn(words, suggestion).join('\n');
+  if (kind === 'coolant') return { orders, outcome: temperature, notes: [oxygen] };
+  if (kind === 'order') {
+    const weights = {
+      hotMetal: f.amount('mass', plan.hmMass),
+      scrap: f.amount('mass', tonnesOf(plan, 'scrap')),
+    };
+    return {
+      orders: t('suggestion.order', weights),
+      outcome: `${f.amount('steelYield', steelYield(plan))}, ${temperature}`,
+      notes: [changesIn(words, suggestion), oxygen],
+    };
+  }
+
+  const reasons = uniq([...changes.map(({ reason }) => reason), limeNeed(plan, conditions).setBy]);
+  const figures = {
+    phosphorus: f.amount('p', endPhosphorusPct(plan, targetOf(plan), conditions.chemistry)),
+    mgO: withUnit(f.number(after.blow.terms().slag.mgo, 1), '%'),
+  };
+  const decided = (['basicity', 'phosphorus', 'mgO'] as const).filter((reason) =>
+    reasons.includes(reason),
+  );
+  return {
+    orders,
+    outcome: `B\u00A0${f.number(basicity(plan, conditions.plant), 1)}`,
+    notes: [
+      ...decided.map((reason) => t(`suggestion.for.${reason}`, figures)),
+      t('suggestion.then', { temperature }),
+      plan.mode === 'forecast' && oxygenChange !== 0 ? oxygen : '',
+    ],
+  };
+}
+
+function Card(props: CardProps) {
+  const { kind, suggestion } = props;
   const styles = useStyles();
   const words = useWords();
-  const { t, f } = words;
+  const { t } = words;
   const { cramped } = useLayout();
   const { apply } = useActions();
-
-  const { after, basicityAfter, changes } = suggestion;
-  const orders = materialChanges(suggestion).map(({ field, from, to }) =>
-    t(to > from ? 'suggestion.add' : 'suggestion.remove', {
-      amount: f.amount('mass', Math.abs(to - from)),
-      material: materialName(words, plan.materials, field, 'object'),
-    }),
-  );
-  const temperature = f.amount('t', after.predT);
-  const outcome = kind === 'lime' ? `B\u00A0${f.number(basicityAfter, 1)}` : temperature;
-  const title = `${orders.join('\n')} →\u00A0${outcome}`;
-  const change = f.change('o2Volume', round(after.o2Volume, 0) - round(advice.o2Volume, 0));
+  const { orders, outcome, notes } = cardText(words, props);
+  const title = `${orders} →\u00A0${outcome}`;
+  // A fuel's card holds its lime too, and is still not the flux card.
+  const named =
+    kind === 'coolant' ? suggestion.changes.find(({ field }) => field !== 'lime')?.field : kind;
 
   return (
     <Row wrap={cramped} style={[styles.card, styles.open]} testID={`suggestion-${kind}`}>
       <Column gap="none" grow={!cramped} style={cramped && styles.ownLine}>
         <Text variant="label">{title}</Text>
         <Text variant="small" tone="muted">
-          {kind === 'lime'
-            ? t('suggestion.cools', { temperature })
-            : t(`suggestion.oxygen.${plan.mode}`, { change })}
+          {notes.filter(Boolean).join(' · ')}
         </Text>
         <Raises {...suggestion} />
       </Column>
       <Button
-        testID={`apply-${changes[0].field}`}
+        testID={`apply-${named}`}
         kind="tinted"
         label={t('suggestion.apply')}
         aria-label={`${t('suggestion.apply')}: ${title}`}
@@ -91,18 +132,12 @@ function Foot() {
   const { cramped } = useLayout();
   const { apply, undoApply } = useActions();
   const canUndo = useApp((state) => state.undo !== null);
-  const materials = useMaterials();
-  const { lime, coolant, all } = useAssessment()?.advice.suggestions ?? {};
-  const together = all && lime && (coolant || !isEqual(all.changes, lime.changes)) ? all : null;
+
+  const { lime, coolant, all, order } = useAssessment()?.advice.suggestions ?? {};
+  const together =
+    all && lime && !order && (coolant || !isEqual(all.changes, lime.changes)) ? all : null;
   if (!together && !canUndo) return null;
 
-  const summary = (suggestion: Suggestion) =>
-    materialChanges(suggestion)
-      .map(
-        ({ field, from, to }) =>
-          `${f.change('mass', to - from)}\u00A0${materialName(words, materials, field, 'object')}`,
-      )
-      .join(', ');
   return (
     <Row wrap gap="xs" style={styles.foot}>
       {together && (
@@ -118,7 +153,7 @@ function Foot() {
           <Text
             variant="small"
             tone="muted"
-          >{`${summary(together)} →\u00A0${f.amount('t', together.after.predT)}`}</Text>
+          >{`${changesIn(words, together)} →\u00A0${f.amount('t', together.after.predT)}`}</Text>
           <Raises {...together} />
         </View>
       )}
@@ -147,11 +182,15 @@ export function SuggestionCards() {
   );
   return (
     <Fading gap="none">
-      {(['lime', 'coolant'] as const).map((kind) => {
-        const suggestion = assessment?.advice.suggestions[kind];
+      {(['lime', 'coolant', 'order'] as const).map((kind) => {
+        const suggestions = assessment?.advice.suggestions;
+        // An order holds all other advice.
+        const suggestion = suggestions?.order && kind !== 'order' ? null : suggestions?.[kind];
         return (
           <HoldHeight key={kind} vacant={vacant}>
-            {suggestion && <Card kind={kind} suggestion={suggestion} assessment={assessment} />}
+            {assessment && suggestion && (
+              <Card kind={kind} suggestion={suggestion} assessment={assessment} />
+            )}
           </HoldHeight>
         );
       })}

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import type { Outlook } from '@/store/learning/outlook';
 import type { Assessment } from '@/store/logbook/new-heat';
 import { TERMS, type Terms } from '@/store/model/blow';
+import { SLAG_PARTS } from '@/store/model/slag';
 
 import { useWords } from '../i18n/use-words';
 import { modelName } from '../shared/model-name';
+import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Sheet } from '../ui/sheet';
@@ -61,6 +63,40 @@ function Bars({ quantity, total, start, terms }: BarsProps) {
   );
 }
 
+const FORMULAS = { cao: 'CaO', sio2: 'SiO₂', mgo: 'MgO', mno: 'MnO', p2o5: 'P₂O₅', fe: 'Fe' };
+
+function SlagAnalysis({ plan: { grade }, advice: { terms, lime } }: Assessment) {
+  const styles = useStyles();
+  const { t, f } = useWords();
+  const figures = {
+    lime: f.amount('mass', lime.tonnes),
+    basicity: f.number(grade.basicityTarget),
+    pMax: f.amount('p', grade.pMax),
+  };
+  return (
+    <Column gap="s" testID="why-slag">
+      <View style={styles.total}>
+        <Text variant="strong">
+          {t('why.slag', { mass: f.amount('slagMass', terms.slag.tonnes) })}
+        </Text>
+      </View>
+      <Row wrap gap="xl">
+        {SLAG_PARTS.map((part) => (
+          <Figure
+            key={part}
+            label={FORMULAS[part]}
+            value={f.number(terms.slag[part], 1)}
+            unit="%"
+          />
+        ))}
+      </Row>
+      <Text variant="note">
+        {lime.fallsShort ? t('slagLimit.phosphorus.title') : t(`why.lime.${lime.setBy}`, figures)}
+      </Text>
+    </Column>
+  );
+}
+
 function PlantHistory({ opinion }: Pick<Outlook, 'opinion'>) {
   const { t, f } = useWords();
   if (!opinion) return null;
@@ -94,6 +130,7 @@ export function WhySheet({ assessment, onClose }: { assessment: Assessment; onCl
         />
         <Bars quantity="o2Volume" total={advice.o2Volume} terms={advice.terms.oxygen} />
       </Grid>
+      <SlagAnalysis {...assessment} />
       {outlook.range && <Hint>{t('why.range')}</Hint>}
       <PlantHistory {...outlook} />
     </Sheet>

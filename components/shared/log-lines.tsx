@@ -1,7 +1,7 @@
 import { SOURCES, type BlowEvent, type ChangeLogEntry } from '@/store/logbook/heat';
 import type { Material } from '@/store/model/materials';
 
-import { quantityOf } from '../i18n/format';
+import { NO_FIGURE, quantityOf } from '../i18n/format';
 import { fieldName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
@@ -15,6 +15,7 @@ function describeChange(
 ): string {
   const { t, f } = words;
   const [before, after] = [from, to].map((value) => {
+    if (value === null) return NO_FIGURE;
     const source = SOURCES.find((each) => each === value);
     if (source) return t(`source.${source}`);
     return field === 'takenAt' || field === 'source'

@@ -22,7 +22,7 @@ import { invalidFields, limitOf } from '../model/limits';
 import { withId } from '../model/materials';
 import type { Conditions } from '../model/models';
 import type { Bath } from '../model/quantities';
-import type { Change } from '../model/suggestions';
+import type { Change, SuggestionKind } from '../model/suggestions';
 import { TYPICAL_GRADE, typicalHeat } from '../model/typical-heat';
 
 /** The setup form. Numbers stay as they were typed. */
@@ -46,8 +46,9 @@ export const draftSchema = z.object({
 
 export type Draft = z.infer<typeof draftSchema>;
 
-/** A material that was switched on after the draft began has none. */
-export const textIn = (draft: Draft, field: string): string => draft.text[field] ?? '0';
+/** No order is given until one is typed. A material that was switched on after the draft began has none. */
+export const textIn = (draft: Draft, field: string): string =>
+  draft.text[field] ?? (field === 'tapWeight' ? '' : '0');
 
 export const draftGrade = ({ gradeCode }: Pick<Draft, 'gradeCode'>, settings: Settings): Grade =>
   gradeNamed(settings, gradeCode) ?? gradesOf(settings)[0];
@@ -67,7 +68,8 @@ export function newDraft(
   const materials = materialsInUse(settings);
   const grade = draftGrade({ gradeCode: last?.grade.code ?? TYPICAL_GRADE }, settings);
   const start = last ?? typicalHeat(grade, materials, conditions);
-  const trims = (field: string) => withId(materials, field)?.role === 'coolant';
+  const trims = (field: string) =>
+    withId(materials, field)?.role === 'coolant' || field === settings.practice.fuel;
   const values = {
     ...byField(chargeFields(materials), (field) => (trims(field) ? 0 : fieldOf(start, field))),
     o2Volume: start.o2Volume,
@@ -99,7 +101,7 @@ export type DraftEdit =
   | { type: 'scrapCharged'; scrapCharged: boolean }
   | { type: 'grade'; grade: Grade }
   | { type: 'mode'; mode: Mode; oxygenOf: (draft: Draft) => number | undefined }
-  | { type: 'apply'; changes: Change[]; at: string };
+  | { type: 'apply'; kind: SuggestionKind; changes: Change[]; at: string };
 
 const withText = (draft: Draft, field: string, text: string): Draft => ({
   ...draft,
@@ -135,10 +137,12 @@ export function draftReducer(before: Draft, edit: DraftEdit, language: Language)
       };
     }
     case 'apply': {
+      // An order is met once. Left standing, it would undo the true weight when that is typed.
+      const start = edit.kind === 'order' ? withText(draft, 'tapWeight', '') : draft;
       const logged = edit.changes.map((change) => ({ ...change, at: edit.at }));
       return edit.changes.reduce(
         (changed, { field, to }) => withText(changed, field, writeNumber(to, language)),
-        { ...draft, changeLog: [...draft.changeLog, ...logged].slice(-LOG_LENGTH.changes) },
+        { ...start, changeLog: [...draft.changeLog, ...logged].slice(-LOG_LENGTH.changes) },
       );
     }
   }
@@ -147,7 +151,8 @@ export function draftReducer(before: Draft, edit: DraftEdit, language: Language)
 /** The plan that the form describes, or else what is wrong with the fields in its way. */
 export function readDraft(draft: Draft, settings: Settings) {
   const materials = materialsInUse(settings);
-  const fields = planFields(draft.mode, materials);
+  const ordered = draft.mode === 'recipe' && textIn(draft, 'tapWeight').trim() !== '';
+  const fields = [...planFields(draft.mode, materials), ...(ordered ? ['tapWeight'] : [])];
   const inputs = byField(fields, (field) => parseNumber(textIn(draft, field)));
   const invalid = invalidFields(inputs, fields, materials);
   return {
@@ -155,6 +160,7 @@ export function readDraft(draft: Draft, settings: Settings) {
       invalid.length > 0
         ? null
         : planOf(draftGrade(draft, settings), draft.mode, materials, inputs),
+    wishes: { scrapCharged: draft.scrapCharged, tapWeight: ordered ? inputs.tapWeight : undefined },
     problems: byField(invalid, (field) =>
       numberProblem(textIn(draft, field), limitOf(field, inputs, materials)),
     ),

@@ -9,7 +9,7 @@ import { byField } from '../model/by-field';
 import { additionsOf } from '../model/charge';
 import { limitOf } from '../model/limits';
 import { idsOf } from '../model/materials';
-import { ALL_MEASURED, MEASURED } from '../model/quantities';
+import { ALL_MEASURED, LAB, MEASURED } from '../model/quantities';
 
 /** The fields of a heat's form that have been typed in. The others show what the heat holds. */
 export type FormText = Partial<Record<string, string>>;
@@ -29,7 +29,10 @@ export function readMeasurementForm(typed: FormText, heat: Heat, language: Langu
   const values = mapValues(text, parseNumber);
 
   // A first entry may leave one value for later; a correction may not.
-  const given = ALL_MEASURED.filter((quantity) => heat.measurement || text[quantity].trim() !== '');
+  const given = ALL_MEASURED.filter(
+    (quantity) =>
+      (heat.measurement && !LAB.some((each) => each === quantity)) || text[quantity].trim() !== '',
+  );
   const problems: Partial<Record<string, NumberProblem | null>> = {
     ...byField(given, (quantity) => numberProblem(text[quantity], MEASURED[quantity].limits)),
     ...byField(fields, (field) =>

@@ -6,7 +6,7 @@ import { refitInterval } from './fit-calibration';
 import { evaluate, fitLinear, type LinearFit } from './regression';
 import { columnsOf, middleRange, rangesOf, recencyWeights, standardDeviation } from './statistics';
 import type { Steps } from './steps';
-import { heldTo, type Range } from '../model/range';
+import { widened, within, type Range } from '../model/range';
 
 /** Fitted. */
 const HALF_LIFE_HEATS = 400;
@@ -33,9 +33,6 @@ export interface FreeFit {
   /** From the likely value to each end of its 80 % range. */
   reach: Range;
 }
-
-const heldWithin = (ranges: Range[], inputs: number[]) =>
-  inputs.map((input, i) => heldTo(input, ranges[i]));
 
 function* fitSlopes(rows: number[][], values: number[], leastNoise: number) {
   const reach = PRIOR_CORRELATION * standardDeviation(values);
@@ -66,7 +63,7 @@ export function* fitFreely(
     previous && previous.refitIn > 1
       ? { ...previous, refitIn: previous.refitIn - 1 }
       : yield* fitSlopes(rows, values, leastNoise);
-  const residuals = rows.map((row, i) => values[i] - evaluate(linear, heldWithin(ranges, row)));
+  const residuals = rows.map((row, i) => values[i] - evaluate(linear, row, ranges));
   yield;
   const drift = followDrift(
     residuals,
@@ -87,7 +84,12 @@ export function estimate(
   { linear, ranges, drift, reach }: FreeFit,
   { inputs, gradeName }: Case,
 ): [likely: number, low: number, high: number] {
-  const likely =
-    evaluate(linear, heldWithin(ranges, inputs)) + drift.offsetFor(gradeName.toUpperCase());
+  const likely = evaluate(linear, inputs, ranges) + drift.offsetFor(gradeName.toUpperCase());
   return [likely, likely + reach.min, likely + reach.max];
 }
+
+/** False for a case well outside those fitted, on which the fit would only repeat its nearest. */
+export const isWithinFit = ({ ranges }: FreeFit, { inputs }: Case): boolean =>
+  inputs.every((input, i) =>
+    within(input, widened(ranges[i], (ranges[i].max - ranges[i].min) / 4)),
+  );

@@ -10,6 +10,7 @@ import {
 } from './backtest';
 import { calibrationOffer, type CalibrationOffer } from './calibration-offer';
 import { FEWEST_CALIBRATION_HEATS } from './fit-calibration';
+import { learnLab, type LabHistory } from './lab-estimates';
 import type { Observation } from './observation';
 import { learnHistory, type PlantHistory } from './plant-history';
 import type { Steps } from './steps';
@@ -24,6 +25,7 @@ export interface Learned {
   /** Null while there are too few heats to calibrate on. */
   offer: CalibrationOffer | null;
   history: PlantHistory | null;
+  lab: LabHistory;
 }
 
 /** Whether `heats` are the last of `earlier`. */
@@ -58,5 +60,6 @@ export function* learn(
     calibrated,
     offer: heats.length < FEWEST_CALIBRATION_HEATS ? null : calibrationOffer(plain, calibrated),
     history: yield* learnHistory(heats, from?.history ?? null),
+    lab: yield* learnLab(heats, from?.lab),
   };
 }

@@ -2,10 +2,10 @@ import { bathAfter } from '../model/blow';
 import type { Charge } from '../model/charge';
 import { modelOf, type ModelChoice } from '../model/models';
 import { round } from '../model/precision';
-import { bathAsShown, byBath, type Bath } from '../model/quantities';
+import { bathAsShown, byBath, type Bath, type Measured, type Sample } from '../model/quantities';
 
 /** What went into one heat, and what was measured at its end. */
-export interface Observation extends Charge, Bath {
+export interface Observation extends Charge, Bath, Omit<Sample, keyof Bath> {
   /** Any name, or none: a plant's log has its own grades. */
   gradeName: string;
   o2Volume: number;
@@ -22,3 +22,9 @@ export function modelError(observation: Observation, choice: ModelChoice): Bath 
   const blow = modelOf(choice)(observation)(observation.o2Volume);
   return errorOf(observation, bathAsShown(bathAfter(blow, observation)));
 }
+
+/** The heats on which a quantity was measured. */
+export const withValue = (heats: Observation[], quantity: Measured) =>
+  heats
+    .map((heat) => ({ heat, value: heat[quantity] ?? NaN }))
+    .filter(({ value }) => !Number.isNaN(value));

@@ -3,7 +3,7 @@ import { Matrix, solve } from 'ml-matrix';
 import { median, robustSpread } from './statistics';
 import type { Steps } from './steps';
 import { clamp } from '../model/precision';
-import type { Range } from '../model/range';
+import { heldTo, type Range } from '../model/range';
 
 /** A constant, and a slope for each input. */
 export interface LinearFit {
@@ -11,9 +11,15 @@ export interface LinearFit {
   slopes: number[];
 }
 
-export function evaluate({ constant, slopes }: LinearFit, inputs: number[]): number {
+/** With `ranges`, each input is first held within its own. */
+export function evaluate(
+  { constant, slopes }: LinearFit,
+  inputs: number[],
+  ranges?: Range[],
+): number {
   let value = constant;
-  for (let i = 0; i < slopes.length; i++) value += slopes[i] * inputs[i];
+  for (let i = 0; i < slopes.length; i++)
+    value += slopes[i] * (ranges ? heldTo(inputs[i], ranges[i]) : inputs[i]);
   return value;
 }
 
@@ -42,16 +48,24 @@ function trust(deviations: number): number {
   return deviations > SCREEN_PAST ? 0 : Math.min(1, DOWNWEIGHT_PAST / deviations);
 }
 
+/** Fills only the lower half of the square, since the upper is its mirror. */
+function addProducts(sums: Float64Array, row: number[], weight: number) {
+  for (let i = 0; i < row.length; i++) {
+    const weighted = weight * row[i];
+    for (let j = 0; j <= i; j++) sums[i * row.length + j] += weighted * row[j];
+  }
+}
+
 /** The weighted sums of products of every pair of columns. */
 function* crossProducts(table: number[][], weights: number[]): Steps<Matrix> {
-  const sums = Matrix.zeros(table[0].length, table[0].length);
-  for (let from = 0; from < table.length; from += ROWS_PER_STEP) {
-    const block = new Matrix(table.slice(from, from + ROWS_PER_STEP));
-    const weighted = block.transpose().mulRowVector(weights.slice(from, from + ROWS_PER_STEP));
-    sums.add(weighted.mmul(block));
-    yield;
+  const size = table[0].length;
+  const sums = new Float64Array(size * size);
+  for (let n = 0; n < table.length; n++) {
+    addProducts(sums, table[n], weights[n]);
+    if (n % ROWS_PER_STEP === 0) yield;
   }
-  return sums;
+  const lower = Matrix.from1DArray(size, size, sums);
+  return Matrix.add(lower, lower.transpose()).sub(Matrix.diag(lower.diag()));
 }
 
 /** Solves `a x = b`, pinning the unknown furthest outside its range until none is. */
@@ -80,11 +94,12 @@ export function* fitLinear({
 }: Regression): Steps<LinearFit> {
   // Centred on the newest row and scaled by the priors, so that every slope has the same ridge.
   const origin = rows[rows.length - 1];
-  const table = rows.map((row, i) => [
-    1,
-    ...row.map((input, j) => (input - origin[j]) * priors[j].spread),
-    values[i],
-  ]);
+  const table = rows.map((row, i) =>
+    [1].concat(
+      row.map((input, j) => (input - origin[j]) * priors[j].spread),
+      values[i],
+    ),
+  );
   const ranges = [
     { min: -Infinity, max: Infinity },
     ...priors.map(({ min, max, spread }) =>
@@ -110,4 +125,16 @@ export function* fitLinear({
     fit = { constant: level - evaluate({ constant: 0, slopes }, origin), slopes };
   }
   return fit;
+}
+
+/** The same, with a constant that follows the newest rows: a level drifts faster than slopes do. */
+export function* fitWithLevel(regression: Regression, gain: number): Steps<LinearFit> {
+  const fit = yield* fitLinear(regression);
+  const residuals = regression.rows.map((row, i) => regression.values[i] - evaluate(fit, row));
+  const cap = DOWNWEIGHT_PAST * robustSpread(residuals);
+  const level = residuals.reduce(
+    (before, residual) => before + gain * clamp(residual - before, -cap, cap),
+    0,
+  );
+  return { ...fit, constant: fit.constant + level };
 }

@@ -11,7 +11,7 @@ import { withId } from '../model/materials';
 import type { Range } from '../model/range';
 
 /** How far an effect may stray from physics: just inside ±50 %, to hold on other charges too. */
-const LEEWAY = 0.45;
+const LEEWAY = 0.43;
 
 /** Ore's net cooling varies most along the blow, so it gets only this share of the leeway. */
 const ORE_CAUTION = 0.8;
@@ -19,7 +19,7 @@ const ORE_CAUTION = 0.8;
 /** How much of a noisy reading's effect may be discounted. Under 1, so it keeps its sign. */
 const MOST_DISCOUNT = 0.9;
 
-/** `noisy` is sampled rather than weighed, or of uncertain yield. `inert` is given no oxygen slope. */
+/** `noisy` is sampled rather than weighed, or of uncertain yield. `inert` takes oxygen only for the iron in its slag. */
 type Kind = 'mass' | 'noisy' | 'inert' | 'ore' | 'other';
 
 function kindOf(field: string, { materials }: Charge): Kind {
@@ -29,6 +29,9 @@ function kindOf(field: string, { materials }: Charge): Kind {
   if (material.role === 'flux') return material.analysis.co2 ? 'other' : 'inert';
   return material.analysis.oxideO ? 'ore' : 'other';
 }
+
+/** In widths of the bound: so wide that the bounds hold a slope, more than the ridge does. */
+const PRIOR_WIDTH = 3;
 
 const leewayOn = (effect: number): Range => ({
   min: -LEEWAY * Math.abs(effect),
@@ -43,7 +46,7 @@ const discountOn = (effect: number): Range => ({
 /** [Nm³ per unit] Oxygen that a coolant uses up shows in a forecast as cooling, so that bounds it. */
 function oxygenRange(kind: Kind, effect: Effect, heatOfOxygen: number): Range {
   if (kind === 'noisy') return discountOn(effect.oxygen);
-  if (kind === 'inert') return leewayOn(0);
+  if (kind === 'inert') return { min: -Math.abs(effect.oxygen), max: 0 };
   if (kind === 'mass') return leewayOn(effect.oxygen);
   const hidden = Math.abs(effect.forecastHeat / heatOfOxygen);
   return leewayOn(kind === 'ore' ? Math.min(hidden, Math.abs(effect.oxygen)) : hidden);
@@ -71,7 +74,7 @@ export function slopeBounds(model: Model, charge: Charge, fields: string[]) {
   const priorOf = ({ min, max }: Range, scale: number): Prior => ({
     min: min * scale,
     max: max * scale,
-    spread: 2 * Math.max(-min, max) * scale,
+    spread: PRIOR_WIDTH * Math.max(-min, max) * scale,
   });
 
   return {

@@ -1,4 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 
 import type { Converter } from './converter';
 import { converterOf, markerAt, withConverter, withFacts, type Header } from './header';
@@ -10,11 +12,13 @@ import {
   fitCalibration,
   refitInterval,
 } from '../learning/fit-calibration';
+import { fitChemistry } from '../learning/fit-chemistry';
 import { learn, type Learned } from '../learning/learn';
 import type { Observation } from '../learning/observation';
 import type { Steps } from '../learning/steps';
 import { hotMetalOf } from '../model/charge';
 import type { ModelId } from '../model/models';
+import { NO_CHEMISTRY } from '../model/residuals';
 
 export const isCalibrated = ({ calibrations }: Converter): boolean =>
   Object.keys(calibrations).length > 0;
@@ -74,8 +78,14 @@ export function* keepLearning(
   now: Date,
 ): Steps<{ converter: Converter; learned: Learned }> {
   const due = isCalibrated(converter) && !converter.calibrations[settings.model]?.refitIn;
+  const refitted = due ? yield* withFreshFit(converter, settings.model, heats, now) : converter;
+  // After a restart, what the lab had taught stands in until there are values enough again.
+  const chemistry = {
+    ...(converter.restart ? converter.chemistry : NO_CHEMISTRY),
+    ...pickBy(yield* fitChemistry(heats)),
+  };
   return {
-    converter: due ? yield* withFreshFit(converter, settings.model, heats, now) : converter,
+    converter: isEqual(chemistry, converter.chemistry) ? refitted : { ...refitted, chemistry },
     learned: yield* learn(settings, heats, previous),
   };
 }

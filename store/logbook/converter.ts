@@ -12,6 +12,7 @@ import {
 } from './fields';
 import { MODEL_IDS } from '../model/models';
 import { DEFAULT_VESSEL } from '../model/plant';
+import { NO_CHEMISTRY, type Chemistry } from '../model/residuals';
 
 export const VESSEL_LIMITS = { capacity: { min: 50, max: 650 }, o2Flow: { min: 100, max: 2000 } };
 
@@ -31,6 +32,8 @@ const fitSchema = z.object({
   refitIn: count,
 });
 
+const slopeSchema = z.object({ min: z.number(), max: z.number(), slope: z.number() });
+
 /** One vessel, with all that has been learned about it. */
 export const converterSchema = z.object({
   id: identifier,
@@ -42,6 +45,12 @@ export const converterSchema = z.object({
   restart: markerSchema.nullable(),
   /** Each model keeps its own, so that a look at the other one loses nothing. */
   calibrations: z.partialRecord(z.enum(MODEL_IDS), fitSchema),
+  chemistry: z.object({
+    phosphorus: z
+      .object({ constant: z.number(), slag: slopeSchema, input: slopeSchema })
+      .nullable(),
+    sulphur: slopeSchema.extend({ constant: z.number() }).nullable(),
+  }) satisfies z.ZodType<Chemistry>,
 });
 
 export type Converter = z.infer<typeof converterSchema>;
@@ -53,6 +62,7 @@ export const FIRST_CONVERTER: Converter = {
   resets: [],
   restart: null,
   calibrations: {},
+  chemistry: NO_CHEMISTRY,
 };
 
 export const withMemoryReset = (converter: Converter, marker: Marker): Converter => ({

@@ -62,6 +62,11 @@ export function conditionsOf(
   bias: Bath,
   converter = converterOf(header),
 ): Conditions {
-  const { capacity, o2Flow } = converter;
-  return { ...choiceOf(header, converter), plant: { capacity, o2Flow }, bias };
+  const { capacity, o2Flow, chemistry } = converter;
+  return {
+    ...choiceOf(header, converter),
+    plant: { capacity, o2Flow, ...header.settings.practice },
+    bias,
+    chemistry,
+  };
 }

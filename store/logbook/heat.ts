@@ -16,6 +16,7 @@ import {
   sampleFields,
 } from './fields';
 import { PLANT_NUMBER_LENGTH } from './plant-number';
+import { practiceSchema } from './settings';
 import { isOutlier } from '../learning/bias';
 import { MODEL_IDS } from '../model/models';
 import type { Plant } from '../model/plant';
@@ -37,7 +38,7 @@ const blownSchema = z.object({ o2Volume: amount, additions: additionsSchema });
 /** What may turn out other than planned. */
 export type Blown = z.infer<typeof blownSchema>;
 
-const loggedValue = z.union([z.number(), z.enum(SOURCES), instant]);
+const loggedValue = z.union([z.number(), z.enum(SOURCES), instant]).nullable();
 
 export const changeSchema = z.object({
   at: instant,
@@ -102,6 +103,10 @@ const heatFields = {
   blowTimeMin: z.number(),
   slagMass: z.number(),
   warnings: z.array(z.enum(WARNINGS)).max(WARNINGS.length),
+  /** Those of them that part of the model's range would not have raised. */
+  quiet: z.array(z.enum(WARNINGS)).max(WARNINGS.length).optional(),
+  endP: amount.optional(),
+  endS: amount,
   biasC: z.number(),
   biasT: z.number(),
   /** The prediction before bias. */
@@ -137,7 +142,9 @@ export const OWN_RECORDS = {
   changeLog: z.array(changeSchema).max(LOG_LENGTH.changes),
 };
 
-export const plantSchema = z.object(numbersIn(VESSEL_LIMITS)) satisfies z.ZodType<Plant>;
+export const plantSchema = practiceSchema.extend(
+  numbersIn(VESSEL_LIMITS),
+) satisfies z.ZodType<Plant>;
 
 /** A heat keeps the grade, analyses and settings that it was made with, so no edit rewrites it. */
 export const heatSchema = heatSchemaWith({

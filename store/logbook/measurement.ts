@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import { timeRefusal, type TimeRefusal } from './clock';
 import {
   LOG_LENGTH,
@@ -14,7 +16,7 @@ import { byField } from '../model/by-field';
 import { hotMetalOf, tonnesOf } from '../model/charge';
 import { idsOf } from '../model/materials';
 import { predictedBath } from '../model/prediction';
-import { ALL_MEASURED, byBath, type Bath } from '../model/quantities';
+import { ALL_MEASURED, byBath, LAB, type Bath, type Sample } from '../model/quantities';
 
 type AsBlown = Pick<MeasurementEntry, 'asBlown'>;
 
@@ -27,11 +29,12 @@ export const blownFields = (heat: Heat): string[] => ['o2Volume', ...idsOf(heat.
 export const blownValue = (blown: Blown, field: string): number =>
   field === 'o2Volume' ? blown.o2Volume : tonnesOf(blown, field);
 
-export const observe = (heat: Heat, sample: Bath & AsBlown): Observation => ({
+export const observe = (heat: Heat, sample: Sample & Bath & AsBlown): Observation => ({
   gradeName: heat.grade.code,
   materials: heat.materials,
   ...hotMetalOf(heat),
   ...blownOf(heat, sample),
+  ...pick(sample, LAB),
   ...byBath((quantity) => sample[quantity]),
 });
 
@@ -46,8 +49,8 @@ export const predictionError = (heat: MeasuredHeat): Bath =>
   errorOf(heat.measurement, predictedBath(heat));
 
 function corrections(heat: Heat, from: Measurement, to: Measurement, at: string): ChangeLogEntry[] {
-  const [before, after] = [from, to].map((entry): Record<string, number | string> => ({
-    ...byField([...ALL_MEASURED, 'source', 'takenAt'] as const, (field) => entry[field]),
+  const [before, after] = [from, to].map((entry): Record<string, number | string | null> => ({
+    ...byField([...ALL_MEASURED, 'source', 'takenAt'] as const, (field) => entry[field] ?? null),
     ...byField(blownFields(heat), (field) => blownValue(blownOf(heat, entry), field)),
   }));
   return Object.keys(after)

@@ -7,6 +7,8 @@ import type { HeatPlan } from '../model/heat-plan';
 import type { Conditions } from '../model/models';
 import { round } from '../model/precision';
 import { asShown } from '../model/quantities';
+import type { Wishes } from '../model/suggestions';
+import { alarmsAmong, type Warning } from '../model/warnings';
 
 /** A plan with all that was said about it. */
 export interface Assessment {
@@ -14,16 +16,26 @@ export interface Assessment {
   conditions: Conditions;
   advice: Advice;
   outlook: Outlook;
+  /** The warnings that are no alarms. */
+  quiet: Warning[];
 }
 
 export function assessPlan(
   plan: HeatPlan,
   conditions: Conditions,
   learned?: Learned,
-  scrapCharged = false,
+  wishes: Wishes = {},
 ): Assessment {
-  const advice = advise(plan, conditions, scrapCharged);
-  return { plan, conditions, advice, outlook: outlookFor(plan, advice, conditions, learned) };
+  const advice = advise(plan, conditions, wishes);
+  const outlook = outlookFor(plan, advice, conditions, learned);
+  const alarms = alarmsAmong(advice.warnings, plan, conditions, outlook.range);
+  return {
+    plan,
+    conditions,
+    advice,
+    outlook,
+    quiet: advice.warnings.filter((each) => !alarms.includes(each)),
+  };
 }
 
 type Identity = Pick<
@@ -41,7 +53,7 @@ const opinionAsShown = ({ likelyC, likelyT, rangeC, rangeT }: SecondOpinion): Se
 /** The snapshot that Save stores: the charge as entered and its own prediction, never the target. */
 export function newHeat(
   identity: Identity,
-  { plan, conditions, advice, outlook: { opinion } }: Assessment,
+  { plan, conditions, advice, quiet, outlook: { opinion } }: Assessment,
 ): Heat {
   const predC = asShown('c', advice.predC);
   const predT = asShown('t', advice.predT);
@@ -55,6 +67,9 @@ export function newHeat(
     blowTimeMin: round(advice.blowTimeMin, 4),
     slagMass: round(advice.slagMass, 4),
     warnings: advice.warnings,
+    ...(quiet.length > 0 && { quiet }),
+    ...(advice.endP !== null && { endP: round(advice.endP, 4) }),
+    endS: round(advice.endS, 6),
     biasC: conditions.bias.c,
     biasT: conditions.bias.t,
     // Taken back from the rounded prediction, so that model value and bias add up to it.

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { FIRST_CONVERTER } from './converter';
-import { gradeSchema, identifier, materialsSchema, numberIn } from './fields';
+import { gradeSchema, identifier, materialsSchema, numberIn, numbersIn } from './fields';
 import { DEFAULT_ALPHA } from '../learning/bias';
 import { STANDARD_GRADES, type Grade } from '../model/grades';
-import { STANDARD_MATERIALS, type Material } from '../model/materials';
+import { idsOf, OPTIONAL_MATERIALS, STANDARD_MATERIALS, type Material } from '../model/materials';
 import { MODEL_IDS } from '../model/models';
+import { DEFAULT_PRACTICE, type Practice } from '../model/plant';
 
 export const LANGUAGES = ['en', 'el'] as const;
 
@@ -14,6 +15,20 @@ export type Language = (typeof LANGUAGES)[number];
 export const ALPHA_LIMITS = { min: 0.1, max: 0.5 };
 
 export const MOST_SHIFTS = 4;
+
+export const PRACTICE_LIMITS = {
+  basicityMin: { min: 1, max: 6 },
+  basicityMax: { min: 2, max: 12 },
+  mgOAim: { min: 1, max: 15 },
+  extraSilica: { min: 0, max: 20 },
+};
+
+export const practiceSchema = z.object({
+  ...numbersIn(PRACTICE_LIMITS),
+  mgOAim: numberIn(PRACTICE_LIMITS.mgOAim).nullable(),
+  coolant: identifier,
+  fuel: identifier.nullable(),
+}) satisfies z.ZodType<Practice>;
 
 /** What holds for the whole plant. */
 export const settingsSchema = z.object({
@@ -31,6 +46,7 @@ export const settingsSchema = z.object({
   materials: materialsSchema,
   /** The ids of those that are switched off. */
   unusedMaterials: z.array(identifier),
+  practice: practiceSchema,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -43,7 +59,8 @@ export const defaultSettings = (language: Language): Settings => ({
   converterId: FIRST_CONVERTER.id,
   ownGrades: [],
   materials: STANDARD_MATERIALS,
-  unusedMaterials: [],
+  unusedMaterials: idsOf(OPTIONAL_MATERIALS),
+  practice: DEFAULT_PRACTICE,
 });
 
 export const gradesOf = ({ ownGrades }: Settings): Grade[] => [...ownGrades, ...STANDARD_GRADES];

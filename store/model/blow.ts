@@ -1,6 +1,7 @@
 import type { Charge } from './charge';
 import { clamp } from './precision';
 import type { Bath } from './quantities';
+import type { Slag } from './slag';
 import { solve } from './solve';
 
 export const TERMS = [
@@ -25,6 +26,7 @@ export interface Terms {
   heat: Partial<Record<Term, number>>;
   /** [Nm³] These add up to the oxygen blown. */
   oxygen: Partial<Record<Term, number>>;
+  slag: Slag;
 }
 
 /** The end of a blow, as a model sees it. */

@@ -61,8 +61,9 @@ export const calibrated =
         celsius: blow.celsius + shiftCelsius,
         slagTonnes: blow.slagTonnes,
         terms: () => {
-          const { heat, oxygen } = blow.terms();
+          const { heat, oxygen, slag } = blow.terms();
           return {
+            slag,
             heat: { ...heat, calibration: shiftCelsius },
             oxygen: { ...oxygen, calibration: o2Volume - o2Volume / oxygenFactor },
           };

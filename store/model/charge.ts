@@ -64,7 +64,7 @@ export function roleTonnes(
 export const chargeTonnes = (charge: Charge): number => charge.hmMass + roleTonnes(charge, 'scrap');
 
 /** [t steel / t] The shop's rule of thumb, used under both models. */
-const YIELD = { hotMetal: 0.91, scrap: 0.98 };
+export const YIELD = { hotMetal: 0.91, scrap: 0.98 };
 
 export const steelYield = (charge: Charge): number =>
   YIELD.hotMetal * charge.hmMass + YIELD.scrap * roleTonnes(charge, 'scrap');

@@ -1,89 +1,126 @@
+import { basicity, limeFor } from './basicity';
 import { chargeTonnes, roleTonnes, tonnesOf, withField, type Charge } from './charge';
 import { targetOf, type HeatPlan } from './heat-plan';
-import { maxScrapTonnes } from './limits';
-import type { Conditions } from './models';
-import { clamp, round, roundDown } from './precision';
-import { predict, recharger } from './prediction';
+import { MAX_SHARE, maxScrapTonnes } from './limits';
+import { withId } from './materials';
+import { knows, type Conditions } from './models';
+import type { Plant } from './plant';
+import { clamp, round, roundDown, roundUp } from './precision';
+import { predict } from './prediction';
+import type { Range } from './range';
 import { solve } from './solve';
 
 /** [°C] Nearer than this to the target, the charge is left alone. */
-const ON_TARGET_CELSIUS = 3;
+export const ON_TARGET_CELSIUS = 3;
 
-/** Of hot metal plus scrap. More ore than this makes the vessel slop. */
-const MAX_ORE_SHARE = 0.05;
+/** Of hot metal plus scrap. More makes the vessel slop. Assumed. */
+const MOST_SHARE = { coolant: 0.05, fuel: 0.015 };
 
-/** Scrap is weighed to 100 kg, and ore to 10 kg. */
-export const COOLANT_DECIMALS = { scrap: 1, ore: 2 };
+/** Scrap is weighed to 100 kg, and coolant and fuel to 10 kg. */
+const SCRAP_DECIMALS = 1;
+export const TRIM_DECIMALS = 2;
 
-type Coolant = keyof typeof COOLANT_DECIMALS;
+/** What keeps a heat from its temperature, with the scrap free or already charged. */
+export type CoolantLimit = 'coolantFull' | 'oreFull' | 'noCoolantLeft' | 'noOreLeft' | 'fuelFull';
 
-/** What keeps coolant from bringing a heat to its temperature. */
-export type CoolantLimit = 'coolantFull' | 'oreFull' | 'noCoolantLeft' | 'noOreLeft';
+/** [t] The most that advice may bring an addition to; never less than the charge already holds. */
+export const ceilingOn = (charge: Charge, id: string, use: keyof typeof MOST_SHARE): number =>
+  Math.max(tonnesOf(charge, id), roundDown(MOST_SHARE[use] * chargeTonnes(charge), TRIM_DECIMALS));
 
-export interface Cooled {
-  plan: HeatPlan;
-  limit: CoolantLimit | null;
+/** The plant's choices, as far as this heat has those materials and its model knows them. */
+export function trimsFor({ materials }: Charge, conditions: Pick<Conditions, 'model' | 'plant'>) {
+  const usable = (id: string | null) =>
+    withId(
+      materials.filter((material) => knows(conditions, material)),
+      id,
+    )?.id;
+  return {
+    coolant: usable(conditions.plant.coolant) ?? 'ore',
+    fuel: usable(conditions.plant.fuel),
+  };
 }
 
-/** [t] The most ore that advice may bring the charge to; never less than it already holds. */
-export const oreCeiling = (charge: Charge): number =>
-  Math.max(
-    tonnesOf(charge, 'ore'),
-    roundDown(MAX_ORE_SHARE * chargeTonnes(charge), COOLANT_DECIMALS.ore),
+export const otherScrapTonnes = (charge: Charge): number =>
+  roleTonnes(charge, 'scrap') - tonnesOf(charge, 'scrap');
+
+/** [t] How far scrap may go beside the hot metal as entered. */
+export function scrapRoom(charge: Charge, { capacity }: Plant): Range {
+  const most =
+    Math.min(maxScrapTonnes(charge.hmMass), capacity - charge.hmMass) - otherScrapTonnes(charge);
+  // A smaller charge must not put another addition over its limit.
+  const largest = Math.max(
+    ...charge.materials.map(({ id, role }) => (role === 'scrap' ? 0 : tonnesOf(charge, id))),
   );
-
-function scrapCeiling(charge: Charge, capacity: number): number {
-  const { hmMass } = charge;
-  const scrap = tonnesOf(charge, 'scrap');
-  const room =
-    Math.min(maxScrapTonnes(hmMass), capacity - hmMass) - (roleTonnes(charge, 'scrap') - scrap);
-  return Math.max(scrap, roundDown(room, COOLANT_DECIMALS.scrap));
+  const least = largest / MAX_SHARE.addition - charge.hmMass - otherScrapTonnes(charge);
+  return { min: Math.max(0, least), max: most };
 }
 
-/** Brings a heat to its temperature. Hot: adds scrap, then ore. Cold: takes out ore, then scrap. */
+export interface Steering {
+  /** Null if the scrap is charged. */
+  scrapRoom: Range | null;
+  /** Makes the rest of a plan follow a changed addition. */
+  follow: (plan: HeatPlan) => HeatPlan;
+}
+
+/** Hot: takes out fuel, then adds scrap, then coolant. Cold: takes out coolant, then scrap, then adds fuel. */
 export function withCoolant(
   start: HeatPlan,
   conditions: Conditions,
-  scrapCharged: boolean,
-): Cooled {
-  const target = targetOf(start).t;
-  const excessOf = (plan: HeatPlan) => predict(plan, conditions).predT - target;
+  { scrapRoom: room, follow }: Steering,
+): { plan: HeatPlan; limit: CoolantLimit | null } {
+  const { coolant, fuel } = trimsFor(start, conditions);
+  const excessOf = (plan: HeatPlan) => predict(plan, conditions).predT - targetOf(start).t;
 
-  const recharged = recharger(start, conditions);
   let plan = start;
   let excess = excessOf(plan);
   const hot = excess > 0;
   const stillOff = () => (hot ? excess : -excess) > ON_TARGET_CELSIUS;
 
-  function move(coolant: Coolant, towards: number) {
-    const from = tonnesOf(plan, coolant);
-    if (!stillOff() || from === towards || (coolant === 'scrap' && scrapCharged)) return;
+  /** A fuel's silica needs lime, which takes back much of its heat. */
+  function planWith(id: string, tonnes: number) {
+    const changed = withField(plan, id, tonnes);
+    if (id !== fuel || hot) return follow(changed);
+    const held = Math.min(plan.grade.basicityTarget, basicity(plan, conditions.plant));
+    return follow(
+      withField(
+        changed,
+        'lime',
+        Math.max(tonnesOf(plan, 'lime'), roundUp(limeFor(held, changed, conditions.plant), 1)),
+      ),
+    );
+  }
+
+  function move(id: string, towards: number, decimals = TRIM_DECIMALS) {
+    const from = tonnesOf(plan, id);
+    if (!stillOff() || from === towards) return;
     const exact = solve(
-      (tonnes) => excessOf(recharged(withField(plan, coolant, tonnes))),
+      (tonnes) => excessOf(planWith(id, tonnes)),
       from,
       towards,
-      0.01,
+      id === fuel ? 1.5 : 0.2,
     );
     if (exact === from) return;
-    const weighed = round(exact, COOLANT_DECIMALS[coolant]);
-    plan = recharged(
-      withField(plan, coolant, clamp(weighed, Math.min(from, towards), Math.max(from, towards))),
+    plan = planWith(
+      id,
+      clamp(round(exact, decimals), Math.min(from, towards), Math.max(from, towards)),
     );
     excess = excessOf(plan);
   }
 
+  const scrap = tonnesOf(start, 'scrap');
   if (hot) {
-    move('scrap', scrapCeiling(plan, conditions.plant.capacity));
-    move('ore', oreCeiling(plan));
+    if (fuel) move(fuel, 0);
+    if (room) move('scrap', Math.max(scrap, roundDown(room.max, SCRAP_DECIMALS)), SCRAP_DECIMALS);
+    move(coolant, ceilingOn(plan, coolant, 'coolant'));
   } else {
-    move('ore', 0);
-    move('scrap', 0);
+    move(coolant, 0);
+    for (const { id, role } of start.materials) if (role === 'coolant') move(id, 0);
+    if (room) move('scrap', Math.min(scrap, roundUp(room.min, SCRAP_DECIMALS)), SCRAP_DECIMALS);
+    if (fuel) move(fuel, ceilingOn(plan, fuel, 'fuel'));
   }
 
   if (!stillOff()) return { plan, limit: null };
-  if (hot) return { plan, limit: scrapCharged ? 'oreFull' : 'coolantFull' };
-  return {
-    plan,
-    limit: scrapCharged && tonnesOf(plan, 'scrap') > 0 ? 'noOreLeft' : 'noCoolantLeft',
-  };
+  if (hot) return { plan, limit: room ? 'coolantFull' : 'oreFull' };
+  if (fuel) return { plan, limit: 'fuelFull' };
+  return { plan, limit: !room && scrap > 0 ? 'noOreLeft' : 'noCoolantLeft' };
 }

@@ -1,6 +1,6 @@
 import { CARBON_FLOOR_PCT, oxygenFor } from './blow';
 import { tonnesOf, withField } from './charge';
-import { COOLANT_DECIMALS, oreCeiling } from './coolant';
+import { ceilingOn, TRIM_DECIMALS } from './coolant';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { modelOf, type ModelChoice } from './models';
 import type { Plant } from './plant';
@@ -61,16 +61,16 @@ export function finishBlow(
     step(Math.max(0, oxygenTo(carbonPct, ore) - blownNm3), ore);
 
   function cooled(): Step {
-    const room = roundDown(oreCeiling(plan) - tonnesOf(plan, 'ore'), COOLANT_DECIMALS.ore);
+    const room = roundDown(
+      ceilingOn(plan, 'ore', 'coolant') - tonnesOf(plan, 'ore'),
+      TRIM_DECIMALS,
+    );
     // Ore brings oxygen, so with the lance off it goes on lowering the carbon.
     const lowest = Math.min(target.c, lowestFinishCarbon(plan));
     const spareNm3 = (tonnes: number) => oxygenTo(lowest, tonnes) - blownNm3;
     const most = spareNm3(room) >= 0 ? room : solve(spareNm3, 0, room, 1e-3);
     const ore = solve((tonnes) => blowTo(target.c, tonnes).predT - target.t, 0, most, 0.01);
-    return blowTo(
-      target.c,
-      Math.min(round(ore, COOLANT_DECIMALS.ore), roundDown(most, COOLANT_DECIMALS.ore)),
-    );
+    return blowTo(target.c, Math.min(round(ore, TRIM_DECIMALS), roundDown(most, TRIM_DECIMALS)));
   }
 
   function heated(leastNm3: number): Step {

@@ -11,6 +11,8 @@ export interface Grade {
   pMax: number;
   sMax: number;
   basicityTarget: number;
+  /** Its sulphur is taken out in the ladle, so the converter's does not count. */
+  ladleDesulphurised?: boolean;
 }
 
 const COMMON = { pMax: 0.02, sMax: 0.02, basicityTarget: 3.2 };

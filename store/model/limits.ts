@@ -14,6 +14,7 @@ export const INPUT_LIMITS = {
   hmS: { min: 0, max: 0.1 },
   targetC: { min: 0.01, max: 3 },
   targetT: MEASURED.t.limits,
+  tapWeight: { min: 45, max: 580 },
   o2Volume: { min: 1000, max: 20000 },
 } satisfies Record<string, Range>;
 

@@ -2,7 +2,7 @@ import { CARBON_FLOOR_PCT, type Model } from './blow';
 import { chargeTonnes, roleTonnes, steelYield, tonnesOf } from './charge';
 import { OXYGEN_IN, OXYGEN_NM3_PER_TONNE } from './chemistry';
 import { inventoryOf } from './inventory';
-import { burntFluxTonnes, slagTonnes } from './slag';
+import { burntFluxTonnes, slagOf, slagTonnes } from './slag';
 
 // Every coefficient here is the shop formula's own; see docs/models.md.
 
@@ -48,6 +48,7 @@ export const linear: Model = (charge) => {
       celsius: charge.hmTemp + CONSTANT_RISE + silicon + carbon + scrap + ore + fluxes,
       slagTonnes: slagTonnes(flux, burnt, ironOxideTonnes),
       terms: () => ({
+        slag: slagOf(inventoryOf(charge), burnt, ironOxideTonnes / (1 + OXYGEN_IN.feo)),
         heat: { constant: CONSTANT_RISE, carbon, silicon, scrap, ore, fluxes },
         oxygen: {
           carbon: carbonNm3,

@@ -33,15 +33,30 @@ export interface Material {
 /** These are always in use, and always on the form. */
 export const MAIN_MATERIALS = ['scrap', 'lime', 'dolomite', 'ore'];
 
+/** Off until a plant switches them on. */
+export const OPTIONAL_MATERIALS: Material[] = [
+  { id: 'sinter', role: 'coolant', analysis: { oxideFe: 56, oxideO: 23, cao: 10, sio2: 5.5 } },
+  { id: 'millScale', role: 'coolant', analysis: { oxideFe: 72, oxideO: 24 } },
+  {
+    id: 'dri',
+    role: 'coolant',
+    analysis: { fe: 84.6, oxideFe: 6.4, oxideO: 1.8, c: 1.5, sio2: 3 },
+  },
+  { id: 'pigIron', role: 'scrap', analysis: { fe: 95.2, c: 4.2, si: 0.6 } },
+  { id: 'magnesite', role: 'flux', analysis: { mgo: 88, sio2: 2 } },
+  { id: 'fuelFeSi', role: 'fuel', analysis: { fe: 25, si: 75 } },
+];
+
 /** Starting analyses, all assumed. */
 export const STANDARD_MATERIALS: Material[] = [
-  { id: 'scrap', role: 'scrap', analysis: { fe: 99.85, c: 0.15 } },
-  { id: 'lime', role: 'flux', analysis: { cao: 92 } },
-  { id: 'dolomite', role: 'flux', analysis: { cao: 58 } },
-  { id: 'ore', role: 'coolant', analysis: { oxideFe: 62.9487, oxideO: 27.0513 } },
-  { id: 'limestone', role: 'flux', analysis: { cao: 53, co2: 42 } },
-  { id: 'rawDolomite', role: 'flux', analysis: { cao: 30, co2: 45 } },
+  { id: 'scrap', role: 'scrap', analysis: { fe: 99.65, c: 0.15, si: 0.2 } },
+  { id: 'lime', role: 'flux', analysis: { cao: 92, sio2: 2 } },
+  { id: 'dolomite', role: 'flux', analysis: { cao: 58, mgo: 38, sio2: 2 } },
+  { id: 'ore', role: 'coolant', analysis: { oxideFe: 63, oxideO: 27, sio2: 6 } },
+  { id: 'limestone', role: 'flux', analysis: { cao: 53, sio2: 2, co2: 42 } },
+  { id: 'rawDolomite', role: 'flux', analysis: { cao: 30, mgo: 20, sio2: 2, co2: 45 } },
   { id: 'coal', role: 'fuel', analysis: { c: 75 } },
+  ...OPTIONAL_MATERIALS,
 ];
 
 /** [t/t] */
@@ -54,3 +69,7 @@ export const withId = <Record extends { id: string }>(
   records: readonly Record[],
   id: string | null,
 ) => records.find((record) => record.id === id);
+
+/** What a plant may choose to follow scrap: a coolant, or raw stone. */
+export const mayCool = ({ role, analysis }: Material): boolean =>
+  role === 'coolant' || (role === 'flux' && (analysis.co2 ?? 0) > 20);

@@ -2,8 +2,10 @@ import { balance } from './balance/balance';
 import type { Model } from './blow';
 import { calibrated, type Calibration } from './calibration';
 import { linear } from './linear';
+import { MAIN_MATERIALS, type Material } from './materials';
 import type { Plant } from './plant';
 import type { Bath } from './quantities';
+import type { Chemistry } from './residuals';
 
 export const MODEL_IDS = ['balance', 'linear'] as const;
 
@@ -21,7 +23,12 @@ export interface ModelChoice {
 export interface Conditions extends ModelChoice {
   plant: Plant;
   bias: Bath;
+  chemistry: Chemistry;
 }
+
+/** Whether the model has a heat term for a material. */
+export const knows = ({ model }: Pick<ModelChoice, 'model'>, { id, role }: Material): boolean =>
+  model !== 'linear' || role === 'scrap' || MAIN_MATERIALS.includes(id);
 
 export const modelOf = ({ model, calibration }: ModelChoice): Model =>
   calibration ? calibrated(MODELS[model], calibration) : MODELS[model];

@@ -5,6 +5,9 @@ import { round } from './precision';
 export const MEASURED = {
   c: { unit: '%', decimals: 3, limits: { min: 0, max: 5 } },
   t: { unit: '°C', decimals: 0, limits: { min: 1200, max: 2200 } },
+  p: { unit: '%', decimals: 3, limits: { min: 0.0001, max: 0.3 } },
+  mn: { unit: '%', decimals: 2, limits: { min: 0.001, max: 2 } },
+  s: { unit: '%', decimals: 3, limits: { min: 0.0001, max: 0.2 } },
 } as const;
 
 export type Measured = keyof typeof MEASURED;
@@ -13,6 +16,11 @@ export const ALL_MEASURED = Object.keys(MEASURED) as Measured[];
 
 /** The two that a blow is steered by. They alone have a window, a bias and a hit. */
 export const BATH = ['c', 't'] as const satisfies Measured[];
+
+/** The rest come from the lab, if at all. */
+export const LAB = ALL_MEASURED.filter(
+  (quantity): quantity is Exclude<Measured, keyof Bath> => !BATH.some((each) => each === quantity),
+);
 
 /** A bath's carbon [%] and temperature [°C]: a sample, a target, or the difference of two. */
 export type Bath = Record<(typeof BATH)[number], number>;

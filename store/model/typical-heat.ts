@@ -1,12 +1,11 @@
-import { withField } from './charge';
+import { withFlux } from './flux';
 import { windowMiddle, type Grade } from './grades';
 import { planOf, type HeatPlan } from './heat-plan';
 import { INPUT_LIMITS, MAX_SHARE } from './limits';
 import type { Material } from './materials';
 import type { Conditions } from './models';
-import { clamp, round, roundDown, roundUp } from './precision';
+import { clamp, round, roundDown } from './precision';
 import { predict } from './prediction';
-import { limeFor } from './slag';
 import { solve } from './solve';
 
 // All assumed: a starting point for a converter's very first heat, and nothing more.
@@ -36,7 +35,7 @@ export function typicalHeat(
   function planWith(scrap: number) {
     const inputs = { ...HOT_METAL, hmMass: round(total - scrap, 6), scrap, targetC, targetT };
     const plan = planOf(grade, 'recipe', materials, inputs);
-    return withField(plan, 'lime', roundUp(limeFor(grade.basicityTarget, plan), 1));
+    return withFlux(plan, conditions);
   }
 
   const least = Math.max(0, total - INPUT_LIMITS.hmMass.max);

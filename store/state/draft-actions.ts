@@ -72,7 +72,7 @@ export function draftActions({ store, device, logbook, freshDraft, change, write
     apply(kind: SuggestionKind) {
       const suggestion = assess(store.getState())?.advice.suggestions[kind];
       if (!suggestion) return;
-      choose({ type: 'apply', changes: suggestion.changes, at: device.now().toISOString() });
+      choose({ type: 'apply', kind, changes: suggestion.changes, at: device.now().toISOString() });
       expireUndo();
     },
 

@@ -53,7 +53,7 @@ describe.each([
 
   test('following the advice lands within 5 °C, or on the nearest value that it named', () => {
     forAny(workablePlans, fc.boolean(), (under, plan, scrapCharged) => {
-      const { suggestions, shortfalls } = advise(plan, under, scrapCharged);
+      const { suggestions, shortfalls } = advise(plan, under, { scrapCharged });
       const { predT } = predict(applied(plan, suggestions.all), under);
       const shortfall = shortfalls.find(({ quantity }) => quantity === 't');
       expect(Math.abs(predT - (shortfall?.nearest ?? plan.targetT))).toBeLessThanOrEqual(

@@ -6,7 +6,7 @@ import { typicalHeat } from '@/store/model/typical-heat';
 import { BASE, conditions, forecastOn, gradeOf, planWith } from '../support/heats';
 
 const on = (change, under, scrapCharged) =>
-  advise(planWith(change), conditions(under), scrapCharged);
+  advise(planWith(change), conditions(under), { scrapCharged });
 const moves = ({ changes }) =>
   changes.map(({ field, from, to }) => `${field} ${to > from ? 'up' : 'down'}`);
 
@@ -46,6 +46,7 @@ describe('warnings, on each side of their thresholds', () => {
       'overload',
       'overheating',
       'overOxidation',
+      'phosphorus',
       'basicity',
       'sulphur',
     ]);
@@ -91,7 +92,7 @@ test.each([
   ['mostOxygen', { hmMass: 400, scrap: 90, lime: 16 }, { capacity: 600 }, false],
   ['coolantFull', { hmMass: 160, scrap: 0, hmSi: 1.2, hmTemp: 1450 }, {}, false],
   ['oreFull', { scrap: 0, hmSi: 1.2 }, {}, true],
-  ['noCoolantLeft', { lime: 40 }, {}, false],
+  ['noCoolantLeft', { limestone: 25 }, {}, false],
   ['noOreLeft', { scrap: 50 }, {}, true],
 ])('an unreachable target names its limit: %s', (limit, change, under, scrapCharged) => {
   expect(on(change, under, scrapCharged).shortfalls.map((each) => each.limit)).toEqual([limit]);

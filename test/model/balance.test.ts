@@ -7,8 +7,9 @@ import * as assumed from '@/store/model/balance/constants';
 import { contentsOf, massBalance } from '@/store/model/balance/mass-balance';
 import { fieldOf } from '@/store/model/charge';
 import { predict } from '@/store/model/prediction';
+import { FE2O3_SHARE } from '@/store/model/slag';
 
-import { BASE, between, conditions, planWith, validPlans } from '../support/heats';
+import { BASE, between, conditions, plansOfAnyPlant, planWith, validPlans } from '../support/heats';
 
 const recipe = (change = {}) => predict(planWith(change), conditions());
 
@@ -48,16 +49,20 @@ test('a point of carbon costs 12–25 Nm³ at 0.40 %, and 3–20 times that at 0
 
 const forAnyBlow = (check) =>
   fc.assert(
-    fc.property(validPlans, between(1000, 20000, 0), (charge, o2Volume) => {
-      const contents = contentsOf(charge);
-      check({
-        charge,
-        lance: (o2Volume * 31.998) / 22414,
-        contents,
-        out: massBalance(contents, o2Volume),
-        blow: balance(charge)(o2Volume),
-      });
-    }),
+    fc.property(
+      fc.oneof(validPlans, plansOfAnyPlant),
+      between(1000, 20000, 0),
+      (charge, o2Volume) => {
+        const contents = contentsOf(charge);
+        check({
+          charge,
+          lance: (o2Volume * 31.998) / 22414,
+          contents,
+          out: massBalance(contents, o2Volume),
+          blow: balance(charge)(o2Volume),
+        });
+      },
+    ),
   );
 
 /** [t] Of one component, in all additions. */
@@ -89,14 +94,14 @@ test('mass, carbon, iron and oxygen are conserved', () => {
       (2 * burnt.si) / 28.085 +
       burnt.mn / 54.938 +
       (2.5 * burnt.p) / 30.974 +
-      ((1 + assumed.FE2O3_SHARE / 2) * out.ironBurnt) / 55.845;
+      ((1 + FE2O3_SHARE / 2) * out.ironBurnt) / 55.845;
     expect(15.999 * atoms + out.unusedOxygen).toBeCloseTo(lance + added(c, 'oxideO'), 6);
   });
 });
 
 test('energy is conserved', () => {
   forAnyBlow(({ charge: c, contents, out, blow: { celsius: t } }) => {
-    const { CO2_SHARE: co2, FE2O3_SHARE: fe2o3 } = assumed;
+    const [co2, fe2o3] = [assumed.CO2_SHARE, FE2O3_SHARE];
     const heatIn =
       c.hmMass * (1221 + 0.837 * (c.hmTemp - 1340)) +
       out.carbonBurnt * (11640 * (1 - co2) + 34830 * co2) +

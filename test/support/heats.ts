@@ -1,11 +1,21 @@
 import * as fc from 'fast-check';
+import sum from 'lodash/sum';
 
 import { measure } from '@/store/logbook/measurement';
 import { assessPlan, newHeat } from '@/store/logbook/new-heat';
+import { byField } from '@/store/model/by-field';
 import { withField } from '@/store/model/charge';
 import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
 import { planOf } from '@/store/model/heat-plan';
-import { STANDARD_MATERIALS } from '@/store/model/materials';
+import {
+  COMPONENTS,
+  idsOf,
+  OPTIONAL_MATERIALS,
+  ROLES,
+  STANDARD_MATERIALS,
+} from '@/store/model/materials';
+import { DEFAULT_PRACTICE } from '@/store/model/plant';
+import { NO_CHEMISTRY } from '@/store/model/residuals';
 
 export const INPUTS = {
   ...{ gradeCode: 'DC01', mode: 'recipe', targetC: 0.06, targetT: 1660 },
@@ -28,11 +38,14 @@ export const conditions = ({
   calibration = null,
   bias = { c: 0, t: 0 },
   capacity = 160,
+  chemistry = NO_CHEMISTRY,
+  ...practice
 } = {}) => ({
   model,
   calibration,
   bias,
-  plant: { capacity, o2Flow: 600 },
+  chemistry,
+  plant: { capacity, o2Flow: 600, ...DEFAULT_PRACTICE, ...practice },
 });
 
 export const forecastOn = (plan, o2Volume) => ({ ...plan, mode: 'forecast', o2Volume });
@@ -119,3 +132,29 @@ export const validPlans = plansWith(
   between(50, 400, 1),
   fc.oneof(between(0, 0.05, 3), between(0, 0.25, 3)),
 );
+
+const anyMaterial = (id) =>
+  fc
+    .tuple(fc.constantFrom(...ROLES), fc.array(fc.nat(9), { minLength: 12, maxLength: 12 }))
+    .map(([role, parts]) => ({
+      id,
+      role,
+      analysis: byField(COMPONENTS, (_, i) => (100 * parts[i]) / (sum(parts) || 1)),
+    }));
+
+/** Workable recipes that also hold each optional material, and two made-up ones. */
+export const plansOfAnyPlant = fc
+  .tuple(
+    workablePlans,
+    anyMaterial('one'),
+    anyMaterial('other'),
+    fc.array(between(0, 0.3, 1), { minLength: 8, maxLength: 8 }),
+  )
+  .map(([plan, one, other, tonnes]) => ({
+    ...plan,
+    materials: [...plan.materials, one, other],
+    additions: {
+      ...plan.additions,
+      ...byField(idsOf([...OPTIONAL_MATERIALS, one, other]), (_, i) => tonnes[i]),
+    },
+  }));

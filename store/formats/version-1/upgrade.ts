@@ -15,6 +15,9 @@ import type { Calibration } from '../../model/calibration';
 import { hotMetalOf, type Additions } from '../../model/charge';
 import { STANDARD_GRADES } from '../../model/grades';
 import { STANDARD_MATERIALS } from '../../model/materials';
+import { DEFAULT_PRACTICE } from '../../model/plant';
+import { round } from '../../model/precision';
+import { endSulphurPct, NO_CHEMISTRY } from '../../model/residuals';
 import { NOTHING_TYPED, type TypedForms } from '../typed-forms';
 
 const ADDITIONS = ['scrap', 'lime', 'dolomite', 'ore', 'limestone', 'rawDolomite', 'coal'] as const;
@@ -70,7 +73,8 @@ export function upgradeHeat(old: Version1<'heat'>, calibration: Calibration | nu
     grade: GRADES[gradeCode],
     additions: additionsIn(old),
     materials: materialsWith(plant.limeCaO),
-    plant: { capacity: plant.capacity, o2Flow: plant.o2Flow },
+    plant: { capacity: plant.capacity, o2Flow: plant.o2Flow, ...DEFAULT_PRACTICE },
+    endS: round(endSulphurPct(old, NO_CHEMISTRY), 6),
     calibration,
     measurement: measurement && upgradeEntry(measurement),
     pending: pending && upgradeEntry(pending),
@@ -97,6 +101,8 @@ export function upgradeHeader(old: Version1<'cover'>): Header {
   const calibrations = calibration && {
     [settings.model]: {
       ...calibration,
+      // It was fitted to an earlier heat balance.
+      refitIn: 0,
       fit: upgradeCalibration(calibration.fit),
       typical: { ...hotMetalOf(calibration.typical), additions: additionsIn(calibration.typical) },
     },

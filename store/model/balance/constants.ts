@@ -35,29 +35,23 @@ export const HEAT_CONTENT = {
   offGas: 1_620,
 };
 
-/** Share of the carbon that burns on to CO₂. Centred; the usual range is 0.10–0.22. */
-export const CO2_SHARE = 0.1;
+/** Share of the carbon that burns on to CO₂. Fitted; the usual range is 0.10–0.22. */
+export const CO2_SHARE = 0.07;
 
 /** Share of the heat input that is lost. Centred; the usual range is 0.013–0.059. */
-export const HEAT_LOSS_SHARE = 0.035;
+export const HEAT_LOSS_SHARE = 0.033;
 
 /** Share of the charge that leaves as iron dust. Centred; the usual range is 0.01–0.016. */
 export const DUST_SHARE = 0.01;
 
-/** Share of each impurity that a full blow burns. Assumed. */
-export const BURNT_SHARE = { si: 1, mn: 0.65, p: 0.85 };
+/** [%] Iron in the slag before carbon slows. Centred; real slags hold 8–15. */
+export const EARLY_SLAG_IRON_PCT = 9;
 
-/** Share of the oxygen that impurities take while any are left. Assumed. */
+/** Share of the oxygen that goes into making the slag, until that is made. Assumed. */
 export const IMPURITY_OXYGEN_SHARE = 0.5;
 
-/** Share of the other oxygen that carbon takes at full pace. Assumed. */
-export const CARBON_OXYGEN_SHARE = 0.985;
-
-/** Share of the burnt iron that goes on to Fe₂O₃. Assumed. */
-export const FE2O3_SHARE = 0.3;
-
 /** Share of the oxygen left by carbon that burns iron; the rest passes unused. Fitted. */
-export const IRON_OXYGEN_SHARE = 0.85;
+export const IRON_OXYGEN_SHARE = 0.75;
 
 /** Share of the iron that an overblow can burn; further oxygen passes unused. Assumed. */
 export const MAX_IRON_BURNT_SHARE = 0.2;

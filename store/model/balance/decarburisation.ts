@@ -2,7 +2,7 @@
 export const CRITICAL_PCT = 0.3;
 
 /** Share of full pace that the slag's iron oxide keeps up at the end of a blow. Fitted. */
-const LATE_PACE = 0.124;
+const LATE_PACE = 0.115;
 
 /** [%] Below this, far under the carbon floor, what is left decays towards zero. Assumed. */
 const TAIL_PCT = 0.01;

@@ -2,7 +2,6 @@ import {
   CALCINATION_HEAT,
   CARBON_SOLUTION_HEAT,
   CO2_SHARE,
-  FE2O3_SHARE,
   HEAT_CONTENT,
   HEAT_LOSS_SHARE,
   HEAT_OF,
@@ -12,6 +11,7 @@ import {
 } from './constants';
 import type { Contents, Products } from './mass-balance';
 import { OXYGEN_IN } from '../chemistry';
+import { FE2O3_SHARE } from '../slag';
 
 /** [MJ / t burnt] For the mix of oxides that each forms, slag forming included. */
 export const HEAT_PER_TONNE = {

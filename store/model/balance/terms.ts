@@ -6,7 +6,7 @@ import { OXYGEN_PER_TONNE, type Contents, type Products } from './mass-balance';
 import type { Terms } from '../blow';
 import { roleTonnes } from '../charge';
 import { OXYGEN_IN, OXYGEN_NM3_PER_TONNE } from '../chemistry';
-import { burntFluxTonnes } from '../slag';
+import { burntFluxTonnes, slagOf } from '../slag';
 
 /** Puts a balanced blow into an operator's terms: degrees and cubic metres for each cause. */
 export function termsOf(contents: Contents, products: Products, celsius: number): Terms {
@@ -34,6 +34,7 @@ export function termsOf(contents: Contents, products: Products, celsius: number)
     ),
   };
   return {
+    slag: slagOf(inventory, burnt, products.ironBurnt),
     // The rest: radiation, dust, and warming the oxides and gangue.
     heat: { ...named, losses: celsius - charge.hmTemp - sum(Object.values(named)) },
     oxygen: {
