@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { draftGrade } from '@/store/formats/draft';
 import type { Learned } from '@/store/learning/learn';
 import { withLimeCaO } from '@/store/logbook/basic-settings';
-import { bathFields, numberIn } from '@/store/logbook/fields';
+import { bathFields, numberIn, sampleFields } from '@/store/logbook/fields';
 import { conditionsOf, type Header } from '@/store/logbook/header';
 import { assessPlan } from '@/store/logbook/new-heat';
 import { gradesOf, practiceSchema, type Settings } from '@/store/logbook/settings';
@@ -32,7 +32,7 @@ const contextSchemaFor = (settings: Settings) =>
     mgOAim: practiceSchema.shape.mgOAim.optional(),
     tapWeight: numberIn(INPUT_LIMITS.tapWeight).optional(),
     scrapCharged: z.boolean().default(false),
-    sample: z.object(bathFields).optional(),
+    sample: z.object({ ...sampleFields, t: bathFields.t }).optional(),
   });
 
 /** Answers one case of `npm run advise`, on a device with that header that has learned that much. */
@@ -71,6 +71,8 @@ export function adviseCase(given: Record<string, unknown>, header: Header, learn
     terms: { slag },
   } = advice;
   const followed = tapWeight === undefined ? suggestions.all : suggestions.order;
+  const finish =
+    sample && finishBlow(plan, { c: sample.c ?? advice.predC, t: sample.t }, conditions);
   return {
     ...pick(
       advice,
@@ -90,6 +92,6 @@ export function adviseCase(given: Record<string, unknown>, header: Header, learn
     reachable: advice.shortfalls.length === 0,
     alarms: advice.warnings.filter((warning) => !quiet.includes(warning)),
     suggestions: followed?.changes.map(({ reason, ...change }) => change) ?? [],
-    finish: sample && finishBlow(plan, sample, conditions),
+    finish: finish && { ...finish, ore: finish.coolant.ore ?? 0 },
   };
 }

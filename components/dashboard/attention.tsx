@@ -1,7 +1,9 @@
 import { isExportOverdue } from '@/store/logbook/facts';
 import { choiceOf } from '@/store/logbook/header';
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
+import { LastNote } from './last-note';
 import { useWords } from '../i18n/use-words';
 import { CalibrationOffer, useOffer } from '../shared/calibration-offer';
 import { DamageNotice } from '../shared/damage-notice';
@@ -15,13 +17,14 @@ import { Panel } from '../ui/panel';
 /** What the app needs the operator to know or decide, most urgent first. */
 export function Attention() {
   const { t } = useWords();
-  const notLearning = useApp((state) => state.overview.memory.notLearning);
+  const notLearning = useApp((state) => recordOf(state).memory.notLearning);
   const calibrated = useApp((state) => choiceOf(state.header).calibration !== null);
   const offer = useOffer();
   const cure = offer?.clearGain ? 'accept' : calibrated ? 'restart' : 'wait';
   return (
     <>
       <DamageNotice />
+      <LastNote />
       {notLearning && (
         <Notice tone="warning" title={t('notLearning.title')} text={t(`notLearning.${cure}`)} />
       )}

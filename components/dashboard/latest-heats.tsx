@@ -18,7 +18,7 @@ export function LatestHeats() {
   return (
     <Panel flush title={t('start.latest')}>
       {latest.map((heat) => (
-        <HeatRow key={heat.id} heat={heat} />
+        <HeatRow key={heat.id} heat={heat} showsNextStep />
       ))}
     </Panel>
   );

@@ -1,23 +1,52 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
+import type { Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
-import { FinishPanel } from './finish-panel';
-import { HeatActions } from './heat-actions';
-import { LogPanel } from './log-panel';
+import { NextStepPanel } from './next-step-panel';
 import { NoSuchHeat } from './no-such-heat';
 import { OutcomePanel } from './outcome-panel';
 import { SnapshotPanel } from './snapshot-panel';
+import { Timeline } from './timeline';
 import { useHeat } from './use-heat';
 import { useWords } from '../i18n/use-words';
+import { RetryButton, useAutosave } from '../shared/autosave';
 import { Awaited } from '../shared/awaited';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { StatusLabel } from '../shared/status-label';
+import { useIsClosed, useNextStep } from '../shared/use-next-step';
+import { Hint } from '../ui/hint';
 import { useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { confirmDone } from '../ui/toast';
+import { Toggle } from '../ui/toggle';
+
+function Story({ heat }: { heat: Heat }) {
+  const { t } = useWords();
+  const { markSpoilt } = useActions();
+  const closed = useIsClosed(heat);
+  const step = useNextStep(heat);
+  const spoilt = useAutosave((value: boolean) => markSpoilt(heat.number, value));
+  return (
+    <>
+      {closed ? <Hint>{t('measure.closed')}</Hint> : <NextStepPanel heat={heat} step={step} />}
+      <Timeline heat={heat} closed={closed} />
+      <OutcomePanel heat={heat}>
+        {!closed && (
+          <Toggle
+            testID="spoilt"
+            label={t('heat.spoilt')}
+            value={heat.spoilt ?? false}
+            onChange={spoilt.save}
+          />
+        )}
+        <RetryButton {...spoilt} />
+      </OutcomePanel>
+    </>
+  );
+}
 
 interface Props {
   number: number;
@@ -53,12 +82,9 @@ export function HeatDetail({ number, titled, onDeleted }: Props) {
           <StatusLabel heat={heat} />
         </Row>
       </Column>
-      <HeatActions heat={heat} />
-
-      <FinishPanel heat={heat} />
-      <OutcomePanel heat={heat} />
+      <Story heat={heat} />
       <SnapshotPanel heat={heat} />
-      <LogPanel heat={heat} />
+
       <Row>
         <ConfirmButton
           testID="delete-heat"

@@ -1,26 +1,39 @@
 import { router } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import type { FormName } from '@/store/formats/typed-forms';
 import type { Heat } from '@/store/logbook/heat';
 
 import { NoSuchHeat } from './no-such-heat';
 import { useHeat, useHeatNumber } from './use-heat';
+import { NO_FIGURE } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
-import { goBack } from '../ui/go-back';
-import { Footer, Screen, useIsStillHere } from '../ui/screen';
+import { useIsClosed } from '../shared/use-next-step';
+import { Notice } from '../ui/notice';
+import { Footer, Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Column } from '../ui/stack';
-import { space } from '../ui/theme';
-import { confirmDone } from '../ui/toast';
+import { Text } from '../ui/text';
+import { space, themed } from '../ui/theme';
 import { Keypad, KeypadDock } from '../ui/typing/keypad';
 import { useLayout } from '../ui/use-layout';
 
 interface ScreenProps {
-  title: string;
+  title: (heat?: Heat) => string;
   keypadFields: (heat: Heat) => readonly string[];
   form: ComponentType<{ heat: Heat }>;
+}
+
+function UnlessClosed({ heat, children }: { heat: Heat; children: ReactNode }) {
+  const { t } = useWords();
+  if (!useIsClosed(heat)) return children;
+  return (
+    <Scroller narrow>
+      <Notice text={t('measure.closed')} />
+    </Scroller>
+  );
 }
 
 /** A screen that adds something to the heat in its route. */
@@ -28,20 +41,24 @@ export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps)
   const { t } = useWords();
   const { cramped } = useLayout();
   const stored = useHeat(useHeatNumber());
-  const heat = stored.found?.value;
+  // As it was opened, so that a form does not turn into the next one while it leaves.
+  const [heat, setHeat] = useState<Heat>();
+  if (stored.found?.value?.id !== heat?.id) setHeat(stored.found?.value);
   const names = heat && [
     t('heat.title', { number: heat.number }),
     ...(cramped ? [] : [heat.plantNumber, heat.grade.code]),
   ];
   return (
     <Screen
-      title={title}
+      title={title(heat)}
       subtitle={names?.filter(Boolean).join(' · ')}
       parent="/heats"
       keypadFields={heat && keypadFields(heat)}
     >
       {heat ? (
-        <Form key={heat.id} heat={heat} />
+        <UnlessClosed heat={heat}>
+          <Form key={heat.id} heat={heat} />
+        </UnlessClosed>
       ) : stored.found ? (
         <NoSuchHeat />
       ) : (
@@ -52,24 +69,29 @@ export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps)
 }
 
 /** Pins the heat in the list's route first, so that it is still shown once it has left the filter. */
-export function openForm({ number }: Heat, form: 'measure' | 'reading' | 'reblow') {
+export function openForm({ number }: Heat, form: Exclude<FormName, 'correct'>) {
   router.setParams({ number });
   requestAnimationFrame(() => router.navigate(`/heats/${number}/${form}`));
 }
 
-export function useLeaveForm({ number }: Heat) {
-  const isStillHere = useIsStillHere();
-  return (confirmation: string) => {
-    confirmDone(confirmation);
-    if (isStillHere()) goBack(`/heats/${number}`);
-  };
+interface LayoutProps {
+  save: ReactNode;
+  /** What the typed values come to. On a phone it is pinned, where the keypad cannot cover it. */
+  answer?: string | null;
+  children: ReactNode;
 }
 
 /** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */
-export function HeatFormLayout({ save, children }: { save: ReactNode; children: ReactNode }) {
-  const { tablet, short } = useLayout();
+export function HeatFormLayout({ save, answer, children }: LayoutProps) {
+  const styles = useStyles();
+  const { tablet, short, cramped } = useLayout();
   return (
     <Column grow gap="none" style={tablet && styles.beside}>
+      {!tablet && answer !== undefined && (
+        <Text variant={cramped ? 'small' : 'strong'} testID="answer-strip" style={styles.answer}>
+          {answer ?? NO_FIGURE}
+        </Text>
+      )}
       <Scroller>{children}</Scroller>
       {tablet ? (
         <View style={styles.side}>
@@ -88,9 +110,15 @@ export function HeatFormLayout({ save, children }: { save: ReactNode; children: 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed((colours) => ({
+  answer: {
+    flexShrink: 0,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    backgroundColor: colours.raised,
+  },
   beside: { flexDirection: 'row' },
   side: { width: '32%' },
   sideContent: { paddingLeft: 0 },
   apart: { gap: space.xl },
-});
+}));

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useActions, useApp } from '@/store/state/hooks';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
 
 import { HeatDetail } from './heat-detail';
 import { HeatList } from './heat-list';
@@ -19,7 +20,6 @@ import { Row } from '../ui/stack';
 import { themed } from '../ui/theme';
 import { useLayout } from '../ui/use-layout';
 
-const select = (number: number) => router.setParams({ number });
 const unselect = () => router.replace('/heats');
 
 /** On a tablet the detail stands beside the list, showing the first row until another is chosen. */
@@ -27,11 +27,22 @@ function ListScreen({ number }: { number: number | undefined }) {
   const styles = useStyles();
   const { t } = useWords();
   const { tablet, wide, textScale } = useLayout();
-  const { exportList } = useActions();
+  const { exportList, countList } = useActions();
   const filter = useApp((state) => state.listFilter);
   const total = useApp((state) => state.overview.heats);
   const list = useHeatList();
-  const selected = number ?? list.listed?.heats.at(0)?.number;
+  const matching = useQuery(countList, filter, { keepLast: true }).found?.value ?? total;
+
+  // A heat that was chosen under another filter is no longer what the list is about.
+  const [chosen, setChosen] = useState({ number, filter });
+  if (!Object.is(chosen.number, number)) setChosen({ number, filter });
+  const selected =
+    (chosen.filter === filter ? number : undefined) ?? list.listed?.heats.at(0)?.number;
+
+  function select(tapped: number) {
+    if (tapped === number) setChosen({ number, filter });
+    else router.setParams({ number: tapped });
+  }
 
   if (total === 0) {
     return (
@@ -56,7 +67,11 @@ function ListScreen({ number }: { number: number | undefined }) {
   return (
     <Screen
       title={t('nav.heats')}
-      subtitle={t('common.heats', { count: total })}
+      subtitle={
+        matching === total
+          ? t('common.heats', { count: total })
+          : t('list.matching', { matching, count: total })
+      }
       actions={exportButton}
     >
       <Row grow gap="none" align="stretch">

@@ -1,64 +1,59 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
-import { readMeasurementForm } from '@/store/formats/measurement-form';
+import { readMeasurementForm } from '@/store/formats/heat-forms';
 import { isOutlier } from '@/store/learning/bias';
 import { correctableUntil } from '@/store/logbook/clock';
+import { courseOf } from '@/store/logbook/course';
 import { isMeasured, type Heat } from '@/store/logbook/heat';
-import { blownFields, modelErrorOf } from '@/store/logbook/measurement';
+import { blownFields, blownInputs, measure, modelErrorOf } from '@/store/logbook/measurement';
+import { wouldTeach } from '@/store/logbook/memory';
+import { nextStep } from '@/store/logbook/next-step';
 import { refused } from '@/store/logbook/outcome';
-import { inWindow } from '@/store/model/grades';
-import { BATH } from '@/store/model/quantities';
+import { MAIN_MATERIALS } from '@/store/model/materials';
+import { BATH, hasBath, LAB } from '@/store/model/quantities';
 import { useActions, useApp } from '@/store/state/hooks';
 
-import { AsBlownFields } from './as-blown-fields';
+import { AmountFields } from './amount-fields';
 import { FinishAdvice } from './finish-advice';
-import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
+import { HeatFormLayout, HeatFormScreen } from './heat-form';
 import { outlierCause } from './outlier-cause';
-import { SampleFields, type FieldsProps } from './sample-fields';
-import { useIsClosed } from './use-heat';
+import { SampleFields } from './sample-fields';
+import { useHeatForm } from './use-heat-form';
 import { useWords } from '../i18n/use-words';
+import { headlineText } from '../shared/advice-text';
 import { ConfirmSheet } from '../shared/confirm-sheet';
 import { TaskButton } from '../shared/task-button';
+import { useLabKnowledge } from '../shared/use-next-step';
 import { useNow } from '../shared/use-now';
+import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
-import { Scroller } from '../ui/scroller';
 
-const KEYPAD_FIELDS = (heat: Heat) => [...BATH, 'time', 'date', ...blownFields(heat)];
+const keypadFields = (heat: Heat) => [...BATH, 'time', 'date', ...LAB, ...blownFields(heat)];
 
-function MeasureForm(props: { heat: Heat }) {
+function MeasureForm({ heat }: { heat: Heat }) {
   const words = useWords();
-  const { t, f } = words;
-  const { now, measure, typeMeasurement } = useActions();
-  // As it was opened, so that the form does not turn into a correction while it leaves.
-  const [heat] = useState(props.heat);
-  const typed = useApp((state) => state.measurementForms[heat.id]) ?? {};
-  const closed = useIsClosed(heat);
+  const { t, f, language } = words;
+  const actions = useActions();
+  const header = useApp((state) => state.header);
+  const latest = useApp((state) => state.overview.latest);
+  const form = useHeatForm(heat, heat.measurement ? 'correct' : 'measure');
+  const lab = useLabKnowledge(heat);
+  const now = useNow();
   const [asking, setAsking] = useState(false);
-  const time = useNow();
-  const leaveForm = useLeaveForm(heat);
 
-  const edit: FieldsProps['onEdit'] = (field, untyped, make) =>
-    typeMeasurement(heat.id, (text) => ({ ...text, [field]: make(text[field] ?? untyped) }));
-
-  if (closed) {
-    return (
-      <Scroller narrow>
-        <Notice text={t('measure.closed')} />
-      </Scroller>
-    );
-  }
-
-  const form = readMeasurementForm(typed, heat, words.language, time);
-  const { entry } = form;
-  const sample =
-    entry?.c !== undefined && entry.t !== undefined ? { ...entry, c: entry.c, t: entry.t } : null;
-  const error = sample && modelErrorOf(heat, sample);
+  const fields = readMeasurementForm(form.typed, heat, language, now);
+  const { entry } = fields;
+  const error = entry && modelErrorOf(heat, entry);
+  const ifSaved = entry && !heat.measurement ? measure(heat, entry, now) : null;
+  const advice = ifSaved?.ok ? { heat: ifSaved.value, step: nextStep(ifSaved.value, lab) } : null;
+  const whole = !entry || hasBath(entry);
+  const { stage, counter } = courseOf(heat);
 
   async function save() {
-    const atTheTap = readMeasurementForm(typed, heat, words.language, now()).entry;
-    return atTheTap ? measure(heat.number, atTheTap) : refused('invalid');
+    const atTheTap = readMeasurementForm(form.typed, heat, language, actions.now()).entry;
+    return atTheTap ? actions.measure(heat.number, atTheTap) : refused('invalid');
   }
 
   async function ask() {
@@ -66,17 +61,13 @@ function MeasureForm(props: { heat: Heat }) {
     return null;
   }
 
-  function leave() {
-    typeMeasurement(heat.id, () => ({}));
-    leaveForm(t(sample ? 'measure.saved' : 'measure.savedHalf'));
-  }
-
+  const leave = () => form.leave(t(whole ? 'measure.saved' : 'measure.savedHalf'));
   const button = (
     <TaskButton
       testID="save-measurement"
       kind="primary"
       once
-      label={t(entry && !sample ? 'measure.saveHalf' : 'measure.save')}
+      label={t(whole ? 'measure.save' : 'measure.saveHalf')}
       disabled={!entry}
       action={error && isOutlier(error) ? ask : save}
       onDone={leave}
@@ -84,30 +75,42 @@ function MeasureForm(props: { heat: Heat }) {
   );
 
   return (
-    <HeatFormLayout save={button}>
-      {heat.blowLog.length > 0 && !heat.measurement && (
+    <HeatFormLayout
+      save={button}
+      answer={
+        heat.measurement ? undefined : advice && headlineText(words, advice.heat, advice.step)
+      }
+    >
+      {(stage === 'read' || (stage === 'followed' && counter === undefined)) && (
         <Notice tone="warning" text={t('measure.afterReading')} />
       )}
-      <SampleFields heat={heat} form={form} onEdit={edit} />
+      <SampleFields heat={heat} form={form} fields={fields} />
       {isMeasured(heat) && (
         <Notice
-          text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat, [], time)) })}
+          text={t('measure.correcting', { until: f.dateTime(correctableUntil(heat, latest, now)) })}
         />
       )}
-      {sample && !heat.measurement && !inWindow(heat.grade, sample) && (
-        <Panel title={t('finish.outside')}>
-          <FinishAdvice heat={{ ...heat, pending: sample }} sample={sample} />
+      {advice?.step.finish && (
+        <Panel>
+          <FinishAdvice {...advice} />
         </Panel>
       )}
-
-      <AsBlownFields heat={heat} onEdit={edit} form={form} />
-
+      <Panel title={t('measure.asBlown')}>
+        <Hint>{t('measure.asBlownText')}</Hint>
+        <AmountFields
+          heat={heat}
+          form={form}
+          fields={fields}
+          shown={['o2Volume', ...MAIN_MATERIALS]}
+          planned={blownInputs(heat, heat)}
+        />
+      </Panel>
       {asking && error && (
         <ConfirmSheet
           harmless
           icon={Check}
           title={t('outlier.ask')}
-          text={`${outlierCause(words, error)} ${t('outlier.willBe')}`}
+          text={`${outlierCause(words, error)} ${t(wouldTeach(heat, entry, header) ? 'outlier.cleared' : 'outlier.willBe')}`}
           confirm={t('outlier.confirm')}
           action={save}
           onDone={leave}
@@ -121,6 +124,10 @@ function MeasureForm(props: { heat: Heat }) {
 export function MeasureScreen() {
   const { t } = useWords();
   return (
-    <HeatFormScreen title={t('measure.title')} keypadFields={KEYPAD_FIELDS} form={MeasureForm} />
+    <HeatFormScreen
+      title={() => t('measure.title')}
+      keypadFields={keypadFields}
+      form={MeasureForm}
+    />
   );
 }

@@ -1,4 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { errorOf } from '@/store/learning/observation';
 import {
+  entryOf,
   isMeasured,
   savedError,
   statusOf,
@@ -11,6 +15,7 @@ import { targetOf } from '@/store/model/heat-plan';
 import { predictedBath } from '@/store/model/prediction';
 import type { Bath } from '@/store/model/quantities';
 import type { Range } from '@/store/model/range';
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
 import { outlierCause } from './outlier-cause';
@@ -24,7 +29,9 @@ function MeasurementNotes({ heat }: { heat: MeasuredHeat }) {
   const words = useWords();
   const { t, f } = words;
   const { measurement } = heat;
-  const inMemory = useApp((state) => state.overview.memory.heatIds.includes(heat.id));
+  const inMemory = useApp((state) =>
+    recordOf(state, heat.converterId).memory.heatIds.includes(heat.id),
+  );
   const taken = [
     t(`source.${measurement.source}`),
     f.dateTime(measurement.takenAt),
@@ -47,7 +54,7 @@ function MeasurementNotes({ heat }: { heat: MeasuredHeat }) {
 const spanOf = ([min, max]: [number, number]): Range => ({ min, max });
 
 /** From the model's value to the measurement, in lines that add up. */
-export function OutcomePanel({ heat }: { heat: Heat }) {
+export function OutcomePanel({ heat, children }: { heat: Heat; children: ReactNode }) {
   const { t, f } = useWords();
   const { secondOpinion } = heat;
   const window = gradeWindow(heat.grade);
@@ -73,8 +80,10 @@ export function OutcomePanel({ heat }: { heat: Heat }) {
           level(t('heat.modelValue'), { c: heat.modelC, t: heat.modelT }),
           change(t('heat.biasApplied'), { c: heat.biasC, t: heat.biasT }),
           level(t('heat.predicted'), predictedBath(heat), true),
-          level(t('heat.measured'), heat.measurement ?? heat.pending, true),
+          level(t('heat.measured'), entryOf(heat), true),
           isMeasured(heat) && change(t('heat.predictionError'), predictionError(heat)),
+          heat.measurement?.asBlown &&
+            level(t('heat.modelAsBlown'), errorOf(heat.measurement, savedError(heat.measurement))),
           heat.measurement && change(t('heat.modelError'), savedError(heat.measurement)),
           secondOpinion &&
             ranges(
@@ -85,6 +94,7 @@ export function OutcomePanel({ heat }: { heat: Heat }) {
         ]}
       />
       {isMeasured(heat) && <MeasurementNotes heat={heat} />}
+      {children}
     </Panel>
   );
 }

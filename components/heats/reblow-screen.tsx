@@ -1,47 +1,50 @@
-import { finishFrom, sampleToFinish } from '@/store/logbook/blow-log';
-import { REBLOW_LIMITS, type Heat } from '@/store/logbook/heat';
+import uniq from 'lodash/uniq';
+
+import { readReblowForm } from '@/store/formats/heat-forms';
+import { entryOf, type Heat } from '@/store/logbook/heat';
+import { blownFields } from '@/store/logbook/measurement';
+import { advisedAmounts } from '@/store/logbook/next-step';
+import { trimsFor } from '@/store/model/coolant';
 import { useActions } from '@/store/state/hooks';
 
-import { HeatFormLayout, HeatFormScreen, useLeaveForm } from './heat-form';
-import { useNumbers } from './use-numbers';
+import { AmountFields } from './amount-fields';
+import { HeatFormLayout, HeatFormScreen } from './heat-form';
+import { useHeatForm } from './use-heat-form';
 import { useWords } from '../i18n/use-words';
-import { NumberField } from '../shared/number-field';
 import { TaskButton } from '../shared/task-button';
+import { useNextStep } from '../shared/use-next-step';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { Grid } from '../ui/stack';
-
-const KEYPAD_FIELDS = () => Object.keys(REBLOW_LIMITS);
 
 function ReblowForm({ heat }: { heat: Heat }) {
-  const { t, f } = useWords();
-  const { logReblow } = useActions();
-  const leaveForm = useLeaveForm(heat);
-  const sample = sampleToFinish(heat);
-  const advised = sample ? finishFrom(heat, sample) : { o2Volume: 0, ore: 0 };
-  const { values, field } = useNumbers(REBLOW_LIMITS, {
-    o2Volume: f.figure('o2Volume', advised.o2Volume),
-    ore: f.figure('mass', advised.ore),
-  });
+  const { t, language } = useWords();
+  const { logEvent } = useActions();
+  const form = useHeatForm(heat, 'reblow');
+  const { finish } = useNextStep(heat);
+
+  const advised = finish ? advisedAmounts(finish) : { o2Volume: 0, additions: {} };
+  const { amounts, ...fields } = readReblowForm(form.typed, heat, language, advised);
+  const shown = uniq(['o2Volume', trimsFor(heat, heat).coolant, ...Object.keys(advised.additions)]);
+
   const save = (
     <TaskButton
       testID="save-reblow"
       kind="primary"
       once
-      label={t('finish.logReblow')}
-      disabled={!values || values.o2Volume + values.ore === 0}
-      action={async () => values && logReblow(heat.number, values)}
-      onDone={() => leaveForm(t('finish.reblowSaved'))}
+      label={t('finish.log')}
+      disabled={!amounts}
+      action={async () =>
+        amounts &&
+        logEvent(heat.number, { kind: entryOf(heat) ? 'reblow' : 'followed', ...amounts })
+      }
+      onDone={() => form.leave(t('finish.logged'))}
     />
   );
   return (
     <HeatFormLayout save={save}>
       <Panel>
-        <Grid cell={130}>
-          <NumberField autoFocus label={t('finish.oxygen')} {...field('o2Volume')} />
-          <NumberField label={t('finish.ore')} {...field('ore')} />
-        </Grid>
         <Hint>{t('finish.reblowText')}</Hint>
+        <AmountFields heat={heat} form={form} fields={fields} shown={shown} autoFocus />
       </Panel>
     </HeatFormLayout>
   );
@@ -49,7 +52,7 @@ function ReblowForm({ heat }: { heat: Heat }) {
 
 export function ReblowScreen() {
   const { t } = useWords();
-  return (
-    <HeatFormScreen title={t('finish.reblow')} keypadFields={KEYPAD_FIELDS} form={ReblowForm} />
-  );
+  const title = (heat?: Heat) =>
+    t(heat && !entryOf(heat) ? 'finish.otherAmounts' : 'finish.reblowOrCooling');
+  return <HeatFormScreen title={title} keypadFields={blownFields} form={ReblowForm} />;
 }

@@ -1,9 +1,10 @@
-import type { MeasurementForm } from '@/store/formats/measurement-form';
+import type { MeasurementForm } from '@/store/formats/heat-forms';
 import { parseNumber } from '@/store/formats/numbers';
 import { SOURCES, type Heat } from '@/store/logbook/heat';
 import { predictedBath } from '@/store/model/prediction';
 import { LAB, type Bath } from '@/store/model/quantities';
 
+import type { HeatForm } from './use-heat-form';
 import { NO_FIGURE, UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
@@ -14,37 +15,33 @@ import { Panel } from '../ui/panel';
 import { Picker } from '../ui/picker';
 import { Column, Grid, Row } from '../ui/stack';
 import { Field } from '../ui/typing/field';
-import type { Edit } from '../ui/typing/form';
 import { useLayout } from '../ui/use-layout';
 
-export interface FieldsProps {
+interface FieldsProps {
   heat: Heat;
-  form: MeasurementForm;
-  /** `untyped` is what the field shows until it is typed in. */
-  onEdit: (field: string, untyped: string, edit: Edit) => void;
+  form: HeatForm;
+  fields: MeasurementForm;
 }
 
-function SampleValue({ quantity, heat, form, onEdit }: FieldsProps & { quantity: keyof Bath }) {
+function SampleValue({ quantity, heat, form, fields }: FieldsProps & { quantity: keyof Bath }) {
   const { t, f } = useWords();
   const { cramped } = useLayout();
   const predicted = predictedBath(heat)[quantity];
-  const problem = form.problems[quantity];
-  const error = problem ? NaN : parseNumber(form.text[quantity]) - predicted;
+  const problem = fields.problems[quantity];
+  const error = problem ? NaN : parseNumber(fields.text[quantity]) - predicted;
   const first = heat.pending?.c === undefined ? 'c' : 't';
   const unit = UNITS[quantity];
   return (
     <Row wrap={cramped} gap="m">
       <Column style={cramped ? { width: '100%' } : { flex: 1.5 }}>
         <NumberField
-          field={quantity}
+          {...form.field(fields, quantity)}
           autoFocus={quantity === first}
-          value={form.text[quantity]}
-          problem={problem}
+
           hint={
             heat.measurement &&
             t('measure.was', { amount: f.amount(quantity, heat.measurement[quantity]) })
           }
-          onEdit={(edit) => onEdit(quantity, form.text[quantity], edit)}
         />
       </Column>
       <Column grow>
@@ -68,9 +65,9 @@ function SampleValue({ quantity, heat, form, onEdit }: FieldsProps & { quantity:
 }
 
 export function SampleFields(props: FieldsProps) {
-  const { heat, form, onEdit } = props;
+  const { heat, form, fields } = props;
   const { t, f } = useWords();
-  const { taken, timeProblem } = form;
+  const { taken, timeProblem } = fields;
   const error = timeProblem
     ? t(`measure.timeProblem.${timeProblem}`, { created: f.dateTime(heat.createdAt) })
     : undefined;
@@ -79,9 +76,9 @@ export function SampleFields(props: FieldsProps) {
       id={part}
       label={label}
       value={taken[part]}
-      faint={!form.timeTyped}
+      faint={!fields.timeTyped}
       error={(timeProblem === 'notADate') === (part === 'date') ? error : undefined}
-      onEdit={(edit) => onEdit(part, taken[part], edit)}
+      onEdit={(edit) => form.edit(part, taken[part], edit)}
     />
   );
   return (
@@ -97,24 +94,18 @@ export function SampleFields(props: FieldsProps) {
             testID="source"
             label={t('measure.source')}
             options={SOURCES.map((source) => ({ value: source, label: t(`source.${source}`) }))}
-            value={form.source}
-            onChange={(source) => onEdit('source', '', () => source)}
+            value={fields.source}
+            onChange={(source) => form.edit('source', '', () => source)}
           />
         </Grid>
         <Disclosure
           testID="lab-results"
           label={t('measure.lab')}
-          pinned={LAB.some((quantity) => form.text[quantity] !== '')}
+          pinned={LAB.some((quantity) => fields.text[quantity] !== '')}
         >
           <Grid cell={146} gap="s">
             {LAB.map((quantity) => (
-              <NumberField
-                key={quantity}
-                field={quantity}
-                value={form.text[quantity]}
-                problem={form.problems[quantity]}
-                onEdit={(edit) => onEdit(quantity, form.text[quantity], edit)}
-              />
+              <NumberField key={quantity} {...form.field(fields, quantity)} />
             ))}
           </Grid>
         </Disclosure>

@@ -1,4 +1,4 @@
-import type { Heat } from '@/store/logbook/heat';
+import { entryOf, type Heat } from '@/store/logbook/heat';
 import { blownFields, blownValue } from '@/store/logbook/measurement';
 import { HOT_METAL_FIELDS, steelYield, tonnesOf } from '@/store/model/charge';
 import { idsOf, MAIN_MATERIALS } from '@/store/model/materials';
@@ -20,7 +20,7 @@ export function SnapshotPanel({ heat }: { heat: Heat }) {
   const words = useWords();
   const { t, f } = words;
   const { cramped, wide, roomy } = useLayout();
-  const asBlown = (heat.measurement ?? heat.pending)?.asBlown;
+  const asBlown = entryOf(heat)?.asBlown;
   const charged = idsOf(heat.materials).filter(
     (id) => MAIN_MATERIALS.includes(id) || tonnesOf(heat, id) > 0,
   );

@@ -27,6 +27,7 @@ export const UNITS = {
   tapWeight: 't',
   kilograms: 'kg',
   o2Volume: 'Nm³',
+  counter: 'Nm³',
   ...byField(ALL_MEASURED, (quantity) => MEASURED[quantity].unit),
   capacity: 't',
   o2Flow: 'Nm³/min',
@@ -104,3 +105,6 @@ export function formatsFor(language: Language) {
     dateTime: (time: dayjs.ConfigType) => `${date(time)} ${writeTime(time)}`,
   };
 }
+
+/** "mn" as Mn. */
+export const symbolOf = (element: string): string => element[0].toUpperCase() + element.slice(1);

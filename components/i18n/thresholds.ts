@@ -10,7 +10,7 @@ import { CRITICAL_PCT } from '@/store/model/balance/decarburisation';
 import { CARBON_FLOOR_PCT } from '@/store/model/blow';
 import { PHYSICAL_SHARE } from '@/store/model/calibration';
 import { INPUT_LIMITS } from '@/store/model/limits';
-import { OVERHEATING_MARGIN, P_REVERSION } from '@/store/model/warnings';
+import { OVER_OXIDISED_PCT, OVERHEATING_MARGIN, P_REVERSION } from '@/store/model/warnings';
 
 import { formatsFor, withUnit } from './format';
 
@@ -20,6 +20,7 @@ export const thresholdsIn = (f: ReturnType<typeof formatsFor>) => ({
   reversionTemperature: f.amount('t', P_REVERSION.aboveCelsius),
   reversionBasicity: f.number(P_REVERSION.belowBasicity, 1),
   carbonFloor: f.amount('hmC', CARBON_FLOOR_PCT),
+  reblowFloor: f.amount('hmC', OVER_OXIDISED_PCT.always),
   criticalCarbon: f.amount('hmC', CRITICAL_PCT),
   leastOxygen: f.amount('o2Volume', INPUT_LIMITS.o2Volume.min),
   mostOxygen: f.amount('o2Volume', INPUT_LIMITS.o2Volume.max),

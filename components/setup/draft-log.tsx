@@ -4,14 +4,15 @@ import { useActions } from '@/store/state/hooks';
 
 import { useDraft, useMaterials } from './use-draft';
 import { useWords } from '../i18n/use-words';
-import { LogLines } from '../shared/log-lines';
+import { changeLine, LogLines } from '../shared/log-lines';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 
 export function DraftLog() {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const entries = useDraft((draft) => draft.changeLog);
   const edited = useDraft((draft) => draft.edited);
   const materials = useMaterials();
@@ -22,7 +23,7 @@ export function DraftLog() {
         {t('log.title')}
       </Text>
       {entries.length > 0 ? (
-        <LogLines entries={entries} materials={materials} />
+        <LogLines lines={entries.map((entry) => changeLine(words, materials, entry))} />
       ) : (
         <Hint>{t('log.emptyDraft')}</Hint>
       )}

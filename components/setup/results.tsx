@@ -1,14 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
-import { AdviceNotices } from './advice-notices';
 import { Answer } from './answer';
 import { Fading } from './fading';
 import { Gauges } from './gauges';
 import { useAssessment, useInvalidNames } from './use-draft';
 import { UNITS, type Quantity } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
+import { AdviceNotices } from '../shared/advice-notices';
 import { WarningChips } from '../shared/warning-chips';
 import { Figure } from '../ui/figure';
 import { Hint } from '../ui/hint';
@@ -49,7 +50,7 @@ export function Results() {
   const { t, f } = useWords();
   const assessment = useAssessment();
   const hasPhosphorus = useApp((state) => state.header.settings.model !== 'linear');
-  const bias = useApp((state) => state.overview.memory.bias);
+  const bias = useApp((state) => recordOf(state).memory.bias);
 
   const fact = (quantity: Quantity, value: string) => (
     <Figure

@@ -1,7 +1,12 @@
+import type { Heat } from '@/store/logbook/heat';
+import type { NextStep } from '@/store/logbook/next-step';
 import type { Additions } from '@/store/model/charge';
 import { withId, type Material } from '@/store/model/materials';
+import { predictedBath } from '@/store/model/prediction';
+import { ALL_MEASURED, type Sample } from '@/store/model/quantities';
 import type { Suggestion } from '@/store/model/suggestions';
 
+import { symbolOf } from '../i18n/format';
 import { materialName } from '../i18n/names';
 import type { Words } from '../i18n/words';
 
@@ -52,3 +57,38 @@ export const additionsText = (
         `${weightText(words, materials, id, tonnes, write)} ${materialName(words, materials, id, 'object')}`,
     )
     .join(', ');
+
+export function sampleText({ f }: Words, sample: Sample): string {
+  return ALL_MEASURED.filter((quantity) => sample[quantity] !== undefined)
+    .map(
+      (quantity) =>
+        f.amount(quantity, sample[quantity]) +
+        (quantity === 't' ? '' : `\u00A0${symbolOf(quantity)}`),
+    )
+    .join(', ');
+}
+
+/** What to do now, in one line. */
+export function headlineText(words: Words, heat: Heat, step: NextStep): string {
+  const { t, f } = words;
+  if (!step.finish)
+    return t(`next.${step.headline}`, { oxygen: f.amount('o2Volume', heat.o2Volume) });
+
+  const { headline, finish, stopAt, overLimit } = step;
+  const figures = {
+    oxygen: f.amount('o2Volume', stopAt ?? finish.o2Volume),
+    coolant: additionsText(words, heat.materials, finish.coolant),
+    elements: overLimit.map(({ quantity }) => t(`quantity.${quantity}`)).join(', '),
+    gap: f.amount('t', Math.abs(finish.stillOffCelsius)),
+  };
+  if (headline === 'tap' && finish.stillOffCelsius < 0) return t('next.tapCold', figures);
+  if (headline !== 'blow') return t(`next.${headline}`, figures);
+  const blow = t(stopAt === undefined ? 'next.blow' : 'next.stopAt', figures);
+  return figures.coolant ? t('next.withCoolant', { ...figures, blow }) : blow;
+}
+
+export const recipeText = (
+  words: Words,
+  figures: Pick<Heat, 'o2Volume' | 'predC' | 'predT'>,
+): string =>
+  `${words.f.amount('o2Volume', figures.o2Volume)} → ${sampleText(words, predictedBath(figures))}`;

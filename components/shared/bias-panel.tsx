@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BIAS_LIMIT, MEMORY_SIZE } from '@/store/learning/bias';
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
 import { UNITS } from '../i18n/format';
@@ -13,7 +14,7 @@ import { Text } from '../ui/text';
 
 export function BiasPanel({ children }: { children?: ReactNode }) {
   const { t, f } = useWords();
-  const { bias, heatIds } = useApp((state) => state.overview.memory);
+  const { bias, heatIds } = useApp((state) => recordOf(state).memory);
   const capped = Math.abs(bias.c) >= BIAS_LIMIT.c || Math.abs(bias.t) >= BIAS_LIMIT.t;
   return (
     <Panel title={t('bias.title')} fill>

@@ -6,7 +6,9 @@ import { predictionError } from '@/store/logbook/measurement';
 import { predictedBath } from '@/store/model/prediction';
 import type { Bath } from '@/store/model/quantities';
 
+import { headlineText, sampleText } from './advice-text';
 import { StatusLabel } from './status-label';
+import { useIsClosed, useNextStep } from './use-next-step';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
@@ -16,13 +18,26 @@ import { useLayout } from '../ui/use-layout';
 
 const openHeat = (number: number) => router.navigate(`/heats/${number}`);
 
+function NextStepLine({ heat }: { heat: Heat }) {
+  const words = useWords();
+  const step = useNextStep(heat);
+  if (useIsClosed(heat)) return null;
+  const half = heat.pending && `${sampleText(words, heat.pending)} · `;
+  return (
+    <Text variant="label" tone="accent">
+      {(half ?? '') + headlineText(words, heat, step)}
+    </Text>
+  );
+}
+
 interface Props {
+  showsNextStep?: boolean;
   heat: Heat;
   selected?: boolean;
   onOpen?: (number: number) => void;
 }
 
-export function HeatRow({ heat, selected, onOpen = openHeat }: Props) {
+export function HeatRow({ heat, showsNextStep, selected, onOpen = openHeat }: Props) {
   const styles = useStyles();
   const { t, f } = useWords();
   const { cramped } = useLayout();
@@ -54,6 +69,7 @@ export function HeatRow({ heat, selected, onOpen = openHeat }: Props) {
           </Text>
           <StatusLabel heat={heat} />
         </View>
+        {showsNextStep && <NextStepLine heat={heat} />}
         <View style={!cramped && styles.across}>
           <Text variant="small" tone="muted" style={!cramped && styles.time}>
             {f.date(heat.createdAt) + lineBreak + f.time(heat.createdAt)}

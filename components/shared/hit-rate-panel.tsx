@@ -1,4 +1,5 @@
 import { FEWEST_RATED_HEATS } from '@/store/learning/accuracy';
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -11,7 +12,7 @@ import { Text } from '../ui/text';
 export function HitRatePanel() {
   const { t, f } = useWords();
   const { heats, outliersDropped, modelAlone, withCorrection } = useApp(
-    (state) => state.overview.hitRates,
+    (state) => recordOf(state).hitRates,
   );
   const rated = modelAlone !== null && withCorrection !== null;
   const basis = rated

@@ -1,12 +1,14 @@
-import { SOURCES, type BlowEvent, type ChangeLogEntry } from '@/store/logbook/heat';
+import { View } from 'react-native';
+
+import { SOURCES, type ChangeLogEntry } from '@/store/logbook/heat';
 import type { Material } from '@/store/model/materials';
 
 import { NO_FIGURE, quantityOf } from '../i18n/format';
 import { fieldName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
-import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
+import { space, themed } from '../ui/theme';
 
 function describeChange(
   words: Words,
@@ -29,43 +31,55 @@ function describeChange(
   return `${name} ${before} → ${after}`;
 }
 
-function describe(
-  words: Words,
-  materials: Material[],
-  entry: ChangeLogEntry | BlowEvent,
-): [what: string, why: string] {
-  const { t, f } = words;
-  if (!('kind' in entry))
-    return [describeChange(words, materials, entry), t(`log.${entry.reason}`)];
-  if (entry.kind === 'reading') {
-    return [`${f.amount('c', entry.c)} C, ${f.amount('t', entry.t)}`, t('finish.reading')];
-  }
-  const amounts = {
-    oxygen: f.amount('o2Volume', entry.o2Volume),
-    ore: f.amount('mass', entry.ore),
-  };
-  return [t('log.reblown', amounts), t('finish.reblow')];
+export interface LogLine {
+  what: string;
+  why: string;
+  at: string;
+  strong?: boolean;
 }
 
-export function LogLines({
-  entries,
-  materials,
-}: {
-  materials: Material[];
-  entries: (ChangeLogEntry | BlowEvent)[];
-}) {
-  const words = useWords();
+export const changeLine = (
+  words: Words,
+  materials: Material[],
+  entry: ChangeLogEntry,
+): LogLine => ({
+  what: describeChange(words, materials, entry),
+  why: words.t(`log.${entry.reason}`),
+  at: entry.at,
+});
+
+/** Lines down a rule, each with its time. */
+export function LogLines({ lines }: { lines: LogLine[] }) {
+  const styles = useStyles();
+  const { f } = useWords();
   return (
-    <Column gap="s" role="list" testID="change-log">
-      {entries.map((entry, i) => {
-        const [what, why] = describe(words, materials, entry);
-        return (
-          <Column key={i} gap="none" role="listitem">
-            <Text variant="note">{what}</Text>
-            <Text variant="small" tone="muted">{`${words.f.time(entry.at)} · ${why}`}</Text>
-          </Column>
-        );
-      })}
-    </Column>
+    <View role="list" testID="change-log">
+      {lines.map(({ what, why, at, strong }, i) => (
+        <View key={i} role="listitem" style={styles.line}>
+          <View style={[styles.mark, strong && styles.strongMark]} />
+          <Text variant={strong ? 'label' : 'note'}>{what}</Text>
+          <Text variant="small" tone="muted">{`${f.time(at)} · ${why}`}</Text>
+        </View>
+      ))}
+    </View>
   );
 }
+
+const useStyles = themed((colours) => ({
+  line: {
+    marginLeft: space.xs,
+    paddingLeft: space.m,
+    paddingVertical: space.xs,
+    borderLeftWidth: 1,
+    borderColor: colours.line,
+  },
+  mark: {
+    position: 'absolute',
+    left: -4,
+    top: 11,
+    width: 7,
+    height: 7,
+    backgroundColor: colours.edge,
+  },
+  strongMark: { backgroundColor: colours.text },
+}));

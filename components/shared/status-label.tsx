@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -9,7 +10,7 @@ import { Icon } from '../ui/icon';
 import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 
-const ICONS = { predicted: Clock, measured: Check, outlier: TriangleAlert };
+const ICONS = { predicted: Clock, measured: Check, outlier: TriangleAlert, spoilt: CircleOff };
 
 export function StatusLabel({ heat }: { heat: Heat }) {
   const { t } = useWords();

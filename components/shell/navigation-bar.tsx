@@ -31,7 +31,7 @@ export const DESTINATIONS = [
 type Destination = (typeof DESTINATIONS)[number];
 
 /** On a phone these need the room of the tabs for their keypad. */
-const FORM = /\/(setup|measure|reading|reblow)$/;
+const FORM = /\/(setup|measure|reading|reblow|charge)$/;
 
 /** Start stays at the bottom of the stack, so Back always ends there. */
 function go(from: string, to: Destination['href'], now: Date) {

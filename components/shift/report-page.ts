@@ -1,6 +1,7 @@
 import escape from 'lodash/escape';
 import truncate from 'lodash/truncate';
 
+import type { Converter } from '@/store/logbook/converter';
 import type { Shift } from '@/store/logbook/shift';
 import type { ShiftReport } from '@/store/logbook/shift-report';
 
@@ -39,22 +40,21 @@ const STYLE = markup`
   .figures { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3mm; margin-top: 4mm }
   .figures b { font-size: 17pt }
   .sections { display: grid; grid-template-columns: 1fr 1fr; column-gap: 10mm }
+    .columns { columns: 3; font-size: 8pt; line-height: 1.15 }
   table { width: 100%; border-collapse: collapse; overflow-wrap: normal }
   td { border-top: 0.5pt solid #b9c0c8; padding: 0.4mm 0 }
   td + td { text-align: right; font-variant-numeric: tabular-nums }`;
 
-/** Further lines of the note run on, and a longer list is cut, so that the report stays one page. */
+/** A note of more lines is set in columns, and a longer list is cut, so that the report stays one page. */
 const MOST = { noteLines: 8, waitingCharacters: 300 };
 
-function fitted(note: string): string {
+function noteIn(note: string): Markup {
   const lines = note.split('\n').filter((line) => line.trim() !== '');
-  return [...lines.slice(0, MOST.noteLines), lines.slice(MOST.noteLines).join(' / ')]
-    .join('\n')
-    .trim();
+  return markup`<p class="${lines.length > MOST.noteLines ? 'columns' : ''}">${lines.join('\n')}</p>`;
 }
 
-function body(words: Words, report: ShiftReport): Markup {
-  const { figures, sections } = reportText(words, report);
+function body(words: Words, report: ShiftReport, converters: Converter[]): Markup {
+  const { figures, sections } = reportText(words, report, converters);
   const [accuracy, grades, bias, warnings] = sections.map(({ title, rows }) => {
     const lines = rows.map(
       (cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`,
@@ -75,12 +75,19 @@ function body(words: Words, report: ShiftReport): Markup {
     <p>${truncate(waiting.join(', '), { length: MOST.waitingCharacters, separator: ', ' })}</p>`;
 }
 
+interface Printed {
+  shift: Shift;
+  report: ShiftReport | null;
+  note: string;
+  converters: Converter[];
+  /** Some stored heats could not be read. */
+  partial: boolean;
+}
+
 /** One A4 page that needs nothing from outside itself. */
 export function reportPage(
   words: Words,
-  shift: Shift,
-  report: ShiftReport | null,
-  note: string,
+  { shift, report, note, converters, partial }: Printed,
 ): string {
   const { t, language } = words;
   const name = shiftName(words, shift);
@@ -90,9 +97,10 @@ export function reportPage(
     <title>${t('shift.title')} ${name}</title>
     <style>${STYLE}</style>
     <header><h1>${t('shift.title')}</h1><b>${name}</b></header>
-    ${report ? body(words, report) : markup`<h2>${t('shift.empty')}</h2>`}
+    ${partial ? markup`<h2>${t('shift.partial')}</h2>` : ''}
+    ${report ? body(words, report, converters) : markup`<h2>${t('shift.empty')}</h2>`}
     <h2>${t('shift.note')}</h2>
-    <p>${fitted(note) || t('common.none')}</p>
+    ${noteIn(note.trim() || t('common.none'))}
     <footer>${t('common.appName')} · ${t('common.advisory')}</footer>
     </html>`.text;
 }

@@ -1,5 +1,8 @@
+import type { Converter } from '@/store/logbook/converter';
 import type { Shift } from '@/store/logbook/shift';
 import type { ShiftReport } from '@/store/logbook/shift-report';
+import { withId } from '@/store/model/materials';
+import { BATH } from '@/store/model/quantities';
 
 import { NO_FIGURE } from '../i18n/format';
 import type { Words } from '../i18n/words';
@@ -8,8 +11,8 @@ export const shiftName = ({ f }: Words, { start, end }: Shift): string =>
   `${f.date(start)}, ${f.time(start)}–${f.time(end)}`;
 
 /** The report in words, for the screen and the printed page alike. */
-export function reportText({ t, f }: Words, report: ShiftReport) {
-  const { hitRates, biasAtStart, biasAtEnd } = report;
+export function reportText({ t, f }: Words, report: ShiftReport, converters: Converter[]) {
+  const { hitRates, biases } = report;
   const figure = (
     id: 'heats' | 'steel' | 'inWindow' | 'oxygen' | 'flux' | 'reblows',
     value: string,
@@ -53,16 +56,19 @@ export function reportText({ t, f }: Words, report: ShiftReport) {
         'grades',
         report.grades.map(({ key, heats }) => [key, f.number(heats)]),
       ),
-      section('bias', [
-        [
-          t('quantity.c'),
-          `${f.signed('biasC', biasAtStart.c)} → ${f.change('biasC', biasAtEnd.c)}`,
-        ],
-        [
-          t('quantity.t'),
-          `${f.signed('biasT', biasAtStart.t)} → ${f.change('biasT', biasAtEnd.t)}`,
-        ],
-      ]),
+      section(
+        'bias',
+        biases.flatMap(({ converterId, atStart, atEnd }) =>
+          BATH.map((quantity) => {
+            const bias = quantity === 'c' ? 'biasC' : 'biasT';
+            const name = converters.length > 1 ? `${withId(converters, converterId)?.name} ` : '';
+            return [
+              name + t(`quantity.${quantity}`),
+              `${f.signed(bias, atStart[quantity])} → ${f.change(bias, atEnd[quantity])}`,
+            ];
+          }),
+        ),
+      ),
       section(
         'warnings',
         report.warnings.map(({ key, heats }) => [t(`warning.${key}.name`), f.number(heats)]),

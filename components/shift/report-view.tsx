@@ -1,4 +1,5 @@
 import type { ShiftReport } from '@/store/logbook/shift-report';
+import { useApp } from '@/store/state/hooks';
 
 import { reportText } from './report-text';
 import { useWords } from '../i18n/use-words';
@@ -10,7 +11,11 @@ import { useLayout } from '../ui/use-layout';
 
 export function ReportView({ report }: { report: ShiftReport }) {
   const { cramped, tablet } = useLayout();
-  const { figures, sections } = reportText(useWords(), report);
+  const { figures, sections } = reportText(
+    useWords(),
+    report,
+    useApp((state) => state.header.converters),
+  );
   return (
     <>
       <Panel>

@@ -27,9 +27,13 @@ export function ShiftChooser({
   const { now } = useActions();
   const { textScale } = useLayout();
   const starts = useApp((state) => state.header.settings.shiftStarts);
-  const [typed, setTyped] = useState<{ text: string; problem?: 'notADate' | 'inFuture' } | null>(
-    null,
-  );
+  // What is typed holds only for the shift that it was typed on, or has led to.
+  const [lastTyped, setTyped] = useState<{
+    text: string;
+    start: number;
+    problem?: 'notADate' | 'inFuture';
+  } | null>(null);
+  const typed = lastTyped?.start === shift.start ? lastTyped : null;
   const current = shift.end > useNow().getTime();
   const error = typed?.problem && t(`measure.timeProblem.${typed.problem}`);
 
@@ -40,10 +44,10 @@ export function ShiftChooser({
 
   function type(text: string) {
     const date = parseDate(text);
-    if (!date) return setTyped({ text, problem: 'notADate' });
+    if (!date) return setTyped({ text, start: shift.start, problem: 'notADate' });
     const start = firstShiftOn(date, starts);
-    if (start > now().getTime()) return setTyped({ text, problem: 'inFuture' });
-    setTyped({ text });
+    if (start > now().getTime()) return setTyped({ text, start: shift.start, problem: 'inFuture' });
+    setTyped({ text, start });
     onChoose(start);
   }
 
@@ -65,6 +69,7 @@ export function ShiftChooser({
           value={typed?.text ?? writeDate(shift.start)}
           error={error}
           onChange={type}
+          onLeave={() => setTyped(null)}
         />
       </View>
       <Button

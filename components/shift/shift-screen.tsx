@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { blankNote, shiftAt } from '@/store/logbook/shift';
 import { useActions, useApp, useQuery } from '@/store/state/hooks';
+import { describeKey } from '@/store/storage/layout';
 
 import { HandoverNote } from './handover-note';
 import { reportPage } from './report-page';
@@ -15,9 +16,11 @@ import { ReportView } from './report-view';
 import { ShiftChooser } from './shift-chooser';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
+import { DamageNotice } from '../shared/damage-notice';
 import { HeatRow } from '../shared/heat-row';
 import { TaskButton } from '../shared/task-button';
 import { EmptyState } from '../ui/empty-state';
+import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -41,9 +44,25 @@ export function ShiftScreen() {
   const [note = blankNote(shift), ...others] = notes ?? [];
   const waiting = stored?.value?.waiting ?? [];
 
+  const converters = useApp((state) => state.header.converters);
+  const typedNotes = useApp((state) => state.typedNotes);
+  const partial = useApp((state) =>
+    state.unreadableKeys.some((key) => describeKey(key).part === 'heats'),
+  );
+
+  // The note as it is on the screen, stored or not.
   async function share() {
-    const text = (await readNotes(shift)).map((each) => each.text).join('\n');
-    return shareReport(shift, reportPage(words, shift, await readReport(shift), text));
+    const text = [note, ...others].map((each) => (typedNotes[each.at] ?? each).text).join('\n');
+    return shareReport(
+      shift,
+      reportPage(words, {
+        shift,
+        report: await readReport(shift),
+        note: text,
+        converters,
+        partial,
+      }),
+    );
   }
 
   const shareButton = (
@@ -82,6 +101,8 @@ export function ShiftScreen() {
   return (
     <Screen title={t('shift.title')} subtitle={shiftName(words, shift)} actions={shareButton}>
       <Scroller>
+        {partial && <Notice tone="warning" text={t('shift.partial')} />}
+        <DamageNotice />
         <ShiftChooser
           shift={shift}
           onChoose={(chosen) => router.setParams({ at: new Date(chosen).toISOString() })}

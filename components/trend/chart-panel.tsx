@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { HIT_TOLERANCE } from '@/store/learning/accuracy';
-
-import type { ChartProps } from './chart-props';
 import { LazyChart } from './lazy-chart';
+import type { ChartProps } from './series';
+import { NO_FIGURE } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Panel } from '../ui/panel';
 import { Column, Row } from '../ui/stack';
@@ -15,14 +14,20 @@ const MARKS = ['error', 'bias', 'band', 'outlier', 'reset'] as const;
 export function ChartPanel(props: ChartProps) {
   const styles = useStyles();
   const { t, f } = useWords();
-  const { quantity, points, selected } = props;
-  const { heat, error } = points[selected];
+  const { quantity, points, band } = props.series;
+  const { heatNumber, value } = points[props.selected];
+  const write = quantity === 'p' ? f.amount : f.change;
+  const tolerance = f.amount(quantity, band.max);
+  const legend = (mark: (typeof MARKS)[number]) =>
+    quantity !== 'p'
+      ? t(`trend.legend.${mark}`, { tolerance })
+      : mark !== 'reset' && t(`trend.labLegend.${mark}`, { tolerance });
   const title = t(`trend.chart.${quantity}`);
   return (
     <Panel
       title={title}
       aside={
-        <Text variant="note">{`#${heat.number}: ${f.change(quantity, error[quantity])}`}</Text>
+        <Text variant="note">{`#${heatNumber}: ${value === null ? NO_FIGURE : write(quantity, value)}`}</Text>
       }
     >
       <Column gap="none">
@@ -40,13 +45,11 @@ export function ChartPanel(props: ChartProps) {
         </Text>
       </Column>
       <Row wrap gap="m" style={styles.legend}>
-        {MARKS.map((mark) => (
+        {MARKS.filter(legend).map((mark) => (
           <Row key={mark} gap="xs">
             <View style={styles[mark]} />
             <Text variant="small" tone="muted">
-              {t(`trend.legend.${mark}`, {
-                tolerance: f.amount(quantity, HIT_TOLERANCE[quantity]),
-              })}
+              {legend(mark)}
             </Text>
           </Row>
         ))}

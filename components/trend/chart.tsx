@@ -11,11 +11,10 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { CartesianChart, Line } from 'victory-native';
 
-import { HIT_TOLERANCE } from '@/store/learning/accuracy';
 import { clamp } from '@/store/model/precision';
+import { heldTo } from '@/store/model/range';
 
-import { axisReach } from './axis-reach';
-import type { ChartProps } from './chart-props';
+import type { ChartProps } from './series';
 import { useWords } from '../i18n/use-words';
 import { FONT_FILES, useColours } from '../ui/theme';
 
@@ -25,21 +24,23 @@ const X_LABELS = 5;
 const triangle = (x: number, y: number, up: boolean) =>
   up ? `M${x} ${y - 7}l7 12h-14z` : `M${x} ${y + 7}l7 -12h-14z`;
 
-export default function Chart({ quantity, points, selected, onSelect }: ChartProps) {
+export default function Chart({ series, selected, onSelect }: ChartProps) {
+  const { quantity, points, band } = series;
   const colours = useColours();
   const { f } = useWords();
   const font = useFont(FONT_FILES['Inter-Regular'], 12);
   const frame = useRef<View>(null);
   const positionAt = useRef<(x: number) => number>(() => 0);
 
-  const reach = axisReach(points, quantity);
-  const tolerance = HIT_TOLERANCE[quantity];
+  const { min, max } = series.axis;
+  const margin = (max - min) / 20;
   const last = points.length - 1;
-  const data = points.map(({ error, bias }, position) => ({
+  const data = points.map(({ value, guide }, position) => ({
     position,
-    error: clamp(error[quantity], -reach, reach),
-    bias: bias[quantity],
+    value: value && heldTo(value, series.axis),
+    guide: guide && heldTo(guide, series.axis),
   }));
+  const named = data[selected].value;
   const labelled = [...points.keys()].filter(
     (position) => position % Math.ceil(points.length / X_LABELS) === 0,
   );
@@ -56,8 +57,8 @@ export default function Chart({ quantity, points, selected, onSelect }: ChartPro
       <CartesianChart
         data={data}
         xKey="position"
-        yKeys={['error', 'bias']}
-        domain={{ x: [-1, last + 1], y: [-1.1 * reach, 1.1 * reach] }}
+        yKeys={['value', 'guide']}
+        domain={{ x: [-1, last + 1], y: [min - margin, max + margin] }}
         padding={{ right: 4, bottom: 2 }}
         domainPadding={{ left: 6, right: 6 }}
         onScaleChange={(xScale) => (positionAt.current = xScale.invert)}
@@ -66,15 +67,15 @@ export default function Chart({ quantity, points, selected, onSelect }: ChartPro
           lineWidth: 0,
           tickValues: labelled,
           tickCount: labelled.length,
-          formatXLabel: (position) => String(points[position]?.heat.number ?? ''),
+          formatXLabel: (position) => String(points[position]?.heatNumber ?? ''),
         }}
         yAxis={[
           {
             ...axis,
             lineWidth: 1,
             labelOffset: 6,
-            tickValues: [-reach, -reach / 2, 0, reach / 2, reach],
-            formatYLabel: (value) => f.signed(quantity, value),
+            tickValues: [0, 1, 2, 3, 4].map((quarter) => min + (quarter * (max - min)) / 4),
+            formatYLabel: (value) => (min < 0 ? f.signed : f.figure)(quantity, value ?? 0),
           },
         ]}
       >
@@ -82,9 +83,9 @@ export default function Chart({ quantity, points, selected, onSelect }: ChartPro
           <>
             <Rect
               x={left}
-              y={yScale(tolerance)}
+              y={yScale(band.max)}
               width={right - left}
-              height={yScale(-tolerance) - yScale(tolerance)}
+              height={yScale(band.min) - yScale(band.max)}
               color={colours.band}
             />
             {points.map(
@@ -101,27 +102,34 @@ export default function Chart({ quantity, points, selected, onSelect }: ChartPro
                   </Rule>
                 ),
             )}
-            <Line points={drawn.error} color={colours.edge} strokeWidth={1} />
-            <Line points={drawn.bias} color={colours.accent} strokeWidth={2.5} />
-            {data.map(({ error }, i) =>
-              points[i].outlier ? (
+            <Line points={drawn.value} connectMissingData color={colours.edge} strokeWidth={1} />
+            <Line
+              points={drawn.guide}
+              connectMissingData
+              color={colours.accent}
+              strokeWidth={2.5}
+            />
+            {data.map(({ value }, i) =>
+              value === null ? null : points[i].flagged ? (
                 <Path
                   key={i}
-                  path={triangle(xScale(i), yScale(error), error >= 0)}
+                  path={triangle(xScale(i), yScale(value), value >= 0)}
                   color={colours.warning}
                 />
               ) : (
-                <Circle key={i} cx={xScale(i)} cy={yScale(error)} r={3} color={colours.text} />
+                <Circle key={i} cx={xScale(i)} cy={yScale(value)} r={3} color={colours.text} />
               ),
             )}
-            <Circle
-              cx={xScale(selected)}
-              cy={yScale(data[selected].error)}
-              r={8}
-              style="stroke"
-              strokeWidth={2}
-              color={colours.text}
-            />
+            {named !== null && (
+              <Circle
+                cx={xScale(selected)}
+                cy={yScale(named)}
+                r={8}
+                style="stroke"
+                strokeWidth={2}
+                color={colours.text}
+              />
+            )}
           </>
         )}
       </CartesianChart>

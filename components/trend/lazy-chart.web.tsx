@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 import { lazy, Suspense } from 'react';
 
-import type { ChartProps } from './chart-props';
+import type { ChartProps } from './series';
 import { Loading } from '../ui/empty-state';
 
 /** Skia is 8 MB of WebAssembly, so a browser loads it only when a chart is shown. */

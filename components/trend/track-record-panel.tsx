@@ -1,4 +1,5 @@
 import { trackRecordOf } from '@/store/logbook/trend';
+import { recordOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -8,7 +9,7 @@ import { Table } from '../ui/table';
 
 export function TrackRecordPanel() {
   const { t, f } = useWords();
-  const measured = useApp((state) => state.overview.measured);
+  const measured = useApp((state) => recordOf(state).measured);
   const record = trackRecordOf(measured);
   return (
     <Panel title={t('record.title')} testID="track-record" fill>

@@ -5,10 +5,12 @@ import { useState } from 'react';
 
 import { converterOf } from '@/store/logbook/header';
 import { trendOf, type TrendPoint } from '@/store/logbook/trend';
+import { recordOf } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { ChartPanel } from './chart-panel';
 import { canDrawCharts } from './lazy-chart';
+import { errorSeries, phosphorusSeries } from './series';
 import { TrackRecordPanel } from './track-record-panel';
 import { TrendTable } from './trend-table';
 import { useWords } from '../i18n/use-words';
@@ -33,7 +35,8 @@ function Charts({ points }: { points: TrendPoint[] }) {
   const { wide } = useLayout();
   const [tapped, setTapped] = useState(Infinity);
   const selected = Math.min(tapped, points.length - 1);
-  const chart = { points, selected, onSelect: setTapped };
+  const phosphorus = phosphorusSeries(points);
+  const chart = { selected, onSelect: setTapped };
   const { number } = points[selected].heat;
   const live = useLiveRegion(tapped < Infinity && t('heat.title', { number }), 'polite');
   const named = (
@@ -46,13 +49,14 @@ function Charts({ points }: { points: TrendPoint[] }) {
       <Split
         first={
           <>
-            <ChartPanel quantity="c" {...chart} />
+            <ChartPanel series={errorSeries(points, 'c')} {...chart} />
             {!wide && named}
           </>
         }
-        second={<ChartPanel quantity="t" {...chart} />}
+        second={<ChartPanel series={errorSeries(points, 't')} {...chart} />}
       />
       {wide && named}
+      {phosphorus && <ChartPanel series={phosphorus} {...chart} />}
     </>
   );
 }
@@ -77,7 +81,7 @@ function ResetMemory() {
 export function TrendScreen() {
   const { t } = useWords();
   const { tablet } = useLayout();
-  const measured = useApp((state) => state.overview.measured);
+  const measured = useApp((state) => recordOf(state).measured);
   const resets = useApp((state) => converterOf(state.header).resets);
   const points = trendOf(measured, resets);
   const [tableChosen, setTableChosen] = useState(false);

@@ -1,5 +1,6 @@
 import type { TrendPoint } from '@/store/logbook/trend';
 
+import { phosphorusSeries } from './series';
 import { useWords } from '../i18n/use-words';
 import { Panel } from '../ui/panel';
 import { Table } from '../ui/table';
@@ -8,6 +9,7 @@ const COLUMNS = ['heat', 'errorC', 'biasC', 'errorT', 'biasT'] as const;
 
 export function TrendTable({ points }: { points: TrendPoint[] }) {
   const { t, f } = useWords();
+  const hasLab = phosphorusSeries(points) !== null;
   const rows = points.flatMap(({ heat, error, bias, outlier, resetAfter }) => [
     {
       cells: [
@@ -16,6 +18,7 @@ export function TrendTable({ points }: { points: TrendPoint[] }) {
         f.signed('biasC', bias.c),
         f.signed('t', error.t),
         f.signed('biasT', bias.t),
+        ...(hasLab ? [f.figure('p', heat.measurement.p)] : []),
       ],
     },
     resetAfter && { cells: [t('trend.wasReset')], strong: true },
@@ -25,7 +28,10 @@ export function TrendTable({ points }: { points: TrendPoint[] }) {
       <Table
         testID="trend-table"
         nameWidth={1.1}
-        headings={COLUMNS.map((column) => t(`trend.column.${column}`))}
+        headings={[
+          ...COLUMNS.map((column) => t(`trend.column.${column}`)),
+          ...(hasLab ? ['P, %'] : []),
+        ]}
         rows={rows.reverse()}
       />
     </Panel>

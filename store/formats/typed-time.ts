@@ -1,6 +1,6 @@
 import { dayNear, instantsAt, parseDateNear, parseTimeOfDay, writeDate, writeTime } from './times';
 import { timeRefusal, type TimeRefusal } from '../logbook/clock';
-import type { Heat } from '../logbook/heat';
+import { entryOf, type Heat } from '../logbook/heat';
 import { accepted, refused, type Outcome } from '../logbook/outcome';
 
 /** A measurement's time, as far as it has been typed. */
@@ -11,8 +11,7 @@ export interface TypedTime {
 
 export type TimeProblem = TimeRefusal | 'notADate' | 'notATime' | 'skippedByClockChange';
 
-const defaultTime = (heat: Heat, now: Date) =>
-  new Date((heat.measurement ?? heat.pending)?.takenAt ?? now);
+const defaultTime = (heat: Heat, now: Date) => new Date(entryOf(heat)?.takenAt ?? now);
 
 /** The time is that of the earlier entry, or now. The date follows the time. */
 export function shownTime(typed: TypedTime, heat: Heat, now: Date): Required<TypedTime> {

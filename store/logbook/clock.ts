@@ -4,7 +4,7 @@
 import dayjs from 'dayjs';
 import partition from 'lodash/partition';
 
-import { isMeasured, type Heat, type MeasuredHeat } from './heat';
+import { entryOf, isMeasured, type Heat, type MeasuredHeat } from './heat';
 
 export type TimeRefusal = 'beforeHeat' | 'inFuture';
 
@@ -12,7 +12,7 @@ export type TimeRefusal = 'beforeHeat' | 'inFuture';
 const minuteOf = (time: Date | string) => Math.floor(dayjs(time).unix() / 60);
 
 export function timeRefusal(takenAt: Date | string, heat: Heat, now: Date): TimeRefusal | null {
-  const stored = (heat.measurement ?? heat.pending)?.takenAt;
+  const stored = entryOf(heat)?.takenAt;
   const [taken, created, present] = [takenAt, heat.createdAt, now].map(minuteOf);
   if (stored && taken === minuteOf(stored)) return null;
   if (taken > present) return 'inFuture';

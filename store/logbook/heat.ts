@@ -11,7 +11,6 @@ import {
   identifier,
   instant,
   materialsSchema,
-  numberIn,
   numbersIn,
   sampleFields,
 } from './fields';
@@ -20,14 +19,14 @@ import { practiceSchema } from './settings';
 import { isOutlier } from '../learning/bias';
 import { MODEL_IDS } from '../model/models';
 import type { Plant } from '../model/plant';
-import type { Bath } from '../model/quantities';
+import { byBath, type Bath } from '../model/quantities';
 import { CHANGE_REASONS } from '../model/suggestions';
 import { WARNINGS } from '../model/warnings';
 
 const HIGHEST_HEAT_NUMBER = 99_999_999;
 
-/** Each log keeps its newest entries, so that a page of heats stays readable on Android. */
-export const LOG_LENGTH = { changes: 100, blow: 20 };
+/** So that a page of heats stays readable on Android. */
+export const LOG_LENGTH = { changes: 100, events: 60 };
 
 export const SOURCES = ['sublance', 'lab'] as const;
 
@@ -45,7 +44,7 @@ export const changeSchema = z.object({
   field: identifier,
   from: loggedValue,
   to: loggedValue,
-  reason: z.enum([...CHANGE_REASONS, 'correction']),
+  reason: z.enum([...CHANGE_REASONS, 'correction', 'update']),
 });
 
 export type ChangeLogEntry = z.infer<typeof changeSchema>;
@@ -72,20 +71,29 @@ export const measurementSchema = entrySchema.extend({
 
 export type Measurement = z.infer<typeof measurementSchema>;
 
-export const REBLOW_LIMITS = { o2Volume: { min: 0, max: 20_000 }, ore: { min: 0, max: 50 } };
-
-const blowEventSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('reading'), at: instant, ...bathFields }),
+const eventSchema = z.discriminatedUnion('kind', [
+  /** The charge was updated. The heat holds the new prediction, and this the one before. */
   z.object({
-    kind: z.literal('reblow'),
+    kind: z.literal('update'),
     at: instant,
-    o2Volume: numberIn(REBLOW_LIMITS.o2Volume),
-    ore: numberIn(REBLOW_LIMITS.ore),
+    o2Volume: amount,
+    predC: z.number(),
+    predT: z.number(),
   }),
+  /** An in-blow reading, or after the turndown a further sample. `counter` is the oxygen blown by then. */
+  z.object({
+    kind: z.literal('reading'),
+    at: instant,
+    ...sampleFields,
+    counter: amount.optional(),
+  }),
+  /** What was added on a reading's advice; and a reblow or, with no oxygen, a cooling. */
+  blownSchema.extend({ kind: z.enum(['followed', 'reblow']), at: instant }),
+  /** The place of the measurement among the others. */
+  z.object({ kind: z.literal('turndown') }),
 ]);
 
-/** An in-blow reading or a reblow. Neither teaches. */
-export type BlowEvent = z.infer<typeof blowEventSchema>;
+export type HeatEvent = z.infer<typeof eventSchema>;
 
 const range = z.tuple([z.number(), z.number()]);
 
@@ -118,7 +126,12 @@ const heatFields = {
     .object({ likelyC: z.number(), likelyT: z.number(), rangeC: range, rangeT: range })
     .optional(),
 
-  blowLog: z.array(blowEventSchema).max(LOG_LENGTH.blow),
+  /** In the order in which they happened, whatever their times say. */
+  events: z.array(eventSchema).max(LOG_LENGTH.events + 1),
+  /** It slopped, say, or its probe was bad, so it teaches nothing. */
+  spoilt: z.boolean().optional(),
+  /** On a converter's last heat of a shift: the bias in force as that shift ended. */
+  closingBias: z.object(byBath(() => z.number())).optional(),
 };
 
 /** A heat in either mode. Storage and backups differ only in the fields passed in. */
@@ -162,15 +175,48 @@ export type MeasuredHeat = Heat & { measurement: Measurement };
 
 export const isMeasured = (heat: Heat): heat is MeasuredHeat => heat.measurement !== undefined;
 
+/** The measurement, or the half of it that there is. */
+export const entryOf = ({ measurement, pending }: Heat): MeasurementEntry | undefined =>
+  measurement ?? pending;
+
 export const savedError = ({ errC, errT }: Measurement): Bath => ({ c: errC, t: errT });
 
-export const STATUSES = ['predicted', 'measured', 'outlier'] as const;
+export const STATUSES = ['predicted', 'measured', 'outlier', 'spoilt'] as const;
 
-export const WITH_MEASUREMENT = ['measured', 'outlier'] as const;
+/** Calibration screens these itself, since the outlier limit would hide the offset that it seeks. */
+export const TEACHING = ['measured', 'outlier'] as const;
+
+export const WITH_MEASUREMENT = [...TEACHING, 'spoilt'] as const;
 
 export type HeatStatus = (typeof STATUSES)[number];
 
-export function statusOf({ measurement }: Heat): HeatStatus {
+export function statusOf({ measurement, spoilt }: Heat): HeatStatus {
   if (!measurement) return 'predicted';
+  if (spoilt) return 'spoilt';
   return isOutlier(savedError(measurement)) ? 'outlier' : 'measured';
+}
+
+/** The bias that the heat was predicted with. */
+export const biasOf = ({ biasC, biasT }: Heat): Bath => ({ c: biasC, t: biasT });
+
+type Logged = Partial<Record<string, number | string>>;
+
+/** Logs each value that differs. The log keeps its newest entries. */
+export function withLogged(
+  heat: Heat,
+  before: Logged,
+  after: Logged,
+  reason: ChangeLogEntry['reason'],
+  now: Date,
+): Heat {
+  const entries = Object.keys({ ...before, ...after })
+    .filter((field) => before[field] !== after[field])
+    .map((field) => ({
+      at: now.toISOString(),
+      field,
+      from: before[field] ?? null,
+      to: after[field] ?? null,
+      reason,
+    }));
+  return { ...heat, changeLog: [...heat.changeLog, ...entries].slice(-LOG_LENGTH.changes) };
 }

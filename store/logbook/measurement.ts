@@ -1,10 +1,12 @@
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import { timeRefusal, type TimeRefusal } from './clock';
 import {
-  LOG_LENGTH,
+  entryOf,
+  savedError,
+  withLogged,
   type Blown,
-  type ChangeLogEntry,
   type Heat,
   type MeasuredHeat,
   type Measurement,
@@ -15,54 +17,64 @@ import { errorOf, modelError, type Observation } from '../learning/observation';
 import { byField } from '../model/by-field';
 import { hotMetalOf, tonnesOf } from '../model/charge';
 import { idsOf } from '../model/materials';
+import type { ModelChoice } from '../model/models';
 import { predictedBath } from '../model/prediction';
-import { ALL_MEASURED, byBath, LAB, type Bath, type Sample } from '../model/quantities';
+import {
+  ALL_MEASURED,
+  BATH,
+  byBath,
+  hasBath,
+  LAB,
+  type Bath,
+  type Sample,
+} from '../model/quantities';
 
 type AsBlown = Pick<MeasurementEntry, 'asBlown'>;
-
-/** The oxygen and additions that really went in. */
-export const blownOf = ({ o2Volume, additions }: Heat, entry: AsBlown | undefined): Blown =>
-  entry?.asBlown ?? { o2Volume, additions };
 
 export const blownFields = (heat: Heat): string[] => ['o2Volume', ...idsOf(heat.materials)];
 
 export const blownValue = (blown: Blown, field: string): number =>
   field === 'o2Volume' ? blown.o2Volume : tonnesOf(blown, field);
 
+export const blownInputs = (heat: Heat, blown: Blown) =>
+  byField(blownFields(heat), (field) => blownValue(blown, field));
+
 export const observe = (heat: Heat, sample: Sample & Bath & AsBlown): Observation => ({
   gradeName: heat.grade.code,
   materials: heat.materials,
   ...hotMetalOf(heat),
-  ...blownOf(heat, sample),
-  ...pick(sample, LAB),
+  o2Volume: (sample.asBlown ?? heat).o2Volume,
+  additions: (sample.asBlown ?? heat).additions,
+  ...byField(LAB, (quantity) => sample[quantity]),
   ...byBath((quantity) => sample[quantity]),
 });
 
-/** Against the saved value before bias; or, if the blow left the plan, the heat's own model on it. */
-export const modelErrorOf = (heat: Heat, sample: Bath & AsBlown): Bath =>
-  sample.asBlown
-    ? modelError(observe(heat, sample), heat)
-    : errorOf(sample, { c: heat.modelC, t: heat.modelT });
+/**
+ * Against the saved value before bias; or, under another model or if the blow left the plan, that
+ * model's value on what was blown. A value that is still to come counts as no error.
+ */
+export function modelErrorOf(
+  heat: Heat,
+  sample: Sample & AsBlown,
+  choice: ModelChoice = heat,
+): Bath {
+  const saved = { c: heat.modelC, t: heat.modelT };
+  const asSaved =
+    !sample.asBlown && heat.model === choice.model && isEqual(heat.calibration, choice.calibration);
+  const whole = byBath((quantity) => sample[quantity] ?? saved[quantity]);
+  const error = asSaved
+    ? errorOf(whole, saved)
+    : modelError(observe(heat, { ...sample, ...whole }), choice);
+  return byBath((quantity) => (sample[quantity] === undefined ? 0 : error[quantity]));
+}
 
 /** Measured minus what the operator was shown. */
 export const predictionError = (heat: MeasuredHeat): Bath =>
   errorOf(heat.measurement, predictedBath(heat));
 
-function corrections(heat: Heat, from: Measurement, to: Measurement, at: string): ChangeLogEntry[] {
-  const [before, after] = [from, to].map((entry): Record<string, number | string | null> => ({
-    ...byField([...ALL_MEASURED, 'source', 'takenAt'] as const, (field) => entry[field] ?? null),
-    ...byField(blownFields(heat), (field) => blownValue(blownOf(heat, entry), field)),
-  }));
-  return Object.keys(after)
-    .filter((field) => before[field] !== after[field])
-    .map((field) => ({
-      at,
-      field,
-      from: before[field],
-      to: after[field],
-      reason: 'correction',
-    }));
-}
+/** All of a heat that the bias and calibration learn from. The lab's values are no part of it. */
+export const taughtBy = (heat: Heat | null) =>
+  heat?.measurement && !heat.spoilt ? pick(heat.measurement, 'c', 't', 'errC', 'errT') : null;
 
 export type MeasurementRefusal = TimeRefusal | 'incomplete';
 
@@ -72,22 +84,31 @@ export function measure(
   entry: MeasurementEntry,
   now: Date,
 ): Outcome<Heat, MeasurementRefusal> {
-  const earlier = heat.measurement;
-
   const badTime = timeRefusal(entry.takenAt, heat, now);
   if (badTime) return refused(badTime);
+  if (!hasBath(entry) && (heat.measurement || (entry.c ?? entry.t) === undefined))
+    return refused('incomplete');
 
-  const { c, t } = entry;
-  if (c === undefined || t === undefined) {
-    const canWait = !earlier && (c ?? t) !== undefined;
-    return canWait ? accepted({ ...heat, pending: entry }) : refused('incomplete');
+  function complete(whole: MeasurementEntry & Bath): Measurement {
+    const { measurement: before } = heat;
+    const same =
+      before &&
+      isEqual(before.asBlown, whole.asBlown) &&
+      BATH.every((quantity) => before[quantity] === whole[quantity]);
+    const { c, t } = same ? savedError(before) : modelErrorOf(heat, whole);
+    return { ...whole, enteredAt: before?.enteredAt ?? now.toISOString(), errC: c, errT: t };
   }
+  const measured = hasBath(entry)
+    ? { ...heat, pending: undefined, measurement: complete(entry) }
+    : { ...heat, pending: entry };
 
-  const at = now.toISOString();
-  const error = modelErrorOf(heat, { ...entry, c, t });
-  const enteredAt = earlier?.enteredAt ?? at;
-  const measurement = { ...entry, c, t, enteredAt, errC: error.c, errT: error.t };
-  const logged = earlier ? corrections(heat, earlier, measurement, at) : [];
-  const changeLog = [...heat.changeLog, ...logged].slice(-LOG_LENGTH.changes);
-  return accepted({ ...heat, pending: undefined, measurement, changeLog });
+  const earlier = entryOf(heat);
+  if (!earlier) return accepted({ ...measured, events: [...heat.events, { kind: 'turndown' }] });
+  // A value that arrives later changes nothing, so it is not logged.
+  const known = ALL_MEASURED.filter((quantity) => earlier[quantity] !== undefined);
+  const [before, after] = [earlier, entry].map((each) => ({
+    ...byField([...known, 'source', 'takenAt'] as const, (field) => each[field]),
+    ...blownInputs(heat, each.asBlown ?? heat),
+  }));
+  return accepted(withLogged(measured, before, after, 'correction', now));
 }

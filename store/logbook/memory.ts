@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 
 import { choiceOf, converterOf, type Header } from './header';
-import { savedError, statusOf, type Heat, type MeasuredHeat } from './heat';
-import { observe, predictionError } from './measurement';
+import { savedError, statusOf, type Heat, type MeasuredHeat, type MeasurementEntry } from './heat';
+import { modelErrorOf, observe, predictionError } from './measurement';
 import { hitRate } from '../learning/accuracy';
-import { biasFrom, latestInMemory } from '../learning/bias';
+import { biasFrom, isOutlier, latestInMemory } from '../learning/bias';
 import { modelError } from '../learning/observation';
 import type { ModelChoice } from '../model/models';
 import type { Bath } from '../model/quantities';
@@ -45,6 +45,15 @@ export function memoryOf(
     heatIds: memory.map(({ heat }) => heat.id),
     notLearning: outliersSince >= OUTLIERS_IN_A_ROW,
   };
+}
+
+/** Whether a sample would move the bias, under the model and calibration now in use. */
+export function wouldTeach(heat: Heat, entry: MeasurementEntry, header: Header): boolean {
+  const converter = converterOf(header, heat.converterId);
+  const afterReset = heat.number > (converter.resets.at(-1)?.afterNumber ?? 0);
+  return (
+    afterReset && !heat.spoilt && !isOutlier(modelErrorOf(heat, entry, choiceOf(header, converter)))
+  );
 }
 
 export interface HitRates {

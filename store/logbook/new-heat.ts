@@ -79,6 +79,6 @@ export function newHeat(
     calibration: conditions.calibration,
     plant: conditions.plant,
     ...(opinion && !opinion.unlike && { secondOpinion: opinionAsShown(opinion) }),
-    blowLog: [],
+    events: [],
   };
 }

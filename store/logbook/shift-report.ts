@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
-import { reblowsOf } from './blow-log';
-import { isMeasured, statusOf, type Heat } from './heat';
-import { blownOf } from './measurement';
+import { courseOf } from './course';
+import { biasOf, isMeasured, statusOf, type Heat } from './heat';
 import { hitRatesOf } from './memory';
 import { roleTonnes, steelYield } from '../model/charge';
 import { inWindow } from '../model/grades';
@@ -17,14 +17,11 @@ function tally<Key>(keys: readonly Key[], heats: Heat[], has: (heat: Heat, key: 
 }
 
 /** Sums a shift's heats, oldest first, as they were really blown. There must be at least one. */
-export function shiftReport(heats: Heat[], biasAtEnd: Bath) {
-  const blown = heats.map((heat) => ({
-    ...heat,
-    ...blownOf(heat, heat.measurement ?? heat.pending),
-  }));
+export function shiftReport(heats: Heat[], closingBiases: Record<string, Bath>) {
+  const blown = heats.map((heat) => ({ ...heat, ...courseOf(heat).total }));
   const measured = heats.filter(isMeasured);
   const rated = measured.filter((heat) => statusOf(heat) === 'measured');
-  const reblows = heats.flatMap(reblowsOf);
+
   const steelTonnes = sumBy(blown, steelYield);
   const fluxTonnes = sumBy(blown, (heat) => roleTonnes(heat, 'flux'));
   return {
@@ -36,14 +33,23 @@ export function shiftReport(heats: Heat[], biasAtEnd: Bath) {
       ({ grade }, code) => grade.code === code,
     ),
     measured: measured.length,
-    inWindow: measured.filter((heat) => inWindow(heat.grade, heat.measurement)).length,
-    hitRates: hitRatesOf(rated, measured.length - rated.length),
-    oxygenNm3PerTonne: (sumBy(blown, 'o2Volume') + sumBy(reblows, 'o2Volume')) / steelTonnes,
+    inWindow: measured.filter((heat) =>
+      inWindow(heat.grade, courseOf(heat).final ?? heat.measurement),
+    ).length,
+    hitRates: hitRatesOf(rated, measured.filter((heat) => statusOf(heat) === 'outlier').length),
+    oxygenNm3PerTonne: sumBy(blown, 'o2Volume') / steelTonnes,
     fluxKgPerTonne: (1000 * fluxTonnes) / steelTonnes,
-    reblows: reblows.length,
-    warnings: tally(WARNINGS, heats, (heat, warning) => heat.warnings.includes(warning)),
-    biasAtStart: { c: heats[0].biasC, t: heats[0].biasT },
-    biasAtEnd,
+    reblows: sumBy(heats, (heat) => courseOf(heat).reblows),
+    warnings: tally(
+      WARNINGS,
+      heats,
+      (heat, warning) => heat.warnings.includes(warning) && !heat.quiet?.includes(warning),
+    ),
+    biases: uniqBy(heats, 'converterId').map((first) => ({
+      converterId: first.converterId,
+      atStart: biasOf(first),
+      atEnd: closingBiases[first.converterId],
+    })),
     waiting: heats.filter((heat) => !heat.measurement),
   };
 }

@@ -1,5 +1,5 @@
 import type { Marker } from './converter';
-import { savedError, statusOf, type MeasuredHeat } from './heat';
+import { biasOf, savedError, statusOf, type MeasuredHeat } from './heat';
 import { BASELINE_HEATS, trackRecord } from '../learning/track-record';
 import { predictedBath } from '../model/prediction';
 import type { Bath } from '../model/quantities';
@@ -26,7 +26,7 @@ export function trendOf(measured: MeasuredHeat[], resets: Marker[]): TrendPoint[
     return {
       heat,
       error: savedError(heat.measurement),
-      bias: { c: heat.biasC, t: heat.biasT },
+      bias: biasOf(heat),
       outlier: statusOf(heat) === 'outlier',
       resetAfter: resets.some(
         ({ afterNumber }) => afterNumber >= heat.number && afterNumber < next,

@@ -1,5 +1,6 @@
 import { byField } from './by-field';
 import { shareOf, type Component, type Material, type Role } from './materials';
+import { round } from './precision';
 
 export const HOT_METAL_FIELDS = ['hmMass', 'hmTemp', 'hmC', 'hmSi', 'hmMn', 'hmP', 'hmS'] as const;
 
@@ -45,6 +46,11 @@ export function additionsOf(ids: string[], tonnes: (id: string) => number): Addi
     tonnes,
   );
 }
+
+export const plus = (some: Additions, more: Additions): Additions =>
+  additionsOf(Object.keys({ ...some, ...more }), (id) =>
+    round((some[id] ?? 0) + (more[id] ?? 0), 9),
+  );
 
 /** [t] All additions of one role, or just one component of them. */
 export function roleTonnes(

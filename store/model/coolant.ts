@@ -1,5 +1,12 @@
 import { basicity, limeFor } from './basicity';
-import { chargeTonnes, roleTonnes, tonnesOf, withField, type Charge } from './charge';
+import {
+  chargeTonnes,
+  roleTonnes,
+  tonnesOf,
+  withField,
+  type Additions,
+  type Charge,
+} from './charge';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { MAX_SHARE, maxScrapTonnes } from './limits';
 import { withId } from './materials';
@@ -21,7 +28,8 @@ const SCRAP_DECIMALS = 1;
 export const TRIM_DECIMALS = 2;
 
 /** What keeps a heat from its temperature, with the scrap free or already charged. */
-export type CoolantLimit = 'coolantFull' | 'oreFull' | 'noCoolantLeft' | 'noOreLeft' | 'fuelFull';
+export type CoolantLimit =
+  'coolantFull' | 'oreFull' | 'noCoolantLeft' | 'noOreLeft' | 'fuelFull' | 'allCharged';
 
 /** [t] The most that advice may bring an addition to; never less than the charge already holds. */
 export const ceilingOn = (charge: Charge, id: string, use: keyof typeof MOST_SHARE): number =>
@@ -67,6 +75,7 @@ export function withCoolant(
   start: HeatPlan,
   conditions: Conditions,
   { scrapRoom: room, follow }: Steering,
+  inVessel: Additions,
 ): { plan: HeatPlan; limit: CoolantLimit | null } {
   const { coolant, fuel } = trimsFor(start, conditions);
   const excessOf = (plan: HeatPlan) => predict(plan, conditions).predT - targetOf(start).t;
@@ -90,7 +99,8 @@ export function withCoolant(
     );
   }
 
-  function move(id: string, towards: number, decimals = TRIM_DECIMALS) {
+  function move(id: string, limit: number, decimals = TRIM_DECIMALS) {
+    const towards = Math.max(limit, inVessel[id] ?? 0);
     const from = tonnesOf(plan, id);
     if (!stillOff() || from === towards) return;
     const exact = solve(
@@ -121,6 +131,7 @@ export function withCoolant(
 
   if (!stillOff()) return { plan, limit: null };
   if (hot) return { plan, limit: room ? 'coolantFull' : 'oreFull' };
+  if (!fuel && inVessel[coolant]) return { plan, limit: 'allCharged' };
   if (fuel) return { plan, limit: 'fuelFull' };
   return { plan, limit: !room && scrap > 0 ? 'noOreLeft' : 'noCoolantLeft' };
 }

@@ -1,5 +1,5 @@
 import { basicity, limeFor } from './basicity';
-import { chargeTonnes, tonnesOf, withField, type Charge } from './charge';
+import { chargeTonnes, tonnesOf, withField, type Additions, type Charge } from './charge';
 import { ON_TARGET_CELSIUS } from './coolant';
 import { targetOf, type HeatPlan } from './heat-plan';
 import { MAX_SHARE } from './limits';
@@ -64,7 +64,7 @@ export const wouldSlop = (charge: Charge, slagMass: number): boolean =>
   slagMass > SLOPPING_SLAG_SHARE * chargeTonnes(charge);
 
 /** Dolomite displaces lime, so this comes nearer to the aim each time that both are set. */
-function withDolomite(plan: HeatPlan, conditions: Conditions): HeatPlan {
+function withDolomite(plan: HeatPlan, conditions: Conditions, least = 0): HeatPlan {
   const { mgOAim } = conditions.plant;
   const mgoShare = shareOf(withId(plan.materials, 'dolomite'), 'mgo');
   if (mgOAim === null || 100 * mgoShare <= mgOAim) return plan;
@@ -76,16 +76,21 @@ function withDolomite(plan: HeatPlan, conditions: Conditions): HeatPlan {
   )
     return plan;
   const most = roundDown(MAX_SHARE.addition * chargeTonnes(plan), FLUX_DECIMALS);
-  return withField(
-    plan,
-    'dolomite',
-    clamp(round(tonnesOf(plan, 'dolomite') + lackingTonnes, FLUX_DECIMALS), 0, most),
+  const tonnes = clamp(
+    round(tonnesOf(plan, 'dolomite') + lackingTonnes, FLUX_DECIMALS),
+    least,
+    most,
   );
+  return tonnes === tonnesOf(plan, 'dolomite') ? plan : withField(plan, 'dolomite', tonnes);
 }
 
 /** Lime goes up to what is needed, and comes down to that once basicity is above its range. */
-export function withFlux(start: HeatPlan, conditions: Conditions): HeatPlan {
-  const plan = withDolomite(start, conditions);
+export function withFlux(
+  start: HeatPlan,
+  conditions: Conditions,
+  inVessel: Additions = {},
+): HeatPlan {
+  const plan = withDolomite(start, conditions, inVessel.dolomite);
   const need = limeNeed(plan, conditions);
   const tooBasic = above(
     round(basicity(plan, conditions.plant), 2),
@@ -97,7 +102,6 @@ export function withFlux(start: HeatPlan, conditions: Conditions): HeatPlan {
       ? below(tonnesOf(plan, 'lime'), need.tonnes)
       : below(basicity(plan, conditions.plant), plan.grade.basicityTarget);
   const changes = plan !== start || lacks || (tooBasic && hasSpareLime(plan, need));
-  return changes && need.tonnes !== tonnesOf(plan, 'lime')
-    ? withField(plan, 'lime', need.tonnes)
-    : plan;
+  const lime = Math.max(need.tonnes, inVessel.lime ?? 0);
+  return changes && lime !== tonnesOf(plan, 'lime') ? withField(plan, 'lime', lime) : plan;
 }

@@ -1,4 +1,4 @@
-import { asShown, BATH, byBath, type Bath } from './quantities';
+import { asShown, BATH, byBath, type Bath, type Sample } from './quantities';
 import { within, type Range } from './range';
 
 /** Where a heat must end. Contents in %, temperatures in °C. */
@@ -50,3 +50,9 @@ export function windowMiddle(grade: Grade): Bath {
 
 export const inWindow = (grade: Grade, bath: Bath): boolean =>
   BATH.every((quantity) => within(bath[quantity], gradeWindow(grade)[quantity]));
+
+/** [%] The most of each that the lab may find at turndown. */
+export const labLimits = ({ pMax, sMax, ladleDesulphurised }: Grade): Sample => ({
+  p: pMax,
+  s: ladleDesulphurised ? undefined : sMax,
+});

@@ -1,5 +1,7 @@
+import pick from 'lodash/pick';
+
 import { byField } from './by-field';
-import { additionsOf, HOT_METAL_FIELDS, type Charge } from './charge';
+import { additionsOf, fieldOf, HOT_METAL_FIELDS, type Charge } from './charge';
 import { windowMiddle, type Grade } from './grades';
 import type { Inputs } from './limits';
 import { idsOf, type Material } from './materials';
@@ -42,3 +44,9 @@ export function planOf(grade: Grade, mode: Mode, materials: Material[], inputs: 
     ? { ...heat, mode, ...byField(MODE_FIELDS[mode], valueOf) }
     : { ...heat, mode, ...byField(MODE_FIELDS[mode], valueOf) };
 }
+
+/** The reverse of `planOf`. */
+export const inputsOf = (plan: HeatPlan): Record<string, number> => ({
+  ...byField(chargeFields(plan.materials), (field) => fieldOf(plan, field)),
+  ...(plan.mode === 'recipe' ? pick(plan, MODE_FIELDS.recipe) : pick(plan, MODE_FIELDS.forecast)),
+});

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
 
 import { withId, type Material } from './materials';
@@ -18,7 +19,13 @@ export const INPUT_LIMITS = {
   o2Volume: { min: 1000, max: 20000 },
 } satisfies Record<string, Range>;
 
-const FIXED_LIMITS = new Map<string, Range>(Object.entries(INPUT_LIMITS));
+const FIXED_LIMITS = new Map<string, Range>(
+  Object.entries({
+    ...INPUT_LIMITS,
+    ...mapValues(MEASURED, ({ limits }) => limits),
+    counter: INPUT_LIMITS.o2Volume,
+  }),
+);
 
 /** Of hot metal plus scrap. More of another addition is a slipped decimal, or kilograms. */
 export const MAX_SHARE = { scrap: 0.35, addition: 0.25 };

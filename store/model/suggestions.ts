@@ -53,6 +53,8 @@ export interface Suggestions extends Record<SuggestionKind, Suggestion | null> {
 export interface Wishes {
   /** Advice then leaves the scrap alone. */
   scrapCharged?: boolean;
+  /** All that is entered is in the vessel, so advice only adds. */
+  allCharged?: boolean;
   /** [t] */
   tapWeight?: number;
 }
@@ -108,9 +110,10 @@ export function suggest(
   plan: HeatPlan,
   warnings: Warning[],
   conditions: Conditions,
-  { scrapCharged = false, tapWeight }: Wishes,
+  { allCharged = false, scrapCharged = allCharged, tapWeight }: Wishes,
 ): Suggestions {
   const { grade } = plan;
+  const inVessel = allCharged ? plan.additions : {};
   const recharged = recharger(plan, conditions);
 
   function suggestionOf(changed: HeatPlan): Suggestion | null {
@@ -124,7 +127,7 @@ export function suggest(
   }
 
   function fluxed(from: HeatPlan): HeatPlan {
-    const changed = withFlux(from, conditions);
+    const changed = withFlux(from, conditions, inVessel);
     return changed === from ? from : recharged(changed);
   }
 
@@ -141,7 +144,9 @@ export function suggest(
     follow: recharged,
   });
   const cooled = (from: HeatPlan, steering = asEntered(from)) =>
-    needsSteering(from) ? withCoolant(from, conditions, steering) : { plan: from, limit: null };
+    needsSteering(from)
+      ? withCoolant(from, conditions, steering, inVessel)
+      : { plan: from, limit: null };
 
   function together(start: HeatPlan, steering?: Steering) {
     let limit: CoolantLimit | null = null;

@@ -1,6 +1,6 @@
-import type { Overview } from './overview';
+import type { ConverterRecord, Overview } from './overview';
 import type { Draft } from '../formats/draft';
-import type { FormText } from '../formats/measurement-form';
+import type { TypedForms } from '../formats/typed-forms';
 import type { Learned } from '../learning/learn';
 import { converterOf, type Header } from '../logbook/header';
 import { WITH_MEASUREMENT } from '../logbook/heat';
@@ -16,11 +16,13 @@ export const LIST_STATUSES = {
 export interface ListFilter {
   /** A code, or `all`. */
   grade: string;
+  /** An id, or `all`. */
+  converter: string;
   status: keyof typeof LIST_STATUSES | 'all';
   search: string;
 }
 
-export const NO_FILTER: ListFilter = { grade: 'all', status: 'all', search: '' };
+export const NO_FILTER: ListFilter = { grade: 'all', converter: 'all', status: 'all', search: '' };
 
 export interface TypedNote {
   text: string;
@@ -48,8 +50,8 @@ export interface AppState {
   /** The draft before the last Apply, while that can be undone. */
   undo: Draft | null;
 
-  /** Typed but not saved, by heat id. */
-  measurementForms: Partial<Record<string, FormText>>;
+  /** Typed but not saved, by `formKey`. */
+  forms: TypedForms['forms'];
   /** Handover notes as last typed, by their time. */
   typedNotes: Partial<Record<string, TypedNote>>;
   listFilter: ListFilter;
@@ -63,5 +65,11 @@ export interface AppState {
 }
 
 export const draftOf = ({ drafts, header }: AppState): Draft => drafts[converterOf(header).id];
+
+/** Without an id, of the converter that the screens show. */
+export const recordOf = (
+  { overview, header }: Pick<AppState, 'overview' | 'header'>,
+  id?: string,
+): ConverterRecord => overview.converters[converterOf(header, id).id];
 
 export const learnedOf = ({ learned, header }: AppState) => learned[converterOf(header).id];

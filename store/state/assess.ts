@@ -1,4 +1,4 @@
-import { draftOf, learnedOf, type AppState } from './app-state';
+import { draftOf, learnedOf, recordOf, type AppState } from './app-state';
 import { readDraft } from '../formats/draft';
 import { onceEach } from '../learning/once-each';
 import { conditionsOf } from '../logbook/header';
@@ -11,10 +11,11 @@ export const draftReading = onceEach((state: AppState) =>
 
 /** The advice on a draft as it stands this instant, or null while a field is invalid. */
 export function assess(state: AppState, draft = draftOf(state)): Assessment | null {
-  const { header, overview } = state;
+  const { header } = state;
   const { plan, wishes } = readDraft(draft, header.settings);
   return (
-    plan && assessPlan(plan, conditionsOf(header, overview.memory.bias), learnedOf(state), wishes)
+    plan &&
+    assessPlan(plan, conditionsOf(header, recordOf(state).memory.bias), learnedOf(state), wishes)
   );
 }
 

@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-import { NO_FILTER, type LongTask } from './app-state';
+import { NO_FILTER, recordOf, type LongTask } from './app-state';
 import type { Core } from './core';
 import { exportFile, openFile } from './files';
 import type { Backup } from '../formats/backup/check';
@@ -24,7 +24,7 @@ export function backupActions(core: Core) {
         store.setState({
           drafts: mapValues(store.getState().drafts, (draft) => ({ ...draft, edited: false })),
           learned: {},
-          measurementForms: {},
+          forms: {},
           typedNotes: {},
           listFilter: NO_FILTER,
           replacements: store.getState().replacements + 1,
@@ -40,7 +40,7 @@ export function backupActions(core: Core) {
     return backupOf({
       header,
       exportedAt,
-      memory: store.getState().overview.memory,
+      memory: recordOf(store.getState()).memory,
       notes: await book.notes().all(),
       eachHeats: (take) => book.heats().scan({}, take, (done) => progress(0.9 * done)),
       eachPastHeats: (take) =>

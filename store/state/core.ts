@@ -1,13 +1,16 @@
+import pickBy from 'lodash/pickBy';
 import { createStore } from 'zustand/vanilla';
 
 import { NO_FILTER, type AppState, type LongTask } from './app-state';
 import { withResults } from './assess';
 import { createCoalescingWriter } from './coalescing-writer';
 import type { Device } from './device';
-import { EMPTY_OVERVIEW, readOverview, type Overview } from './overview';
+import { EMPTY_OVERVIEW, readOverview, type ConverterRecord } from './overview';
 import { newDraft } from '../formats/draft';
+import { lastsBeyondScreen } from '../formats/typed-forms';
 import { blankHeader, conditionsOf, converterOf, type Header } from '../logbook/header';
-import type { Progress } from '../logbook/outcome';
+import { accepted, type Progress } from '../logbook/outcome';
+import { shiftAt } from '../logbook/shift';
 import { createCheckedStore } from '../storage/checked-store';
 import type { Logbook } from '../storage/logbook';
 import { openLogbook } from '../storage/open';
@@ -26,7 +29,7 @@ export function createCore(device: Device) {
     drafts: {},
     results: null,
     undo: null,
-    measurementForms: {},
+    forms: {},
     typedNotes: {},
     listFilter: NO_FILTER,
     progress: null,
@@ -46,7 +49,7 @@ export function createCore(device: Device) {
     return opened;
   }
 
-  const freshDraft = (header: Header, { last, memory }: Overview) =>
+  const freshDraft = (header: Header, { last, memory }: ConverterRecord) =>
     newDraft(device.newId(), last, header.settings, conditionsOf(header, memory.bias));
 
   /** Shows what is stored. */
@@ -57,7 +60,9 @@ export function createCore(device: Device) {
       const { id } = converterOf(header);
       const typed = state.drafts[id];
       const draft =
-        typed?.edited && typed.id !== overview.last?.id ? typed : freshDraft(header, overview);
+        typed?.edited && typed.id !== overview.converters[id].last?.id
+          ? typed
+          : freshDraft(header, overview.converters[id]);
       const undo = state.undo?.id === draft.id ? state.undo : null;
       return withResults({
         ...state,
@@ -70,7 +75,37 @@ export function createCore(device: Device) {
     });
   }
 
-  const transact: Logbook['transact'] = (work) => logbook().transact(work);
+  /** The first write after a shift has ended puts that shift's closing bias on record, before it can move. */
+  function closeShifts() {
+    const { overview, header } = store.getState();
+    for (const [id, { last }] of Object.entries(overview.converters)) {
+      if (
+        !last ||
+        last.closingBias ||
+        shiftAt(Date.parse(last.createdAt), header.settings.shiftStarts).end >
+          device.now().getTime()
+      )
+        continue;
+      void logbook().transact(async ({ writeHeat }) => {
+        const record = store.getState().overview.converters[id];
+        if (record?.last?.id !== last.id || record.last.closingBias) return accepted(null);
+        await writeHeat(
+          last.number,
+          { ...record.last, closingBias: record.memory.bias },
+          logbook().header(),
+        );
+        await refresh();
+        return accepted(null);
+      });
+    }
+  }
+
+  const transact: Logbook['transact'] = (work) => {
+    closeShifts();
+    return logbook().transact(work);
+  };
+
+  const writeLatest = createCoalescingWriter(transact);
 
   /** A transaction that the screens depend on. Its change shows only once it is stored. */
   const change: Logbook['transact'] = (work) =>
@@ -107,7 +142,17 @@ export function createCore(device: Device) {
     refresh,
     transact,
     change,
-    writeLatest: createCoalescingWriter(transact),
+    writeLatest,
+
+    /** A failure shows when the form is saved. */
+    keepTyped: () =>
+      void writeLatest('typed', ({ writeTyped }) => {
+        const { drafts, forms } = store.getState();
+        return writeTyped({
+          drafts: pickBy(drafts, 'edited'),
+          forms: pickBy(forms, (_, key) => lastsBeyondScreen(key)),
+        });
+      }),
 
     open: (insist: boolean) =>
       inLongTurn(async () => opened ?? open(insist))

@@ -1,7 +1,6 @@
 import debounce from 'lodash/debounce';
-import pickBy from 'lodash/pickBy';
 
-import { draftOf } from './app-state';
+import { draftOf, recordOf } from './app-state';
 import { assess, withResults } from './assess';
 import type { Core } from './core';
 import { draftGrade, draftReducer, type Draft, type DraftEdit } from '../formats/draft';
@@ -16,18 +15,12 @@ import type { SuggestionKind } from '../model/suggestions';
 const RESULTS_DELAY_MS = 300;
 const UNDO_MS = 5000;
 
-export function draftActions({ store, device, logbook, freshDraft, change, writeLatest }: Core) {
+export function draftActions({ store, device, logbook, freshDraft, change, keepTyped }: Core) {
   const showResults = debounce(() => store.setState(withResults), RESULTS_DELAY_MS);
   const expireUndo = debounce(() => store.setState({ undo: null }), UNDO_MS);
 
   /** The form is locked while it is being saved, since a later edit would not be in the heat. */
   let saving = false;
-
-  /** A failure shows when the heat is saved. */
-  const keepDrafts = () =>
-    writeLatest('typed', ({ writeTyped }) =>
-      writeTyped({ drafts: pickBy(store.getState().drafts, 'edited') }),
-    );
 
   function setDraft(draft: Draft, undo: Draft | null) {
     store.setState(({ drafts, header }) => ({
@@ -35,7 +28,7 @@ export function draftActions({ store, device, logbook, freshDraft, change, write
       undo,
     }));
     showResults();
-    void keepDrafts();
+    keepTyped();
   }
 
   /** An edit is made to the undo buffer too, so that Undo takes back the Apply and nothing else. */
@@ -84,9 +77,9 @@ export function draftActions({ store, device, logbook, freshDraft, change, write
 
     startAfresh() {
       if (saving) return;
-      const { header, overview } = store.getState();
+      const { header } = store.getState();
       const typed = draftOf(store.getState());
-      setDraft({ ...freshDraft(header, overview), id: typed.id }, typed);
+      setDraft({ ...freshDraft(header, recordOf(store.getState())), id: typed.id }, typed);
       showResults.flush();
       expireUndo();
     },
@@ -120,7 +113,7 @@ export function draftActions({ store, device, logbook, freshDraft, change, write
           store.setState(({ drafts }) => ({
             drafts: { ...drafts, [converterId]: { ...draft, edited: false } },
           }));
-          void keepDrafts();
+          keepTyped();
         }
         return accepted(number);
       }).finally(() => (saving = false));

@@ -1,20 +1,33 @@
+import isEqual from 'lodash/isEqual';
+
 import type { Core } from './core';
-import type { FormText } from '../formats/measurement-form';
-import { withBlowEvent, withoutLastBlowEvent } from '../logbook/blow-log';
+import type { FormText } from '../formats/heat-forms';
 import { afterMeasurement, withRefitDue } from '../logbook/calibrating';
 import { isClosed } from '../logbook/clock';
+import { withEvent, withoutLastEvent, withUpdatedCharge } from '../logbook/events';
 import { withUnexported } from '../logbook/facts';
 import { withConverter, withFacts, type Header } from '../logbook/header';
-import type { Heat, MeasurementEntry } from '../logbook/heat';
-import { measure } from '../logbook/measurement';
+import type { Heat, HeatEvent, MeasurementEntry } from '../logbook/heat';
+import { measure, taughtBy } from '../logbook/measurement';
+import type { Assessment } from '../logbook/new-heat';
 import { accepted, refused, type Outcome } from '../logbook/outcome';
-import type { Bath } from '../model/quantities';
 
 /** A new measurement brings the next fit nearer; a changed or deleted one calls for it at once. */
-const withMeasurementChanged = (header: Header, before: Heat): Header =>
-  withConverter(header, before.measurement ? withRefitDue : afterMeasurement, before.converterId);
+const withTeachingChanged = (header: Header, before: Heat, after: Heat | null): Header =>
+  isEqual(taughtBy(before), taughtBy(after))
+    ? header
+    : withConverter(
+        header,
+        before.measurement ? withRefitDue : afterMeasurement,
+        before.converterId,
+      );
 
-export function heatActions({ store, device, logbook, change }: Core) {
+/** Forms that were typed in and never saved are dropped in the end. */
+const MOST_FORMS = 20;
+
+type Untimed<Event> = Event extends { at: string } ? Omit<Event, 'at'> : never;
+
+export function heatActions({ store, device, logbook, change, keepTyped }: Core) {
   /** Changes the heat as it is stored when its turn comes; null deletes it. */
   function amend<Refusal = never>(
     number: number,
@@ -31,12 +44,9 @@ export function heatActions({ store, device, logbook, change }: Core) {
       if (after.value && isClosed(before, store.getState().overview.latest, now))
         return refused('tooLate');
       const header = withFacts(logbook().header(), withUnexported(logbook().header().facts, now));
-      const teaches = before.measurement !== after.value?.measurement;
-      await writeHeat(
-        number,
-        after.value,
-        teaches ? withMeasurementChanged(header, before) : header,
-      );
+      const teaches =
+        before.measurement !== after.value?.measurement || before.spoilt !== after.value?.spoilt;
+      await writeHeat(number, after.value, withTeachingChanged(header, before, after.value));
       if (teaches)
         store.setState((state) => ({ measurementChanges: state.measurementChanges + 1 }));
       return accepted(null);
@@ -47,24 +57,28 @@ export function heatActions({ store, device, logbook, change }: Core) {
     measure: (number: number, entry: MeasurementEntry) =>
       amend(number, (heat, now) => measure(heat, entry, now)),
 
-    logReading: (number: number, { c, t }: Bath) =>
-      amend(number, (heat, now) =>
-        accepted(withBlowEvent(heat, { kind: 'reading', at: now.toISOString(), c, t })),
-      ),
+    logEvent: (number: number, event: Untimed<HeatEvent>) =>
+      amend(number, (heat, now) => withEvent(heat, { ...event, at: now.toISOString() })),
 
-    logReblow: (number: number, { o2Volume, ore }: { o2Volume: number; ore: number }) =>
-      amend(number, (heat, now) =>
-        accepted(withBlowEvent(heat, { kind: 'reblow', at: now.toISOString(), o2Volume, ore })),
-      ),
+    removeLastEvent: (number: number) =>
+      amend(number, (heat, now) => accepted(withoutLastEvent(heat, now))),
 
-    removeLastBlowEvent: (number: number) =>
-      amend(number, (heat) => accepted(withoutLastBlowEvent(heat))),
+    updateCharge: (number: number, assessment: Assessment) =>
+      amend(number, (heat, now) => withUpdatedCharge(heat, assessment, now)),
+
+    markSpoilt: (number: number, spoilt: boolean) =>
+      amend(number, (heat) => accepted({ ...heat, spoilt })),
 
     deleteHeat: (number: number) => amend(number, () => accepted(null)),
 
-    typeMeasurement: (heatId: string, edit: (typed: FormText) => FormText) =>
-      store.setState(({ measurementForms: forms }) => ({
-        measurementForms: { ...forms, [heatId]: edit(forms[heatId] ?? {}) },
-      })),
+    /** An empty text forgets the form. */
+    typeInForm(key: string, edit: (typed: FormText) => FormText) {
+      const { [key]: typed = {}, ...others } = store.getState().forms;
+      const forms = Object.entries({ ...others, [key]: edit(typed) }).filter(
+        ([, text]) => Object.keys(text).length > 0,
+      );
+      store.setState({ forms: Object.fromEntries(forms.slice(-MOST_FORMS)) });
+      keepTyped();
+    },
   };
 }

@@ -1,7 +1,7 @@
 import type { Observation } from '../learning/observation';
 import { HISTORY_WINDOW } from '../learning/plant-history';
 import type { Converter } from '../logbook/converter';
-import { isMeasured, WITH_MEASUREMENT } from '../logbook/heat';
+import { isMeasured, TEACHING } from '../logbook/heat';
 import { observe } from '../logbook/measurement';
 import { observePast } from '../logbook/past-heat';
 import type { Logbook } from '../storage/logbook';
@@ -13,7 +13,7 @@ export async function readObservations(
   pause: () => Promise<void>,
 ): Promise<Observation[]> {
   const { facts, settings } = logbook.header();
-  const filter = { converterId: id, statuses: WITH_MEASUREMENT, above: restart?.afterNumber };
+  const filter = { converterId: id, statuses: TEACHING, above: restart?.afterNumber };
   const own = (await logbook.heats().find(filter, HISTORY_WINDOW, pause))
     .filter(isMeasured)
     .reverse();

@@ -2,11 +2,11 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { HIT_RATE_HEATS } from '../learning/accuracy';
-import { MEMORY_SIZE, NO_BIAS } from '../learning/bias';
-import { converterOf } from '../logbook/header';
+import { MEMORY_SIZE } from '../learning/bias';
+import type { Converter } from '../logbook/converter';
 import {
   isMeasured,
-  WITH_MEASUREMENT,
+  TEACHING,
   type Heat,
   type HeatStatus,
   type MeasuredHeat,
@@ -17,37 +17,32 @@ import type { Logbook } from '../storage/logbook';
 
 const LATEST_HEATS = 5;
 
+export interface ConverterRecord {
+  last: Heat | undefined;
+  /** Those that teach, oldest first. */
+  measured: MeasuredHeat[];
+  memory: Memory;
+  hitRates: HitRates;
+}
+
 /** All that daily work needs of the logbook. It is read from the newest pages alone. */
 export interface Overview {
   heats: number;
   waiting: number;
   /** Newest first. */
   latest: Heat[];
-  /** The rest is of the converter that the screens show. */
-  last: Heat | undefined;
-  /** Oldest first. */
-  measured: MeasuredHeat[];
-  memory: Memory;
-  hitRates: HitRates;
+  converters: Record<string, ConverterRecord>;
 }
 
-export const EMPTY_OVERVIEW: Overview = {
-  heats: 0,
-  waiting: 0,
-  latest: [],
-  last: undefined,
-  measured: [],
-  memory: { bias: NO_BIAS, heatIds: [], notLearning: false },
-  hitRates: hitRatesOf([], 0),
-};
+export const EMPTY_OVERVIEW: Overview = { heats: 0, waiting: 0, latest: [], converters: {} };
 
-export async function readOverview(logbook: Logbook): Promise<Overview> {
+async function readRecord(logbook: Logbook, converter: Converter): Promise<ConverterRecord> {
   const heats = logbook.heats();
-  const converterId = converterOf(logbook.header()).id;
+  const converterId = converter.id;
   const last = async (count: number, statuses: readonly HeatStatus[]) =>
     (await heats.find({ statuses, converterId }, count)).filter(isMeasured).reverse();
 
-  const measured = await last(TREND_LOOKBACK, WITH_MEASUREMENT);
+  const measured = await last(TREND_LOOKBACK, TEACHING);
   const rated = await last(HIT_RATE_HEATS, ['measured']);
   const dropped = await heats.outliersAbove(
     rated.length < HIT_RATE_HEATS ? 0 : rated[0].number,
@@ -55,12 +50,21 @@ export async function readOverview(logbook: Logbook): Promise<Overview> {
   );
   const candidates = [...rated.slice(-MEMORY_SIZE), ...measured.slice(-RETRIED_HEATS)];
   return {
-    heats: logbook.count(),
-    waiting: logbook.count({ statuses: ['predicted'] }),
-    latest: await heats.find({}, LATEST_HEATS),
     last: (await heats.find({ converterId }, 1)).at(0),
     measured,
-    memory: memoryOf(sortBy(uniqBy(candidates, 'number'), 'number'), logbook.header()),
+    memory: memoryOf(sortBy(uniqBy(candidates, 'number'), 'number'), logbook.header(), converter),
     hitRates: hitRatesOf(rated, dropped),
+  };
+}
+
+export async function readOverview(logbook: Logbook): Promise<Overview> {
+  const converters: Overview['converters'] = {};
+  for (const converter of logbook.header().converters)
+    converters[converter.id] = await readRecord(logbook, converter);
+  return {
+    heats: logbook.count(),
+    waiting: logbook.count({ statuses: ['predicted'] }),
+    latest: await logbook.heats().find({}, LATEST_HEATS),
+    converters,
   };
 }

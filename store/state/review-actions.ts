@@ -1,21 +1,28 @@
 import dayjs from 'dayjs';
+import keyBy from 'lodash/keyBy';
+import maxBy from 'lodash/maxBy';
 
-import { LIST_STATUSES, NO_FILTER, type ListFilter, type TypedNote } from './app-state';
+import { LIST_STATUSES, NO_FILTER, recordOf, type ListFilter, type TypedNote } from './app-state';
 import type { Core } from './core';
 import { exportFile } from './files';
 import type { Overview } from './overview';
 import { heatsCsv } from '../formats/csv/write-heats';
-import type { Heat } from '../logbook/heat';
+import { biasOf, type Heat } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
 import type { Note, Shift } from '../logbook/shift';
 import { shiftReport } from '../logbook/shift-report';
+import type { Bath } from '../model/quantities';
 import type { HeatFilter } from '../storage/page-index';
 
-const heatFilterOf = ({ grade, status, search }: ListFilter): HeatFilter => ({
+const heatFilterOf = ({ grade, converter, status, search }: ListFilter): HeatFilter => ({
   grade: grade === 'all' ? undefined : grade,
+  converterId: converter === 'all' ? undefined : converter,
   statuses: status === 'all' ? undefined : LIST_STATUSES[status],
   search,
 });
+
+/** Long enough for a crew that starts up after a stop. */
+const NOTE_SHOWN_DAYS = 7;
 
 export function reviewActions(core: Core) {
   const { store, device, logbook } = core;
@@ -49,6 +56,8 @@ export function reviewActions(core: Core) {
       return (listed = { overview, filter, heats });
     },
 
+    countList: (filter: ListFilter) => logbook().heats().count(heatFilterOf(filter), device.pause),
+
     exportList: (filter: ListFilter) =>
       exportFile(core, 'heats', 'csv', (progress) => (write) => {
         const { language, materials } = logbook().header().settings;
@@ -58,13 +67,28 @@ export function reviewActions(core: Core) {
         return logbook().heats().scan(heatFilterOf(filter), take, progress);
       }),
 
-    /** A shift ends with the bias that the next heat was given, or else with today's. */
-    async readReport(shift: Shift) {
-      const book = logbook();
-      const heats = (await book.heats().find({ during: shift }, Infinity)).reverse();
-      const next = await book.heats().firstSince(shift.end);
-      const bias = next ? { c: next.biasC, t: next.biasT } : store.getState().overview.memory.bias;
-      return heats.length > 0 ? shiftReport(heats, bias) : null;
+    async readReport({ converterId, ...shift }: Shift & { converterId?: string }) {
+      const { find, firstSince } = logbook().heats();
+      const heats = (await find({ during: shift, converterId }, Infinity)).reverse();
+      const closingBiases: Record<string, Bath> = {};
+      // A shift that is not yet closed ends with the bias of the next heat, or else with today's.
+      for (const [id, last] of Object.entries(keyBy(heats, 'converterId'))) {
+        const next = last.closingBias ? undefined : await firstSince(shift.end, id);
+        closingBiases[id] =
+          last.closingBias ?? (next ? biasOf(next) : recordOf(store.getState(), id).memory.bias);
+      }
+      return heats.length > 0 ? shiftReport(heats, closingBiases) : null;
+    },
+
+    async readLastNote() {
+      const now = dayjs(device.now());
+      const notes = await logbook()
+        .notes()
+        .during({
+          start: now.subtract(NOTE_SHOWN_DAYS, 'day').valueOf(),
+          end: now.add(1, 'day').valueOf(),
+        });
+      return maxBy(notes, ({ at }) => Date.parse(at));
     },
 
     readNotes: (shift: Shift) => logbook().notes().during(shift),

@@ -1,5 +1,7 @@
+import sumBy from 'lodash/sumBy';
+
 import { pagesIn, type HeatPages } from './heat-pages';
-import { blockOf, BLOCK_PAGES, firstNumberOn, pageOf } from './layout';
+import { BLOCK_PAGES, blockOf, firstNumberOn, pageOf } from './layout';
 import { matcherFor, totalOf, type HeatFilter } from './page-index';
 import type { Root } from './root';
 import type { Heat } from '../logbook/heat';
@@ -23,7 +25,7 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
     for (const block of blocksFor(wants).reverse()) {
       const index = await pages.indexOf(block, journal);
       for (const page of pagesIn(block).reverse()) {
-        if (!wants.page(page, index)) continue;
+        if (wants.onPage(page, index, 1) === 0) continue;
         found.push(...(await pages.heatsOn(page, journal)).filter(wants.heat).reverse());
         if (found.length >= limit) return found.slice(0, limit);
         if (pause) await pause();
@@ -38,7 +40,7 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
     const blocks = blocksFor(wants);
     for (const [i, block] of blocks.entries()) {
       const index = await pages.indexOf(block, journal);
-      for (const page of pagesIn(block).filter((each) => wants.page(each, index))) {
+      for (const page of pagesIn(block).filter((each) => wants.onPage(each, index, 1) > 0)) {
         if (take((await pages.heatsOn(page, journal)).filter(wants.heat)) === false) return;
         await progress((i + (page % BLOCK_PAGES) / BLOCK_PAGES) / blocks.length);
       }
@@ -49,16 +51,29 @@ export function heatQueries(pages: HeatPages, { tallies, journal }: Root) {
     find,
     scan,
 
+    /** From the index alone. */
+    async count(filter: HeatFilter, pause: () => Promise<void>): Promise<number> {
+      if (!filter.grade && !filter.search) return totalOf(tallies, filter);
+      const wants = matcherFor(filter);
+      let heats = 0;
+      for (const block of blocksFor(wants)) {
+        const index = await pages.indexOf(block, journal);
+        heats += sumBy(pagesIn(block), (page) => wants.onPage(page, index));
+        await pause();
+      }
+      return heats;
+    },
+
     async numbered(number: number): Promise<Heat | undefined> {
       if (!(blockOf(pageOf(number)) in tallies)) return undefined;
       return (await pages.heatsOn(pageOf(number), journal)).find((heat) => heat.number === number);
     },
 
-    async firstSince(time: number): Promise<Heat | undefined> {
+    async firstSince(time: number, converterId: string): Promise<Heat | undefined> {
       const found: Heat[] = [];
       const during = { start: time, end: Infinity };
       await scan(
-        { during },
+        { during, converterId },
         (heats) => found.push(...heats) === 0,
         () => {},
       );

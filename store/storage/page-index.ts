@@ -87,21 +87,22 @@ export function matcherFor(filter: HeatFilter) {
       );
     },
 
-    page(page: number, index: Block): boolean {
+    /** How many of a page's heats may match, counting no further than `most`. */
+    onPage(page: number, index: Block, most = PAGE_HEATS): number {
       const summary = index[page % BLOCK_PAGES];
-      if (!summary) return false;
+      if (!summary) return 0;
       const { tags } = summary;
-      if (!statusTags.some((tag) => tags[tag]) || !neededTags.every((tag) => tags[tag]))
-        return false;
-      if (during && (summary.to < during.start || summary.from >= during.end)) return false;
+      if (!statusTags.some((tag) => tags[tag]) || !neededTags.every((tag) => tags[tag])) return 0;
+      if (during && (summary.to < during.start || summary.from >= during.end)) return 0;
       const named = summary.plantNumbers.includes(search);
-      if (!named && !mayBeNumber) return false;
+      if (!named && !mayBeNumber) return 0;
       const plantNumbers = named ? summary.plantNumbers.split('\n') : [];
-      for (let slot = 0; slot < PAGE_HEATS; slot++) {
+      let heats = 0;
+      for (let slot = 0; slot < PAGE_HEATS && heats < most; slot++) {
         const has = (tag: string) => tags[tag]?.includes(placeMark(slot));
-        if (accepts(firstNumberOn(page) + slot, has, plantNumbers[slot])) return true;
+        if (accepts(firstNumberOn(page) + slot, has, plantNumbers[slot])) heats += 1;
       }
-      return false;
+      return heats;
     },
 
     block: (block: number, tally: Tally) =>

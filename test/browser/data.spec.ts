@@ -66,7 +66,7 @@ test('a plant’s log is mapped, previewed and imported, and calibrates on a tap
   await ui.tap('open-calibration');
   await ui.expectText('learned', /Scrap \+1\st cools \d+\s°C here/);
   await ui.tap('nav-start', 'new-heat');
-  await ui.expectText('results', /History 16\d\d–16\d\d\s°C.*Second opinion/);
+  await ui.expectText('results', /8 in 10: 16\d\d–16\d\d\s°C/);
 });
 
 test('a setting out of range is not used, and a change of language keeps the draft', async ({

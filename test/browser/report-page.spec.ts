@@ -14,14 +14,20 @@ for (const language of ['en', 'el']) {
   test(`the fullest report prints on one page in ${language}`, async ({ page }, { outputDir }) => {
     const heats = samplePlant(60).heats.map((heat, i) => ({
       ...heat,
-      gradeCode: STANDARD_GRADES.map(({ code }) => code)[i % 8],
+      grade: STANDARD_GRADES[i % 8],
       warnings: WARNINGS,
       measurement: i % 2 ? undefined : heat.measurement,
     }));
     const note = 'Λόγχη <b>2</b>\n'.repeat(12).padEnd(NOTE_LENGTH, 'ΩΜΟΣ WWW ');
     const shift = shiftAt(Date.UTC(2027, 0, 7), ['06:00', '22:00']);
     await page.setContent(
-      reportPage(WORDS[language], shift, shiftReport(heats, { c: 0.01, t: -4 }), note),
+      reportPage(WORDS[language], {
+        shift,
+        report: shiftReport(heats, { first: { c: 0.01, t: -4 } }),
+        note,
+        converters: [],
+        partial: true,
+      }),
     );
     const pdf = await page.pdf({ preferCSSPageSize: true, path: `${outputDir}/report.pdf` });
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { fileOf } from '@/dev/file-of';
 import { readBackup } from '@/store/formats/backup/read-backup';
+import { recordOf } from '@/store/state/app-state';
 
 import { startApp } from '../support/app';
 import { fullLogbook } from '../support/full-logbook';
@@ -25,7 +26,7 @@ test('export, Delete all data and import give the same heats, logs, settings and
   const held = async () => [
     await app.allHeats(),
     app.state().header.settings,
-    app.state().overview.memory,
+    recordOf(app.state()).memory,
   ];
   const before = await held();
   const exported = await app.exported();

@@ -20,7 +20,9 @@ test('no English word is left in Greek', () => {
   expect([...new Set(latin)].sort()).toEqual([
     'CSV',
     'CaO',
+    'FeSi',
     'JSON',
+    'MgO',
     'PDF',
     'TSV',
     'Turndown',

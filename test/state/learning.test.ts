@@ -1,3 +1,5 @@
+import { recordOf } from '@/store/state/app-state';
+
 import { startApp } from '../support/app';
 import { plantLog } from '../support/full-logbook';
 import { offBy } from '../support/heats';
@@ -47,7 +49,7 @@ test('after a reset no earlier heat comes back, even one measured later; the hit
   await app.resetMemory();
   await app.measure(4, offBy(await app.readHeat(4), 0, 10));
   await app.deleteHeat(await app.addHeat(0, 30));
-  const { memory, hitRates } = (await app.restart()).state().overview;
+  const { memory, hitRates } = recordOf((await app.restart()).state());
   expect(memory).toMatchObject({ bias: { c: 0, t: 0 }, heatIds: [] });
   expect(hitRates.modelAlone).toBe(0.75);
 });
@@ -55,7 +57,7 @@ test('after a reset no earlier heat comes back, even one measured later; the hit
 test('the hit rate drops outliers first, then takes 20, and says how many it dropped', async () => {
   const app = await withErrors(99, 0, ...Array(15).fill(20), 99, 99, ...Array(5).fill(10));
   // With the bias at 0 and then 6, the first two of the 20s are still misses.
-  expect(app.state().overview.hitRates).toEqual({
+  expect(recordOf(app.state()).hitRates).toEqual({
     heats: 20,
     outliersDropped: 2,
     modelAlone: 0.25,
@@ -74,7 +76,7 @@ test('readings and reblows never teach', async () => {
   await app.logReblow(1, { o2Volume: 100, ore: 0 });
   await app.settled();
   expect(app.state()).toMatchObject({
-    overview: { waiting: 1, memory: { heatIds: [] } },
+    overview: { waiting: 1, converters: { first: { memory: { heatIds: [] } } } },
     learned: { first: { heats: [] } },
   });
 });
@@ -96,7 +98,7 @@ describe('calibration', () => {
 
   test('ends the notice that three outliers in a row raise', async () => {
     const app = await withErrors(-90, -90);
-    const notLearning = () => app.state().overview.memory.notLearning;
+    const notLearning = () => recordOf(app.state()).memory.notLearning;
     expect(notLearning()).toBe(false);
     await app.addHeat(0, -90);
     expect(notLearning()).toBe(true);
@@ -167,8 +169,7 @@ describe('imported heats', () => {
     });
     expect(app.state().overview).toMatchObject({
       heats: 0,
-      memory: { heatIds: [] },
-      hitRates: { heats: 0 },
+      converters: { first: { memory: { heatIds: [] }, hitRates: { heats: 0 } } },
     });
     expect(await app.importLog(plantLog(40))).toMatchObject({ heats: [], alreadyHeld: 40 });
 

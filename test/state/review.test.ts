@@ -79,7 +79,6 @@ test('an earlier shift ends with the bias that the next heat was given', async (
   await app.addHeat(0, 50);
   expect(await app.readReport(shift)).toMatchObject({
     heats: 1,
-    biasAtStart: { t: 0 },
-    biasAtEnd: { t: 3 },
+    biases: [{ atStart: { t: 0 }, atEnd: { t: 3 } }],
   });
 });

@@ -3,6 +3,7 @@
 import * as fc from 'fast-check';
 
 import { converterOf } from '@/store/logbook/header';
+import { recordOf } from '@/store/state/app-state';
 
 import { startApp } from '../support/app';
 import { plantLog } from '../support/full-logbook';
@@ -115,7 +116,7 @@ async function bookOf(app) {
       grade: heat.grade.code,
       errT: heat.measurement?.errT,
       half: Boolean(heat.pending),
-      events: heat.blowLog.length,
+      events: heat.events.filter(({ kind }) => kind !== 'turndown').length,
     })),
     last: header.facts.lastNumber,
     resetAfter: converterOf(header).resets.at(-1)?.afterNumber ?? 0,
@@ -142,7 +143,7 @@ async function expectToMatch({ app, book }) {
   // The list knows no physics, so it can tell the bias only while no error has to be taken again.
   if (
     app.calibration() ||
-    overview.measured.some((heat) => heat.calibration || heat.model !== book.model)
+    recordOf(app.state()).measured.some((heat) => heat.calibration || heat.model !== book.model)
   )
     return;
   const memory = book.heats

@@ -30,7 +30,11 @@ describe.each(readdirSync(FIXTURES))('%s', (version) => {
     expect(JSON.parse(await app.exported())).toMatchObject(records);
     expect(app.state()).toMatchObject({
       unreadableKeys: [],
-      overview: { heats: 4, waiting: 1, memory: { heatIds: modelState.memoryHeatIds } },
+      overview: {
+        heats: 4,
+        waiting: 1,
+        converters: { first: { memory: { heatIds: modelState.memoryHeatIds } } },
+      },
     });
     expect(await app.addHeat(0, 0)).toBe(6);
   }

@@ -1,10 +1,12 @@
+import pickBy from 'lodash/pickBy';
+
 import { fileOf } from '@/dev/file-of';
 import { headlessDevice } from '@/dev/headless-device';
 import { asBackup, textOf } from '@/dev/sample-plant';
 import { matchColumns } from '@/store/formats/csv/mapping';
 import { converterOf } from '@/store/logbook/header';
 import { createApp } from '@/store/state/app';
-import { draftOf, learnedOf, NO_FILTER } from '@/store/state/app-state';
+import { draftOf, learnedOf, NO_FILTER, recordOf } from '@/store/state/app-state';
 
 import { faultyStore } from './faulty-store';
 import { offBy } from './heats';
@@ -41,12 +43,15 @@ export async function startApp(
       ],
     list: async (filter, rows = Infinity) =>
       (await actions.readList({ filter: { ...NO_FILTER, ...filter }, rows })).heats,
+    logReading: (number, sample) => actions.logEvent(number, { kind: 'reading', ...sample }),
+    logReblow: (number, { o2Volume = 0, ...additions }) =>
+      actions.logEvent(number, { kind: 'reblow', o2Volume, additions: pickBy(additions) }),
     storage,
     clock,
     settled: app.settled,
     state: app.store.getState,
     subscribe: app.store.subscribe,
-    bias: () => app.store.getState().overview.memory.bias,
+    bias: () => recordOf(app.store.getState()).memory.bias,
     allHeats: async () => [...(await driver.list())].reverse(),
     lastShared: () => shared.at(-1),
     pick: (content, name = 'file') => (picked = fileOf(name, content)),

@@ -1,10 +1,13 @@
+import omit from 'lodash/omit';
+
 import { BACKUP_FORMAT, flattened, type Collection } from './schema';
 import { basicSettingsOf, limeCaOIn } from '../../logbook/basic-settings';
 import { converterOf, type Header } from '../../logbook/header';
-import { statusOf, type Heat, type MeasurementEntry } from '../../logbook/heat';
+import { statusOf, type Heat, type HeatEvent, type MeasurementEntry } from '../../logbook/heat';
 import type { Memory } from '../../logbook/memory';
 import type { PastHeat } from '../../logbook/past-heat';
 import type { Note } from '../../logbook/shift';
+import { tonnesOf } from '../../model/charge';
 import type { FileContent } from '../file';
 import { createSharedLists } from '../shared-records';
 import { SCHEMA_VERSION } from '../version';
@@ -26,6 +29,13 @@ const flatEntry = (entry: MeasurementEntry) => ({
   ...entry,
   asBlown: entry.asBlown && flattened(entry.asBlown),
 });
+
+/** The readings and reblows among a heat's events, as readers of earlier backups know them. */
+function asBlowLog(event: HeatEvent): object[] {
+  if (event.kind === 'reblow')
+    return [{ ...omit(event, 'additions'), ore: tonnesOf(event, 'ore') }];
+  return event.kind === 'reading' ? [event] : [];
+}
 
 /** Repeats, for readers of the file, what is in force on the converter that the screens show. */
 function inForce({ header, memory, exportedAt }: BackupSource) {
@@ -74,6 +84,7 @@ export const backupOf =
           ...flattened(heat),
           ...placesOf(heat),
           gradeCode: heat.grade.code,
+          blowLog: heat.events.flatMap(asBlowLog),
           plant: { ...heat.plant, limeCaO: limeCaOIn(heat.materials) },
           pending: heat.pending && flatEntry(heat.pending),
           status: heat.measurement ? 'measured' : 'predicted',

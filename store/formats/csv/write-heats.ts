@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
+import sum from 'lodash/sum';
 import Papa from 'papaparse';
 
 import { COLUMN_NAMES, LOG_FIELDS, type LogField } from './column-names';
-import { reblowsOf } from '../../logbook/blow-log';
-import { isMeasured, statusOf, type Heat } from '../../logbook/heat';
-import { blownOf, predictionError } from '../../logbook/measurement';
+import { courseOf } from '../../logbook/course';
+import { entryOf, isMeasured, statusOf, type Blown, type Heat } from '../../logbook/heat';
+import { predictionError } from '../../logbook/measurement';
 import { LANGUAGES, type Language } from '../../logbook/settings';
 import { byField } from '../../model/by-field';
 import { HOT_METAL_FIELDS, tonnesOf } from '../../model/charge';
@@ -27,6 +28,7 @@ const WORDS = {
   predicted: { en: 'awaiting', el: 'σε αναμονή' },
   measured: { en: 'measured', el: 'μετρημένη' },
   outlier: { en: 'outlier', el: 'ακραία τιμή' },
+  spoilt: { en: 'spoilt', el: 'μη αντιπροσωπευτική' },
   sublance: { en: 'sublance', el: 'βοηθητική λόγχη' },
   lab: { en: 'lab', el: 'εργαστήριο' },
 };
@@ -39,7 +41,11 @@ const errorOf = (heat: Heat) => (isMeasured(heat) ? predictionError(heat) : unde
 const nameOf = ({ id, name = id }: Material): Words =>
   COLUMN_NAMES[id as LogField] ?? byField(LANGUAGES, () => `${name} (t)`);
 
-const blown = (heat: Heat) => blownOf(heat, heat.measurement ?? heat.pending);
+const blown = (heat: Heat) => courseOf(heat).atTurndown;
+
+/** What went in after the measurement. */
+const later = (heat: Heat, amount: (blown: Blown) => number) =>
+  amount(courseOf(heat).total) - amount(blown(heat));
 
 const columnsFor = (materials: Material[]): Column[] => [
   [{ en: 'Heat', el: 'Χύτευση' }, (heat) => heat.number],
@@ -55,13 +61,21 @@ const columnsFor = (materials: Material[]): Column[] => [
   ]),
   [{ en: 'Predicted C (%)', el: 'Πρόβλεψη C (%)' }, (heat) => heat.predC],
   [{ en: 'Predicted T (°C)', el: 'Πρόβλεψη T (°C)' }, (heat) => heat.predT],
-  [COLUMN_NAMES.c, (heat) => (heat.measurement ?? heat.pending)?.c],
-  [COLUMN_NAMES.t, (heat) => (heat.measurement ?? heat.pending)?.t],
+  [COLUMN_NAMES.c, (heat) => entryOf(heat)?.c],
+  [COLUMN_NAMES.t, (heat) => entryOf(heat)?.t],
   [{ en: 'Error C (%)', el: 'Σφάλμα C (%)' }, (heat) => errorOf(heat)?.c],
   [{ en: 'Error T (°C)', el: 'Σφάλμα T (°C)' }, (heat) => errorOf(heat)?.t],
   [{ en: 'Source', el: 'Πηγή' }, ({ measurement }) => measurement && WORDS[measurement.source]],
   [{ en: 'Basicity', el: 'Βασικότητα' }, (heat) => heat.basicity],
-  [{ en: 'Reblows', el: 'Επανεμφυσήσεις' }, (heat) => reblowsOf(heat).length],
+  [{ en: 'Reblows', el: 'Επανεμφυσήσεις' }, (heat) => courseOf(heat).reblows],
+  [
+    { en: 'Reblown (Nm³)', el: 'Επανεμφύσηση (Nm³)' },
+    (heat) => later(heat, ({ o2Volume }) => o2Volume),
+  ],
+  [
+    { en: 'Added after turndown (t)', el: 'Προσθήκες μετά τη μέτρηση (t)' },
+    (heat) => later(heat, ({ additions }) => sum(Object.values(additions))),
+  ],
 ];
 
 function lines(rows: string[][], language: Language): string {

@@ -1,18 +1,20 @@
 // Version 1's records as version 2 has them. Storage and backups both come through here.
 
+import dayjs from 'dayjs';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
+import omit from 'lodash/omit';
 
 import type { Version1 } from './schemas';
 import { withLimeCaO } from '../../logbook/basic-settings';
 import { FIRST_CONVERTER } from '../../logbook/converter';
 import type { Header } from '../../logbook/header';
-import type { Heat } from '../../logbook/heat';
+import type { Heat, HeatEvent } from '../../logbook/heat';
 import type { PastHeat } from '../../logbook/past-heat';
 import { defaultSettings } from '../../logbook/settings';
 import { byField } from '../../model/by-field';
 import type { Calibration } from '../../model/calibration';
-import { hotMetalOf, type Additions } from '../../model/charge';
+import { additionsOf, hotMetalOf, type Additions } from '../../model/charge';
 import { STANDARD_GRADES } from '../../model/grades';
 import { STANDARD_MATERIALS } from '../../model/materials';
 import { DEFAULT_PRACTICE } from '../../model/plant';
@@ -63,10 +65,29 @@ function upgradeEntry<Entry extends Version1<'entry'>>({ asBlown, ...entry }: En
   };
 }
 
+/** Version 1 kept no order between the measurement and the rest, so their times must tell it. */
+function eventsOf({ blowLog, measurement, pending }: Version1<'heat'>): HeatEvent[] {
+  const entry = measurement ?? pending;
+  const events = blowLog.map((event): HeatEvent =>
+    event.kind === 'reading'
+      ? event
+      : { ...omit(event, 'ore'), additions: additionsOf(['ore'], () => event.ore) },
+  );
+  if (!entry) return events;
+  // A typed time has no seconds, so an event in the same minute came first unless it was logged later.
+  const taken = dayjs(entry.takenAt).endOf('minute').valueOf();
+  const turndown = Math.min(taken, measurement ? Date.parse(measurement.enteredAt) : taken);
+  const after = blowLog.findIndex(
+    ({ kind, at }) => Date.parse(at) >= turndown + Number(kind === 'reading'),
+  );
+  const place = after < 0 ? blowLog.length : after;
+  return [...events.slice(0, place), { kind: 'turndown' }, ...events.slice(place)];
+}
+
 /** Heats share their calibration, so it is upgraded once and passed in. */
 export function upgradeHeat(old: Version1<'heat'>, calibration: Calibration | null): Heat {
   const { scrap, lime, dolomite, ore, limestone, rawDolomite, coal, ...rest } = old;
-  const { gradeCode, plant, measurement, pending, ...kept } = rest;
+  const { gradeCode, plant, measurement, pending, blowLog, ...kept } = rest;
   return {
     ...kept,
     converterId,
@@ -76,6 +97,7 @@ export function upgradeHeat(old: Version1<'heat'>, calibration: Calibration | nu
     plant: { capacity: plant.capacity, o2Flow: plant.o2Flow, ...DEFAULT_PRACTICE },
     endS: round(endSulphurPct(old, NO_CHEMISTRY), 6),
     calibration,
+    events: eventsOf(old),
     measurement: measurement && upgradeEntry(measurement),
     pending: pending && upgradeEntry(pending),
   };
