@@ -2,7 +2,7 @@
 process.env.TZ = 'Europe/Athens';
 
 const SHIPPED_AS_ESM =
-  'react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|victory-native|d3-|internmap|lucide-react-native';
+  '@exodus|react-native|@react-native|expo|@expo|standard-navigation|@shopify|@gorhom|victory-native|d3-|internmap|lucide-react-native';
 
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -39,6 +39,7 @@ const screensOn = (platform) => ({
 const logic = {
   ...common,
   displayName: 'logic',
+  transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
   testMatch: ['<rootDir>/test/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/test/native/'],
   setupFiles: ['<rootDir>/test/support/seed.ts'],

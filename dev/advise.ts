@@ -4,41 +4,43 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { FEWEST_CALIBRATION_HEATS } from '@/store/learning/fit-calibration';
-import { HISTORY_WINDOW } from '@/store/learning/plant-history';
-import { runAtOnce } from '@/store/learning/steps';
-import { keepLearning, withFreshFit } from '@/store/logbook/calibrating';
-import { FIRST_CONVERTER } from '@/store/logbook/converter';
-import { blankHeader, withConverter, withSettings, type Header } from '@/store/logbook/header';
-import { observePast } from '@/store/logbook/past-heat';
-import { STANDARD_MATERIALS } from '@/store/model/materials';
+import { blankHeader, choiceOf, withSettings } from '@/store/logbook/header';
+import type { ModelId } from '@/store/model/models';
+import { learnedOf } from '@/store/state/app-state';
 
 import { adviseCase } from './advise-case';
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
-import { readLog } from './read-log';
+import { LOG_OPTIONS, openLogAt, reportLeftOut } from './read-log';
 
-const USAGE = 'usage: advise CASES.json [--model balance|linear] [--history HEATS.csv]';
+const USAGE =
+  'usage: advise CASES.json [--model balance|linear] [--history LOG [--encoding NAME] [--sheet NAME]]';
 
-async function calibrateOn(path: string, blank: Header) {
-  const { heats } = await readLog(typedPath(path));
-  if (heats.length < FEWEST_CALIBRATION_HEATS) {
-    fail(`Calibration needs ${FEWEST_CALIBRATION_HEATS} heats; ${path} has ${heats.length}`);
-  }
-  const observations = heats
-    .slice(-HISTORY_WINDOW)
-    .map((heat) => observePast(heat, STANDARD_MATERIALS));
-  const fitted = runAtOnce(
-    withFreshFit(FIRST_CONVERTER, blank.settings.model, observations, new Date()),
-  );
-  const { converter, learned } = runAtOnce(
-    keepLearning(fitted, blank.settings, observations, undefined, new Date()),
-  );
-  return { header: withConverter(blank, () => converter), learned };
+/** Imports the log, accepts all that is proposed, and waits until it is learned. */
+async function commissionOn(
+  path: string,
+  model: ModelId,
+  options: Parameters<typeof openLogAt>[1],
+) {
+  const { app, log } = await openLogAt(typedPath(path), options);
+  const { actions } = app;
+  const preview = await actions.previewImport({ log, mapping: log.mapping });
+  reportLeftOut(preview?.leftOut ?? []);
+  await actions.changeSettings({ model });
+  if (preview) await actions.importHistory(preview);
+  await actions.acceptProposal(await actions.readProposal());
+  await app.settled();
+  const state = app.store.getState();
+  if (!choiceOf(state.header).calibration)
+    fail(
+      `Calibration needs ${FEWEST_CALIBRATION_HEATS} heats; ${path} has ${learnedOf(state)?.heats.length}`,
+    );
+  return { header: state.header, learned: learnedOf(state) };
 }
 
 run(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { ...MODEL_OPTION, history: { type: 'string' } },
+    options: { ...MODEL_OPTION, ...LOG_OPTIONS, history: { type: 'string' } },
   });
   const path = typedPath(positionals[0] ?? fail(USAGE));
   const json: unknown = JSON.parse(new TextDecoder().decode(readFileSync(path)));
@@ -48,7 +50,7 @@ run(async () => {
   const model = modelNamed(values.model);
   const blank = withSettings(blankHeader('en'), { model });
   const { header, learned } = values.history
-    ? await calibrateOn(values.history, blank)
+    ? await commissionOn(values.history, model, values)
     : { header: blank };
   const answers = cases.data.map((heat) => adviseCase(heat, header, learned));
   console.log(JSON.stringify(answers, null, 2));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Device } from '@/store/state/device';
+import type { KeyValueStore } from '@/store/storage/key-value-store';
 
 /** A device with storage and nothing else, for running the app without its screens. */
 export const headlessDevice = (storage: Device['storage']): Device => ({
@@ -17,3 +18,11 @@ export const headlessDevice = (storage: Device['storage']): Device => ({
   sharePdf: async () => {},
   forgetFiles: () => {},
 });
+
+export function memoryStore(data = new Map<string, string>()): KeyValueStore {
+  return {
+    load: async (key) => data.get(key) ?? null,
+    save: async (key, value) => void (value === null ? data.delete(key) : data.set(key, value)),
+    keys: async () => [...data.keys()],
+  };
+}

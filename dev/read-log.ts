@@ -1,46 +1,52 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
-import { matchColumns, unmappedFields } from '@/store/formats/csv/mapping';
-import { readHeats } from '@/store/formats/csv/read-heats';
-import { readTable } from '@/store/formats/csv/table';
-import { LAB, MEASURED } from '@/store/model/quantities';
-import { within } from '@/store/model/range';
+import { leftOutText, questionText, refusalText } from '@/components/calibration/import-text';
+import { WORDS } from '@/components/i18n/words';
+import { STANDARD_STOCK } from '@/store/formats/log/meanings';
+import { questionsAbout } from '@/store/formats/log/questions';
+import type { LeftOut } from '@/store/formats/log/read-heats';
+import { ENCODINGS } from '@/store/logbook/last-log';
+import { createApp } from '@/store/state/app';
 
 import { fail } from './command';
 import { fileOf } from './file-of';
+import { headlessDevice, memoryStore } from './headless-device';
 
-const noProgress = () => {};
+export const LOG_OPTIONS = { encoding: { type: 'string' }, sheet: { type: 'string' } } as const;
 
-/** A plant's log through the app's own importer, with each heat's name in that log. */
-export async function readLog(path: string) {
-  const table = await readTable(fileOf(basename(path), readFileSync(path)), noProgress);
-  if (!table.ok) fail(`${path} was refused: ${JSON.stringify(table.refusal)}`);
-  const { headings, rows } = table.value;
+/** A new device without screens, on which a log has been opened. Where the screens would ask, it fails with the question. */
+export async function openLogAt(path: string, options: { encoding?: string; sheet?: string }) {
+  const file = fileOf(basename(path), readFileSync(path));
+  const app = createApp({ ...headlessDevice(memoryStore()), pickFile: async () => file });
+  await app.actions.open();
 
-  const mapping = matchColumns(headings);
-  const unmapped = unmappedFields(mapping);
-  if (unmapped.length > 0) fail(`${path} needs exactly one column for: ${unmapped.join(', ')}`);
+  const choices = {
+    sheet: options.sheet,
+    encoding: ENCODINGS.find((each) => each === options.encoding),
+  };
+  if (options.encoding && !choices.encoding) fail(`--encoding is one of ${ENCODINGS.join(', ')}`);
+  let opened = await app.actions.openLog();
+  if (opened?.ok && (choices.sheet ?? choices.encoding))
+    opened = await app.actions.reopenLog(opened.value, choices);
+  if (!opened?.ok)
+    return fail(`${path} was refused. ${opened && refusalText(WORDS.en, opened.refusal)}`);
 
-  const { heats, leftOut, misaligned } = await readHeats(table.value, mapping, noProgress);
-  for (const { row, field, cell, cause } of leftOut) {
-    console.error(`Row ${row} left out: ${field} "${cell}" (${cause})`);
-  }
-  for (const row of misaligned)
-    console.error(`Row ${row} left out: it has too many or too few cells`);
-  if (heats.length === 0) fail(`${path} holds no usable heat`);
+  const log = opened.value;
+  const questions = questionsAbout(log.table, log.choices, log.mapping, STANDARD_STOCK);
+  if (questions.length > 0)
+    fail(
+      questions
+        .map(
+          (question) =>
+            `${path}: ${questionText(WORDS.en, question, log.table, log.mapping, STANDARD_STOCK)}`,
+        )
+        .join('\n'),
+    );
+  return { app, log };
+}
 
-  const nameColumn = headings.findIndex((heading) => /^(heat|χύτευση)$/i.test(heading));
-  const skipped = new Set([...misaligned, ...leftOut.map(({ row }) => row)]);
-  const names = rows
-    .filter(({ row }) => !skipped.has(row))
-    .map(({ cells }, i) => cells[nameColumn]?.trim() ?? String(i + 1));
-  const lab = { p: 'endP', mn: 'endMn', s: 'endS' } as const;
-  heats.forEach((heat, i) =>
-    LAB.forEach((q) => {
-      const v = Number(rows[i].cells[headings.indexOf(lab[q])]);
-      if (within(v, MEASURED[q].limits)) heat[q] = v;
-    }),
-  );
-  return { heats, names };
+export function reportLeftOut(rows: LeftOut[]): void {
+  for (const row of rows)
+    console.error(`Row ${row.row} left out. ${leftOutText(WORDS.en, row, STANDARD_STOCK)}`);
 }

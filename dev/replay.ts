@@ -2,14 +2,18 @@ import { parseArgs } from 'node:util';
 
 import pick from 'lodash/pick';
 
+import { columnsMeaning, UNUSED, withColumn } from '@/store/formats/log/mapping';
+import { readHeats } from '@/store/formats/log/read-heats';
 import { medianBath } from '@/store/learning/accuracy';
 import { likelyManganese, likelyPhosphorus } from '@/store/learning/lab-estimates';
+import { runAtOnce } from '@/store/learning/steps';
 import { BASELINE_HEATS } from '@/store/learning/track-record';
+import { inAgeOrder, type Age } from '@/store/logbook/age';
 import { FIRST_CONVERTER } from '@/store/logbook/converter';
-import { blankHeader } from '@/store/logbook/header';
+import { blankHeader, withSettings, type Header } from '@/store/logbook/header';
 import { statusOf } from '@/store/logbook/heat';
 import { assessPlan, newHeat } from '@/store/logbook/new-heat';
-import { observePast } from '@/store/logbook/past-heat';
+import { observePast, type PastHeat } from '@/store/logbook/past-heat';
 import { hotMetalOf } from '@/store/model/charge';
 import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
 import { planOf, type Mode } from '@/store/model/heat-plan';
@@ -19,26 +23,26 @@ import type { Range } from '@/store/model/range';
 
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
 import { createPlantRun } from './plant-run';
-import { readLog } from './read-log';
+import { LOG_OPTIONS, openLogAt, reportLeftOut } from './read-log';
 
-const USAGE = 'usage: replay HEATS.csv [--model balance|linear] [--no-calibration]';
+const USAGE =
+  'usage: replay LOG [--model balance|linear] [--no-calibration] [--encoding NAME] [--sheet NAME]';
 
 /** Its window gives the very first heat an aim. */
 const GRADE = STANDARD_GRADES[1];
 
 const ends = ({ min, max }: Range) => [min, max];
 
-run(async () => {
-  const { positionals, values } = parseArgs({
-    allowPositionals: true,
-    options: { ...MODEL_OPTION, 'no-calibration': { type: 'boolean', default: false } },
-  });
-  const { heats, names } = await readLog(typedPath(positionals[0] ?? fail(USAGE)));
-  const header = blankHeader('en');
-  header.settings.model = modelNamed(values.model);
-  const plant = createPlantRun(header, { calibrate: !values['no-calibration'] });
+/** An undated log is taken to be in blowing order, one way up or the other, whatever its numbers do. */
+function inBlowingOrder<Heat extends Age>(heats: Heat[]): Heat[] {
+  const byAge = inAgeOrder(heats);
+  return heats[0].at || byAge[0] === heats.at(-1) ? byAge : heats;
+}
 
-  const lines = heats.map((heat, i) => {
+function replay(heats: PastHeat[], header: Header, calibrate: boolean): string[] {
+  const plant = createPlantRun(header, { calibrate });
+  return heats.map((heat, i) => {
+    const name = heat.number ?? String(i + 1);
     const before = heats.slice(Math.max(0, i - BASELINE_HEATS), i);
     const aim = i > 0 ? medianBath(before) : windowMiddle(GRADE);
     const inputs = {
@@ -67,18 +71,18 @@ run(async () => {
 
     const now = new Date();
     const identity = {
-      id: names[i],
+      id: name,
       number: i + 1,
       converterId: FIRST_CONVERTER.id,
       plantNumber: '',
       createdAt: now.toISOString(),
       changeLog: [],
     };
-    const atSample = observePast(heat, header.settings.materials);
+    const atSample = observePast(heat, header.settings);
     const lab = plant.learned()?.lab ?? {};
     const measured = plant.measure(newHeat(identity, assessment), pick(heat, ALL_MEASURED), now);
     return JSON.stringify({
-      heat: names[i],
+      heat: name,
       predC: advice.predC,
       predT: advice.predT,
       outlier: statusOf(measured) === 'outlier',
@@ -92,5 +96,30 @@ run(async () => {
       ...opinion,
     });
   });
-  console.log(lines.join('\n'));
+}
+
+run(async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: {
+      ...MODEL_OPTION,
+      ...LOG_OPTIONS,
+      'no-calibration': { type: 'boolean', default: false },
+    },
+  });
+  const header = withSettings(blankHeader('en'), { model: modelNamed(values.model) });
+  const path = typedPath(positionals[0] ?? fail(USAGE));
+  const { log } = await openLogAt(path, values);
+  // Turndown's own export has two numbers, and a line is named by the first.
+  const mapping = columnsMeaning(log.mapping, 'heat')
+    .slice(1)
+    .reduce((each, column) => withColumn(each, column, UNUSED), log.mapping);
+  const { heats, leftOut } = runAtOnce(
+    readHeats(log.table, mapping, header.settings, inBlowingOrder),
+  );
+  reportLeftOut(leftOut);
+  if (heats.size === 0) fail(`${path} holds no usable heat`);
+  console.log(
+    [...heats.values()].flatMap((own) => replay(own, header, !values['no-calibration'])).join('\n'),
+  );
 });

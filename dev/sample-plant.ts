@@ -3,13 +3,13 @@ import { closeSync, openSync, writeSync } from 'node:fs';
 import chunk from 'lodash/chunk';
 
 import { backupOf } from '@/store/formats/backup/write-backup';
-import { heatsCsv } from '@/store/formats/csv/write-heats';
 import type { FileContent } from '@/store/formats/file';
+import { heatsCsv } from '@/store/formats/log/write-heats';
 import { emptyContents, type Contents } from '@/store/logbook/contents';
 import { withFacts, withSettings } from '@/store/logbook/header';
 import { isMeasured, type Heat } from '@/store/logbook/heat';
 import { memoryOf, RETRIED_HEATS } from '@/store/logbook/memory';
-import { materialsInUse, type Language } from '@/store/logbook/settings';
+import type { Language } from '@/store/logbook/settings';
 
 import { MINUTES_PER_HEAT, simulate, type Converter } from './simulation';
 
@@ -72,8 +72,8 @@ export const asBackup = ({ header, heats, notes }: Contents): FileContent =>
     pause: async () => {},
   });
 
-export function asPlantLog({ header: { settings }, heats }: Contents): string {
-  const csv = heatsCsv(materialsInUse(settings), settings.language);
+export function asPlantLog({ header, heats }: Contents): string {
+  const csv = heatsCsv(header);
   return csv.headings + csv.lines(heats);
 }
 

@@ -37,13 +37,27 @@ test('advise answers each case, names invalid fields, and calibrates on a histor
     steelYield: 147.56,
     reachable: true,
     warnings: ['overheating', 'basicity'],
-    suggestions: [{ field: 'ore', from: 0 }],
+    suggestions: [
+      { field: 'lime', from: 5.5 },
+      { field: 'ore', from: 0 },
+    ],
     finish: { o2Volume: 0, ore: 0 },
   });
   expect(invalid).toEqual({ invalid: ['gradeCode', 'hmC', 'lime'] });
 
   const [calibrated] = JSON.parse(command('advise', cases, '--history', log));
   expect(Math.abs(calibrated.o2Volume / plain.o2Volume - 1.04)).toBeLessThan(0.015);
+});
+
+test('advise fails with the question that the screens would ask', () => {
+  const asking = () =>
+    command(
+      'advise',
+      file('none.json', '[]'),
+      '--history',
+      `${__dirname}/fixtures/logs/scrap-percent.csv`,
+    );
+  expect(asking).toThrow('Column “Scrap %” is a share');
 });
 
 test('replay predicts what the app does when the same heats are typed into it', async () => {

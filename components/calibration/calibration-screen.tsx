@@ -9,6 +9,7 @@ import { LearnedPanel } from './learned-panel';
 import { useWords } from '../i18n/use-words';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { modelName } from '../shared/model-name';
+import { useNamed } from '../shared/use-named';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
@@ -35,7 +36,7 @@ function RestartPanel() {
         icon={RotateCcw}
         disabled={nothingLearned}
         label={t('calibration.restart')}
-        title={t('calibration.restartTitle')}
+        title={useNamed(t('calibration.restartTitle'))}
         text={t('calibration.restartText')}
         confirm={t('calibration.restartConfirm')}
         action={restartCalibration}
@@ -50,7 +51,7 @@ export function CalibrationScreen() {
   const name = useApp((state) => modelName(words, choiceOf(state.header)));
   return (
     <Screen
-      title={words.t('nav.calibration')}
+      title={useNamed(words.t('nav.calibration'))}
       subtitle={name}
       parent={tablet ? undefined : '/settings'}
     >

@@ -1,107 +1,118 @@
-import { COLUMN_NAMES, LOG_FIELDS, type LogField } from '@/store/formats/csv/column-names';
-import {
-  isMass,
-  MASS_UNITS,
-  sourceProblem,
-  type FieldSource,
-  type Mapping,
-} from '@/store/formats/csv/mapping';
-import type { Table } from '@/store/formats/csv/table';
+import { StyleSheet } from 'react-native';
 
+import { cellDate } from '@/store/formats/log/cell-date';
+import { readColumns, type ColumnReading } from '@/store/formats/log/column';
+import { choiceFor } from '@/store/formats/log/first-mapping';
+import { meaningName } from '@/store/formats/log/headings';
+import { withColumn, type ColumnChoice, type Mapping } from '@/store/formats/log/mapping';
+import { meaningsFor, unitsOf } from '@/store/formats/log/meanings';
+import { cellIn, type Table } from '@/store/formats/log/table';
+import { withId } from '@/store/model/materials';
+import { useApp } from '@/store/state/hooks';
+
+import { columnName, figuresText } from './import-text';
 import { useWords } from '../i18n/use-words';
-import type { Words } from '../i18n/words';
-import { NumberField } from '../shared/number-field';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Picker } from '../ui/picker';
-import { Segmented } from '../ui/segmented';
-import { Column, Columns, Row } from '../ui/stack';
+import { Column, Grid, Row } from '../ui/stack';
 import { Text } from '../ui/text';
-import { useLayout } from '../ui/use-layout';
 
 const NONE = 'none';
 
-/** How much of a heading or a cell is shown. */
-const EXCERPT = 40;
-
-/** The template's heading, without its unit. */
-export const logFieldName = ({ language }: Words, field: LogField): string =>
-  COLUMN_NAMES[field][language].replace(/ \(.*/, '');
-
-interface Props {
+export interface MappingProps {
   table: Table;
-  onChange: (field: LogField, source: FieldSource) => void;
+  mapping: Mapping;
+  onChange: (mapping: Mapping) => void;
 }
 
-function FieldColumn({
-  field,
-  source,
+/** What one column means, and its unit. */
+export function ColumnPickers({
   table,
+  mapping,
   onChange,
-}: Props & { field: LogField; source: FieldSource }) {
+  column,
+  prefix = '',
+}: MappingProps & { column: number; prefix?: string }) {
   const words = useWords();
-  const { t } = words;
-  const { textScale } = useLayout();
-  const name = logFieldName(words, field);
-  const change = (changes: Partial<FieldSource>) => onChange(field, { ...source, ...changes });
-  const columns = table.headings.map((heading, i) => ({
-    value: String(i),
-    label: heading.slice(0, EXCERPT) || t('history.unnamed', { number: i + 1 }),
-  }));
-  const example =
-    source.column === null ? '' : table.rows[0].cells[source.column]?.trim().slice(0, EXCERPT);
+  const { t, language } = words;
+  const stock = useApp((state) => state.header.settings);
+  const meanings = meaningsFor(stock);
+  const { meaning, unit } = mapping.columns[column];
+  const units = unitsOf(withId(meanings, meaning));
+  const name = columnName(words, table, column);
+  const choose = (choice: ColumnChoice) => onChange(withColumn(mapping, column, choice));
+
+  function chooseMeaning(id: string) {
+    const { doubt, ...choice } = choiceFor(table, column, withId(meanings, id));
+    choose(doubt === 'meaning' ? choice : { ...choice, doubt });
+  }
 
   return (
-    <Column gap="xs">
-      <Text variant="small" tone="muted">
-        {example ? t('history.example', { name, example }) : name}
-      </Text>
-      <Row wrap gap="xs">
-        <Column grow style={{ minWidth: 140 * textScale }}>
-          <Picker
-            testID={`column-${field}`}
-            label={name}
-            options={[{ value: NONE, label: t('history.notLogged') }, ...columns]}
-            value={String(source.column ?? NONE)}
-            onChange={(value) => change({ column: value === NONE ? null : Number(value) })}
-          />
-        </Column>
-        {source.column !== null && isMass(field) && (
-          <Segmented
-            testID={`unit-${field}`}
-            label={t('history.unit', { name })}
-            options={MASS_UNITS}
-            labelOf={String}
-            value={source.unit}
-            onChange={(unit) => change({ unit })}
-          />
-        )}
-      </Row>
-      {source.column === null && field !== 'grade' && (
-        <NumberField
-          field={field}
-          inputMode="decimal"
-          label={t('history.oneValue', { name })}
-          value={source.value}
-          problem={sourceProblem(field, source)}
-          onChange={(value) => change({ value })}
+    <Grid cell={140} gap="xs">
+      <Picker
+        testID={`${prefix}meaning-${column}`}
+        label={t('history.meaning', { name })}
+        options={[
+          { value: NONE, label: t('history.notUsed') },
+          ...meanings.map(({ id }) => ({ value: id, label: meaningName(id, stock, language) })),
+        ]}
+        value={meaning ?? NONE}
+        onChange={chooseMeaning}
+      />
+      {units.length > 1 && (
+        <Picker
+          testID={`${prefix}unit-${meaning}`}
+          label={t('history.unit', { name })}
+          options={units.map((value) => ({ value, label: t(`history.units.${value}`) }))}
+          value={unit}
+          onChange={(chosen) => choose({ meaning, unit: chosen })}
         />
       )}
-    </Column>
+    </Grid>
   );
 }
 
-export function ColumnsPanel({ mapping, ...props }: Props & { mapping: Mapping }) {
-  const { t } = useWords();
-  const { tablet, wide, roomy } = useLayout();
+/** Every column of the file, with what was made of it. */
+export function ColumnsPanel(props: MappingProps) {
+  const { table, mapping } = props;
+  const words = useWords();
+  const { t, f } = words;
+  const stock = useApp((state) => state.header.settings);
+  const meanings = meaningsFor(stock);
+
+  function understood({ median }: ColumnReading, column: number): string {
+    const { meaning: id, unit } = mapping.columns[column];
+    const meaning = withId(meanings, id);
+    const first = table.sample.map((row) => cellIn(row, column)).find(Boolean);
+    if (first === undefined) return t('history.emptyColumn');
+    if (median !== undefined && (!meaning || meaning.usual))
+      return t('history.median', { median: figuresText(words, meaning, median) });
+    const day = meaning?.kind === 'date' && cellDate(first, unit).day;
+    return t('history.example', { example: day ? f.date(day) : first.slice(0, 24) });
+  }
+
   return (
-    <Panel title={t('history.columns')}>
+    <Panel title={t('history.columns')} testID="columns">
       <Hint>{t('history.columnsText')}</Hint>
-      <Columns count={roomy || (tablet && !wide) ? 2 : 1} gap="m">
-        {LOG_FIELDS.map((field) => (
-          <FieldColumn key={field} field={field} source={mapping[field]} {...props} />
-        ))}
-      </Columns>
+      {readColumns(table, mapping, stock).map((reading, column) => (
+        <Row key={column} wrap testID={`column-${mapping.columns[column].meaning ?? column}`}>
+          <Column gap="none" style={styles.heading}>
+            <Text variant="label" tone={mapping.columns[column].meaning ? 'text' : 'muted'}>
+              {columnName(words, table, column)}
+            </Text>
+            <Hint>{understood(reading, column)}</Hint>
+          </Column>
+          <Column style={styles.pickers}>
+            <ColumnPickers {...props} column={column} />
+          </Column>
+        </Row>
+      ))}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  pickers: { flexGrow: 3, flexShrink: 1, flexBasis: 300 },
+});

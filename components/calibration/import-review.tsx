@@ -1,77 +1,98 @@
-import { useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import { useState } from 'react';
 
-import type { LogField } from '@/store/formats/csv/column-names';
-import { matchColumns, unmappedFields, type FieldSource } from '@/store/formats/csv/mapping';
-import type { OpenLog } from '@/store/state/history-actions';
-import { useActions, useQuery } from '@/store/state/hooks';
+import type { Mapping } from '@/store/formats/log/mapping';
+import { questionsAbout } from '@/store/formats/log/questions';
+import type { ImportAnswers, OpenLog } from '@/store/state/history-actions';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
 
-import { ColumnsPanel, logFieldName } from './columns-panel';
+import { ColumnsPanel } from './columns-panel';
+import { FilePanel } from './file-panel';
 import { Preview } from './preview';
+import { QuestionsPanel } from './questions-panel';
+import { WhoseHeats } from './whose-heats';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
 import { Button } from '../ui/button';
-import { goBack } from '../ui/go-back';
-import { Notice } from '../ui/notice';
+import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
+import { useLayout } from '../ui/use-layout';
 
-export function ImportReview({ log, onCancel }: { log: OpenLog; onCancel: () => void }) {
-  const words = useWords();
-  const { t } = words;
+export function ImportReview({
+  log,
+  onOpen,
+}: {
+  log: OpenLog;
+  onOpen: (log: OpenLog | null) => void;
+}) {
+  const { t } = useWords();
+  const { wide } = useLayout();
   const { importHistory, previewImport } = useActions();
   const isStillHere = useIsStillHere();
-  const [mapping, setMapping] = useState(() => matchColumns(log.table.headings));
-  const answer = useQuery(previewImport, { log, mapping });
-  const preview = answer.found?.value;
-  const unmapped = unmappedFields(mapping);
-  const heats = preview?.heats ?? [];
-  const remap = useCallback(
-    (field: LogField, source: FieldSource) => setMapping((now) => ({ ...now, [field]: source })),
-    [],
-  );
+  const stock = useApp((state) => state.header.settings);
+  const [answers, setAnswers] = useState<ImportAnswers>({ log, mapping: log.mapping });
+  const answer = (changes: Partial<ImportAnswers>) => setAnswers({ ...answers, ...changes });
+  const editing = {
+    table: log.table,
+    mapping: answers.mapping,
+    onChange: (mapping: Mapping) => answer({ mapping }),
+  };
+
+  const questions = questionsAbout(log.table, log.choices, answers.mapping, stock);
+  const aboutFile = questions.find(({ kind }) => kind === 'script' || kind === 'sheet');
+  const reading = useQuery(previewImport, answers);
+  const preview = reading.found?.value;
+  const count = preview ? preview.counts.added + preview.counts.mended : 0;
 
   function leave() {
-    confirmDone(t('history.done', { count: heats.length }));
-    if (isStillHere()) goBack('/calibration');
+    confirmDone(t('history.done', { count }));
+    if (isStillHere()) router.replace('/calibration/proposal');
   }
 
+  const columns = !aboutFile && <ColumnsPanel {...editing} />;
+  const outcome = (
+    <>
+      <FilePanel log={log} question={aboutFile} onOpen={onOpen} />
+      {!aboutFile && <QuestionsPanel questions={questions} {...editing} />}
+      <Panel title={t('history.preview')} testID="import-preview">
+        {questions.length > 0 ? (
+          <Hint>{t('history.answerFirst')}</Hint>
+        ) : (
+          !preview && <Awaited {...reading} />
+        )}
+        {preview && <Preview preview={preview} />}
+        {preview && <WhoseHeats preview={preview} onChange={answer} />}
+        <LongTask />
+        <Grid cell={190} gap="s">
+          <TaskButton
+            testID="confirm-import"
+            kind="primary"
+            once
+            label={t('history.confirm', { count })}
+            disabled={count === 0}
+            action={async () => (preview ? importHistory(preview) : null)}
+            onDone={leave}
+          />
+          <Button label={t('history.otherFile')} onPress={() => onOpen(null)} />
+        </Grid>
+      </Panel>
+    </>
+  );
+
+  if (aboutFile) return <Scroller narrow>{outcome}</Scroller>;
   return (
     <Scroller>
-      <Split
-        ratio={1.5}
-        first={<ColumnsPanel table={log.table} mapping={mapping} onChange={remap} />}
-        second={
-          <Panel title={t('history.preview')} testID="import-preview">
-            {unmapped.length > 0 && (
-              <Notice
-                tone="warning"
-                title={t('history.unmapped')}
-                text={unmapped.map((field) => logFieldName(words, field)).join(', ')}
-              />
-            )}
-            {unmapped.length === 0 &&
-              (preview ? <Preview {...preview} /> : <Awaited {...answer} />)}
-            <LongTask />
-            <Grid cell={240} gap="s">
-              <TaskButton
-                testID="confirm-import"
-                kind="primary"
-                once
-                label={t('history.confirm', { count: heats.length })}
-                disabled={heats.length === 0}
-                action={() => importHistory(log, heats)}
-                onDone={leave}
-              />
-              <Button label={t('history.otherFile')} onPress={onCancel} />
-            </Grid>
-          </Panel>
-        }
-      />
+      {wide ? (
+        <Split ratio={1.4} first={columns} second={outcome} />
+      ) : (
+        <Split first={outcome} second={columns} />
+      )}
     </Scroller>
   );
 }

@@ -1,11 +1,12 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 
-import { TABLE_LIMIT } from '@/store/formats/csv/table';
+import { TABLE_LIMIT } from '@/store/formats/log/table';
 import type { OpenLog } from '@/store/state/history-actions';
 import { useActions } from '@/store/state/hooks';
 
 import { ImportReview } from './import-review';
+import { refusalText } from './import-text';
 import { useWords } from '../i18n/use-words';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
@@ -18,7 +19,8 @@ import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 
 function FileChoice({ onOpen }: { onOpen: (log: OpenLog) => void }) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { openLog, exportTemplate } = useActions();
   const { run, refusal } = useTask(openLog, onOpen);
   return (
@@ -27,7 +29,7 @@ function FileChoice({ onOpen }: { onOpen: (log: OpenLog) => void }) {
         <Notice
           tone="danger"
           title={t('common.nothingChanged')}
-          text={t(`history.refusal.${refusal.cause}`, { row: 0, ...TABLE_LIMIT, ...refusal })}
+          text={refusalText(words, refusal)}
         />
       )}
       <Panel>
@@ -54,9 +56,9 @@ export function ImportScreen() {
   const { t } = useWords();
   const [log, setLog] = useState<OpenLog | null>(null);
   return (
-    <Screen title={t('history.import')} subtitle={log?.name} parent="/calibration">
+    <Screen title={t('history.import')} subtitle={log?.file.name} parent="/calibration">
       {log ? (
-        <ImportReview log={log} onCancel={() => setLog(null)} />
+        <ImportReview key={log.id} log={log} onOpen={setLog} />
       ) : (
         <FileChoice onOpen={setLog} />
       )}

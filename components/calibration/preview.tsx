@@ -1,83 +1,93 @@
 import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import ListX from 'lucide-react-native/icons/list-x';
+import { useState } from 'react';
 
+import type { LeftOut } from '@/store/formats/log/read-heats';
 import type { ImportPreview } from '@/store/state/history-actions';
+import { useApp } from '@/store/state/hooks';
 
-import { logFieldName } from './columns-panel';
-import { quantityOf, UNITS } from '../i18n/format';
+import { leftOutText } from './import-text';
+import { LeftOutSheet } from './left-out-sheet';
+import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
-import { allowedText } from '../shared/number-field';
+import { Button } from '../ui/button';
 import { Figure } from '../ui/figure';
 import { Notice } from '../ui/notice';
 import { Row } from '../ui/stack';
 import { Table } from '../ui/table';
 
-const SHOWN = { heats: 5, rowNumbers: 8, characters: 20 };
+const SHOWN = { heats: 3, causes: 3, rowNumbers: 8 };
 const COLUMNS = ['hmMass', 'o2Volume', 'c', 't'] as const;
 
-export function Preview({ heats, leftOut, misaligned, alreadyHeld }: ImportPreview) {
+function LeftOutRows({ rows }: { rows: LeftOut[] }) {
   const words = useWords();
-  const { t, f } = words;
-  const faults = Object.entries(groupBy(leftOut, ({ field, cause }) => field + cause));
-  const where = (rows: number[]) =>
+  const { t } = words;
+  const stock = useApp((state) => state.header.settings);
+  const [open, setOpen] = useState(false);
+  const causes = Object.values(
+    groupBy(rows, (row) => ('cell' in row ? row.meaning + row.cause : row.cause)),
+  );
+  const where = (alike: LeftOut[]) =>
     t('history.rows', {
-      count: rows.length,
+      count: alike.length,
       rows:
-        rows.slice(0, SHOWN.rowNumbers).join(', ') + (rows.length > SHOWN.rowNumbers ? ' …' : ''),
+        alike
+          .slice(0, SHOWN.rowNumbers)
+          .map(({ row }) => row)
+          .join(', ') + (alike.length > SHOWN.rowNumbers ? ' …' : ''),
     });
   return (
     <>
+      {sortBy(causes, (alike) => -alike.length)
+        .slice(0, SHOWN.causes)
+        .map((alike) => (
+          <Notice
+            key={alike[0].row}
+            text={`${leftOutText(words, alike[0], stock)} ${where(alike)}`}
+          />
+        ))}
+      <Button
+        testID="show-left-out"
+        icon={ListX}
+        label={t('history.showLeftOut')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <LeftOutSheet rows={rows} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function Preview({ preview: { counts, leftOut, parts } }: { preview: ImportPreview }) {
+  const { t, f } = useWords();
+  const first = parts.at(0)?.heats.slice(0, SHOWN.heats);
+  const figure = (testID: string, label: string, count: number) => (
+    <Figure size="figure" testID={testID} label={label} value={f.number(count)} />
+  );
+  return (
+    <>
       <Row wrap spread gap="l">
-        <Figure
-          size="figure"
-          testID="preview-new"
-          label={t('history.new')}
-          value={f.number(heats.length)}
-        />
-        <Figure
-          size="figure"
-          testID="preview-held"
-          label={t('history.held')}
-          value={f.number(alreadyHeld)}
-        />
-        <Figure
-          size="figure"
-          testID="preview-left-out"
-          label={t('history.leftOut')}
-          value={f.number(leftOut.length + misaligned.length)}
-        />
+        {figure('preview-new', t('history.new'), counts.added)}
+        {counts.mended > 0 && figure('preview-mended', t('history.mended'), counts.mended)}
+        {figure('preview-held', t('history.held'), counts.held)}
+        {figure('preview-left-out', t('history.leftOut'), leftOut.length)}
       </Row>
-      {heats.length > 0 && (
+      {first && (
         <Table
           nameWidth={1.5}
           headings={[
-            t('heat.grade'),
+            t('history.oldest'),
             ...COLUMNS.map((column) => (column === 'c' ? '% C' : UNITS[column])),
           ]}
-          rows={heats.slice(0, SHOWN.heats).map((heat) => ({
-            cells: [heat.grade, ...COLUMNS.map((column) => f.figure(column, heat[column]))],
+          rows={first.map((heat) => ({
+            cells: [
+              heat.number ?? heat.grade,
+              ...COLUMNS.map((column) => f.figure(column, heat[column])),
+            ],
           }))}
         />
       )}
-      {misaligned.length > 0 && (
-        <Notice tone="warning" text={`${t('history.misaligned')} ${where(misaligned)}`} />
-      )}
-      {faults.map(([key, rows]) => {
-        const [{ field, cause, cell, range }] = rows;
-
-        const why = t(`history.cause.${cause}`, {
-          cell: cell.slice(0, SHOWN.characters),
-          range: allowedText(words, quantityOf(field), range),
-        });
-
-        return (
-          <Notice
-            key={key}
-            tone="warning"
-            title={logFieldName(words, field)}
-            text={`${why} ${where(rows.map(({ row }) => row))}`}
-          />
-        );
-      })}
+      {leftOut.length > 0 && <LeftOutRows rows={leftOut} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useWords } from '../i18n/use-words';
 import { BiasPanel } from '../shared/bias-panel';
 import { CalibrationLink } from '../shared/calibration-link';
 import { HitRatePanel } from '../shared/hit-rate-panel';
+import { useNamed } from '../shared/use-named';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
@@ -15,7 +16,7 @@ export function DashboardScreen() {
   const { t } = useWords();
   const { wide } = useLayout();
   return (
-    <Screen title={t('common.appName')}>
+    <Screen title={useNamed(t('common.appName'))}>
       <AdvisoryBanner />
       <Scroller>
         <Split

@@ -6,6 +6,7 @@ import { NO_FILTER } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
+import { useNamed } from '../shared/use-named';
 import { Button } from '../ui/button';
 import { Grid } from '../ui/stack';
 
@@ -26,7 +27,7 @@ export function MainActions() {
         kind="primary"
         large
         icon={Plus}
-        label={t('start.newHeat')}
+        label={useNamed(t('start.newHeat'))}
         onPress={() => router.navigate('/setup')}
       />
       <Button

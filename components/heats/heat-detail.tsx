@@ -14,6 +14,7 @@ import { RetryButton, useAutosave } from '../shared/autosave';
 import { Awaited } from '../shared/awaited';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { StatusLabel } from '../shared/status-label';
+import { useNamed } from '../shared/use-named';
 import { useIsClosed, useNextStep } from '../shared/use-next-step';
 import { Hint } from '../ui/hint';
 import { useIsStillHere } from '../ui/screen';
@@ -61,6 +62,7 @@ export function HeatDetail({ number, titled, onDeleted }: Props) {
   const isStillHere = useIsStillHere();
   const stored = useHeat(number);
   const heat = stored.found?.value;
+  const title = useNamed(t('heat.title', { number }), heat?.converterId);
   if (!heat) return stored.found ? <NoSuchHeat /> : <Awaited {...stored} />;
 
   const facts = [
@@ -74,7 +76,7 @@ export function HeatDetail({ number, titled, onDeleted }: Props) {
       <Column gap="xs" testID="detail">
         {titled && (
           <Text variant="title" heading={2}>
-            {t('heat.title', { number })}
+            {title}
           </Text>
         )}
         <Row wrap spread>

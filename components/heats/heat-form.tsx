@@ -10,6 +10,7 @@ import { useHeat, useHeatNumber } from './use-heat';
 import { NO_FIGURE } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
+import { useNamed } from '../shared/use-named';
 import { useIsClosed } from '../shared/use-next-step';
 import { Notice } from '../ui/notice';
 import { Footer, Screen } from '../ui/screen';
@@ -44,10 +45,8 @@ export function HeatFormScreen({ title, keypadFields, form: Form }: ScreenProps)
   // As it was opened, so that a form does not turn into the next one while it leaves.
   const [heat, setHeat] = useState<Heat>();
   if (stored.found?.value?.id !== heat?.id) setHeat(stored.found?.value);
-  const names = heat && [
-    t('heat.title', { number: heat.number }),
-    ...(cramped ? [] : [heat.plantNumber, heat.grade.code]),
-  ];
+  const name = useNamed(t('heat.title', { number: heat?.number ?? '' }), heat?.converterId);
+  const names = heat && [name, ...(cramped ? [] : [heat.plantNumber, heat.grade.code])];
   return (
     <Screen
       title={title(heat)}

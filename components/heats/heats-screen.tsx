@@ -8,11 +8,12 @@ import { useActions, useApp, useQuery } from '@/store/state/hooks';
 import { HeatDetail } from './heat-detail';
 import { HeatList } from './heat-list';
 import { ListFilters } from './list-filters';
-import { useHeatNumber } from './use-heat';
+import { useHeat, useHeatNumber } from './use-heat';
 import { useHeatList } from './use-heat-list';
 import { useWords } from '../i18n/use-words';
 import { NoHeats } from '../shared/no-heats';
 import { TaskButton } from '../shared/task-button';
+import { useNamed } from '../shared/use-named';
 import { goBack } from '../ui/go-back';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -94,18 +95,25 @@ function ListScreen({ number }: { number: number | undefined }) {
   );
 }
 
-export function HeatsScreen() {
+function DetailScreen({ number }: { number: number }) {
   const { t } = useWords();
-  const { tablet } = useLayout();
-  const number = useHeatNumber();
-  if (tablet || number === undefined) return <ListScreen number={number} />;
+  const heat = useHeat(number).found?.value;
+  const title = Number.isNaN(number) ? t('nav.heats') : t('heat.title', { number });
+  const named = useNamed(title, heat?.converterId);
   return (
-    <Screen
-      title={Number.isNaN(number) ? t('nav.heats') : t('heat.title', { number })}
-      parent="/heats"
-    >
+    <Screen title={heat ? named : title} parent="/heats">
       <HeatDetail number={number} onDeleted={() => goBack('/heats')} />
     </Screen>
+  );
+}
+
+export function HeatsScreen() {
+  const { tablet } = useLayout();
+  const number = useHeatNumber();
+  return tablet || number === undefined ? (
+    <ListScreen number={number} />
+  ) : (
+    <DetailScreen number={number} />
   );
 }
 

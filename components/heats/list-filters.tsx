@@ -4,6 +4,7 @@ import type { ListFilter } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
+import { ConverterChoice } from '../shared/converter-choice';
 import { DamageNotice } from '../shared/damage-notice';
 import { LongTask } from '../shared/long-task';
 import { Picker } from '../ui/picker';
@@ -67,6 +68,7 @@ function StatusFilter() {
 export function ListFilters() {
   return (
     <Column gap="s" style={{ padding: space.m }}>
+      <ConverterChoice withAll testID="filter-converter" {...useFilter('converter')} />
       <SearchField />
 
       <Grid cell={140} gap="s">

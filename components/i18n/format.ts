@@ -32,6 +32,11 @@ export const UNITS = {
   capacity: 't',
   o2Flow: 'Nm³/min',
   limeCaO: '',
+  /** Of any element or oxide. */
+  content: '%',
+  mgOAim: '%',
+  extraSilica: 'kg/t',
+  price: '',
   alpha: '',
   blowTimeMin: 'min',
   basicity: '',

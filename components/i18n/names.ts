@@ -1,7 +1,9 @@
 import { withId, type Material } from '@/store/model/materials';
+import { roundDown } from '@/store/model/precision';
+import type { Range } from '@/store/model/range';
 
 import { en } from './en';
-import { quantityOf } from './format';
+import { quantityOf, UNITS, withUnit, type Quantity } from './format';
 import type { Words } from './words';
 
 const isStandard = (id: string): id is keyof typeof en.material => id in en.material;
@@ -22,3 +24,6 @@ export function fieldName(words: Words, materials: Material[], field: string): s
     ? materialName(words, materials, field)
     : words.t(`quantity.${quantity}`);
 }
+
+export const allowedText = ({ f }: Words, quantity: Quantity, { min, max }: Range): string =>
+  withUnit(`${f.number(min)}–${f.number(max < 1 ? max : roundDown(max, 2))}`, UNITS[quantity]);

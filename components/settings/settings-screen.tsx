@@ -1,14 +1,15 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
+import { converterOf } from '@/store/logbook/header';
 import { useApp } from '@/store/state/hooks';
 
+import { ConverterPanel } from './converter-panel';
 import { DataPanel } from './data-panel';
 import { LanguagePanel } from './language-panel';
 import { ModelPanel } from './model-panel';
-import { PlantPanel } from './plant-panel';
+import { PlantLinks } from './plant-links';
 import { ShiftsPanel } from './shifts-panel';
 import { useWords } from '../i18n/use-words';
-import { CalibrationLink } from '../shared/calibration-link';
 import { LinkRow } from '../ui/link-row';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
@@ -18,13 +19,14 @@ export function SettingsScreen() {
   const { t } = useWords();
   // Fields keep their own text, which must not outlive the logbook that it was typed for.
   const replacements = useApp((state) => state.replacements);
+  const converterId = useApp((state) => converterOf(state.header).id);
   return (
     <Screen title={t('nav.settings')} subtitle={t('settings.atOnce')}>
       <Scroller>
         <Split
           first={
             <Grid cell={330}>
-              <PlantPanel key={replacements} />
+              <ConverterPanel key={`${replacements} ${converterId}`} />
 
               <ModelPanel />
             </Grid>
@@ -40,16 +42,14 @@ export function SettingsScreen() {
           }
         />
 
-        <Grid cell={300}>
-          <CalibrationLink />
-          <LinkRow
-            testID="open-help"
-            href="/help"
-            icon={CircleQuestionMark}
-            title={t('nav.help')}
-            text={t('help.summary')}
-          />
-        </Grid>
+        <PlantLinks />
+        <LinkRow
+          testID="open-help"
+          href="/help"
+          icon={CircleQuestionMark}
+          title={t('nav.help')}
+          text={t('help.summary')}
+        />
       </Scroller>
     </Screen>
   );

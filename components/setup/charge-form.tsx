@@ -1,3 +1,6 @@
+import partition from 'lodash/partition';
+import without from 'lodash/without';
+
 import { textIn } from '@/store/formats/draft';
 import { parseNumber } from '@/store/formats/numbers';
 import { HOT_METAL_FIELDS } from '@/store/model/charge';
@@ -41,7 +44,8 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
   const { t } = useWords();
   const { cramped, roomy } = useLayout();
   const mode = useDraft((draft) => draft.mode);
-  const more = idsOf(useMaterials()).filter((id) => !MAIN_MATERIALS.includes(id));
+  const further = useMaterials().filter(({ id }) => !MAIN_MATERIALS.includes(id));
+  const [scraps, more] = partition(further, { role: 'scrap' }).map(idsOf);
   const usesMore = useDraft((draft) => more.some((id) => parseNumber(textIn(draft, id)) !== 0));
   const columns = cramped ? 1 : roomy ? 3 : 2;
 
@@ -65,7 +69,7 @@ export function ChargeForm({ autoFocus }: { autoFocus?: boolean }) {
 
       {heading(t('setup.charge'))}
       <Scrap columns={columns} />
-      {fields(MAIN_MATERIALS.filter((field) => field !== 'scrap'))}
+      {fields([...scraps, ...without(MAIN_MATERIALS, 'scrap')])}
       <Disclosure testID="more-additions" label={t('setup.moreAdditions')} pinned={usesMore}>
         {fields(more)}
       </Disclosure>

@@ -1,35 +1,35 @@
+import union from 'lodash/union';
+
 import { PLANT_NUMBER_LENGTH } from '@/store/logbook/plant-number';
-import { gradesOf } from '@/store/logbook/settings';
-import { gradeWindow } from '@/store/model/grades';
+import { shownGrades } from '@/store/logbook/settings';
 import { MODE_FIELDS, MODES, type Mode } from '@/store/model/heat-plan';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useDraft, useGrade } from './use-draft';
 import { useWords } from '../i18n/use-words';
+import { windowText } from '../shared/plant-text';
 import { Picker } from '../ui/picker';
 import { Segmented } from '../ui/segmented';
 import { Field } from '../ui/typing/field';
 import { useForm } from '../ui/typing/form';
 
 export function GradePicker() {
-  const { t, f } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { chooseGrade } = useActions();
-  const gradeCode = useGrade().code;
-  const options = gradesOf(useApp((state) => state.header.settings)).map((grade) => {
-    const { code } = grade;
-    const window = gradeWindow(grade);
-    return {
-      value: code,
-      label: code,
-      detail: `${f.range('c', window.c)} · ${f.range('t', window.t)}`,
-    };
-  });
+  const chosen = useGrade();
+  const grades = union(shownGrades(useApp((state) => state.header.settings)), [chosen]);
+  const options = grades.map((grade) => ({
+    value: grade.code,
+    label: grade.code,
+    detail: windowText(words, grade),
+  }));
   return (
     <Picker
       testID="grade"
       label={t('heat.grade')}
       options={options}
-      value={gradeCode}
+      value={chosen.code}
       onChange={chooseGrade}
     />
   );

@@ -6,6 +6,7 @@ import { SaveHeat, SaveRemark } from './save-heat';
 import { StayAwake } from './stay-awake';
 import { useDraft, useMaterials } from './use-draft';
 import { useWords } from '../i18n/use-words';
+import { useNamed } from '../shared/use-named';
 import { Screen } from '../ui/screen';
 import { useLayout } from '../ui/use-layout';
 
@@ -23,7 +24,7 @@ export function SetupScreen() {
   ];
   return (
     <Screen
-      title={t('heat.title', { number })}
+      title={useNamed(t('heat.title', { number }))}
       subtitle={tablet ? t('setup.title') : <SaveRemark otherwise={t('setup.title')} />}
       parent="/"
       keypadFields={fields}

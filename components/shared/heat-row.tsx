@@ -8,6 +8,7 @@ import type { Bath } from '@/store/model/quantities';
 
 import { headlineText, sampleText } from './advice-text';
 import { StatusLabel } from './status-label';
+import { useNamed } from './use-named';
 import { useIsClosed, useNextStep } from './use-next-step';
 import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
@@ -42,6 +43,7 @@ export function HeatRow({ heat, showsNextStep, selected, onOpen = openHeat }: Pr
   const { t, f } = useWords();
   const { cramped } = useLayout();
   const { number } = heat;
+  const name = useNamed(`#${number} ${heat.grade.code}`, heat.converterId);
 
   const lineBreak = cramped ? ' · ' : '\n';
 
@@ -62,7 +64,7 @@ export function HeatRow({ heat, showsNextStep, selected, onOpen = openHeat }: Pr
       >
         <View style={styles.heading}>
           <Text variant="label">
-            {`#${number} ${heat.grade.code}`}
+            {name}
             {heat.plantNumber !== '' && (
               <Text variant="small" tone="muted">{`  ${heat.plantNumber}`}</Text>
             )}

@@ -8,8 +8,9 @@ import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import { ScrollView, View } from 'react-native';
 
-import { useActions } from '@/store/state/hooks';
+import { useActions, useApp } from '@/store/state/hooks';
 
+import { ConverterSwitch } from './converter-switch';
 import { useWords } from '../i18n/use-words';
 import { VesselMark } from '../shared/vessel-mark';
 import { Icon } from '../ui/icon';
@@ -31,7 +32,7 @@ export const DESTINATIONS = [
 type Destination = (typeof DESTINATIONS)[number];
 
 /** On a phone these need the room of the tabs for their keypad. */
-const FORM = /\/(setup|measure|reading|reblow|charge)$/;
+const FORM = /\/(setup|measure|reading|reblow|charge|tap|ladle)$/;
 
 /** Start stays at the bottom of the stack, so Back always ends there. */
 function go(from: string, to: Destination['href'], now: Date) {
@@ -73,6 +74,7 @@ export function NavigationBar({ rail }: { rail?: boolean }) {
   const styles = useStyles();
   const { clearFilter, now } = useActions();
   const pathname = usePathname();
+  const several = useApp((state) => state.header.converters.length > 1);
   function open({ name, href }: Destination) {
     if (name === 'heats') clearFilter();
     go(pathname, href, now());
@@ -80,7 +82,9 @@ export function NavigationBar({ rail }: { rail?: boolean }) {
   if (!rail && FORM.test(pathname)) return null;
 
   const section =
-    DESTINATIONS.find(({ href }) => href !== '/' && pathname.startsWith(href)) ?? DESTINATIONS[0];
+    DESTINATIONS.find(
+      ({ href }) => href !== '/' && pathname.replace('/plant/', '/settings/').startsWith(href),
+    ) ?? DESTINATIONS[0];
   const current = rail || section.tab ? section.name : 'settings';
   const items = DESTINATIONS.filter(({ tab }) => rail || tab).map((destination) => (
     <Item
@@ -96,9 +100,13 @@ export function NavigationBar({ rail }: { rail?: boolean }) {
     <View role="navigation" style={rail ? styles.rail : styles.tabs}>
       {rail ? (
         <ScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.mark}>
-            <VesselMark size={40} />
-          </View>
+          {several ? (
+            <ConverterSwitch stacked />
+          ) : (
+            <View style={styles.mark}>
+              <VesselMark size={40} />
+            </View>
+          )}
           {items}
         </ScrollView>
       ) : (

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 
 import { useApp } from '@/store/state/hooks';
 
+import { PhoneConverterSwitch } from './converter-switch';
 import { CrashBoundary } from './crash-boundary';
 import { DESTINATIONS, NavigationBar } from './navigation-bar';
 import { ReplacingScreen } from './replacing-screen';
@@ -32,9 +33,10 @@ const screenLayout = (props: FrameProps) => <ScreenFrame {...props} />;
 export function Navigator() {
   const styles = useStyles();
   const { tablet } = useLayout();
+  const several = useApp((state) => state.header.converters.length > 1);
   return (
     <View style={[styles.fill, tablet && styles.beside]}>
-      {tablet && <NavigationBar rail />}
+      {tablet ? <NavigationBar rail /> : several && <PhoneConverterSwitch />}
       <View style={styles.fill}>
         <Stack
           screenLayout={screenLayout}

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import escape from 'lodash/escape';
 import truncate from 'lodash/truncate';
 
@@ -80,6 +81,8 @@ interface Printed {
   report: ShiftReport | null;
   note: string;
   converters: Converter[];
+  /** The one that the report is of, unless it is of all. */
+  converter?: Converter;
   /** Some stored heats could not be read. */
   partial: boolean;
 }
@@ -87,10 +90,10 @@ interface Printed {
 /** One A4 page that needs nothing from outside itself. */
 export function reportPage(
   words: Words,
-  { shift, report, note, converters, partial }: Printed,
+  { shift, report, note, converters, converter, partial }: Printed,
 ): string {
   const { t, language } = words;
-  const name = shiftName(words, shift);
+  const name = compact([converter?.name, shiftName(words, shift)]).join(' · ');
   return markup`<!doctype html>
     <html lang="${language}">
     <meta charset="utf-8">

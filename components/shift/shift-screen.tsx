@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { blankNote, shiftAt } from '@/store/logbook/shift';
+import { withId } from '@/store/model/materials';
 import { useActions, useApp, useQuery } from '@/store/state/hooks';
 import { describeKey } from '@/store/storage/layout';
 
@@ -16,6 +17,7 @@ import { ReportView } from './report-view';
 import { ShiftChooser } from './shift-chooser';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
+import { ConverterChoice } from '../shared/converter-choice';
 import { DamageNotice } from '../shared/damage-notice';
 import { HeatRow } from '../shared/heat-row';
 import { TaskButton } from '../shared/task-button';
@@ -38,13 +40,16 @@ export function ShiftScreen() {
   const [opened] = useState(() => now().getTime());
   const time = Date.parse(useLocalSearchParams<{ at?: string }>().at ?? '') || opened;
   const shift = shiftAt(time, starts);
-  const answer = useQuery(readReport, shift);
+  const converters = useApp((state) => state.header.converters);
+  const [chosenId, chooseConverter] = useState('all');
+  const converter = withId(converters, chosenId);
+  const asked = { ...shift, converterId: converter?.id };
+  const answer = useQuery(readReport, asked);
   const stored = answer.found;
   const notes = useQuery(readNotes, shift).found?.value;
   const [note = blankNote(shift), ...others] = notes ?? [];
   const waiting = stored?.value?.waiting ?? [];
 
-  const converters = useApp((state) => state.header.converters);
   const typedNotes = useApp((state) => state.typedNotes);
   const partial = useApp((state) =>
     state.unreadableKeys.some((key) => describeKey(key).part === 'heats'),
@@ -57,7 +62,8 @@ export function ShiftScreen() {
       shift,
       reportPage(words, {
         shift,
-        report: await readReport(shift),
+        report: await readReport(asked),
+        converter,
         note: text,
         converters,
         partial,
@@ -103,6 +109,12 @@ export function ShiftScreen() {
       <Scroller>
         {partial && <Notice tone="warning" text={t('shift.partial')} />}
         <DamageNotice />
+        <ConverterChoice
+          withAll
+          testID="report-converter"
+          value={converter?.id ?? 'all'}
+          onChange={chooseConverter}
+        />
         <ShiftChooser
           shift={shift}
           onChoose={(chosen) => router.setParams({ at: new Date(chosen).toISOString() })}

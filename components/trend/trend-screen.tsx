@@ -18,6 +18,7 @@ import { BiasPanel } from '../shared/bias-panel';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { HeatRow } from '../shared/heat-row';
 import { HitRatePanel } from '../shared/hit-rate-panel';
+import { useNamed } from '../shared/use-named';
 import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -69,7 +70,7 @@ function ResetMemory() {
       testID="reset-memory"
       icon={RotateCcw}
       label={t('trend.reset')}
-      title={t('trend.resetTitle')}
+      title={useNamed(t('trend.resetTitle'))}
       text={t('trend.resetText')}
       confirm={t('trend.resetConfirm')}
       action={resetMemory}
@@ -99,7 +100,7 @@ export function TrendScreen() {
   );
   return (
     <Screen
-      title={t('nav.trend')}
+      title={useNamed(t('nav.trend'))}
       subtitle={any ? t('trend.basis', { count: points.length }) : undefined}
       actions={drawable && toggle}
     >

@@ -18,8 +18,8 @@ interface Props {
 
 export function LinkRow({ href, icon, title, text, testID }: Props) {
   return (
-    <Touchable testID={testID} onPress={() => router.navigate(href)}>
-      <Panel>
+    <Touchable testID={testID} onPress={() => router.navigate(href)} style={{ flexGrow: 1 }}>
+      <Panel fill style={{ justifyContent: 'center' }}>
         <Row gap="m">
           <Icon shape={icon} size={24} />
           <Column gap="none" grow>

@@ -13,6 +13,8 @@ interface Props<Value> {
   testID: string;
   /** Only as wide as its words. In a row it must be: there Yoga gives growing options all the width. */
   hug?: boolean;
+  /** One option to a line. */
+  stacked?: boolean;
 }
 
 export function Segmented<Value extends string>({
@@ -23,6 +25,7 @@ export function Segmented<Value extends string>({
   onChange,
   testID,
   hug,
+  stacked,
 }: Props<Value>) {
   const styles = useStyles();
   return (
@@ -34,7 +37,12 @@ export function Segmented<Value extends string>({
           aria-checked={option === value}
           testID={`${testID}-${option}`}
           onPress={() => onChange(option)}
-          style={[styles.option, !hug && styles.growing, option === value && styles.chosen]}
+          style={[
+            styles.option,
+            !hug && styles.growing,
+            stacked && styles.stacked,
+            option === value && styles.chosen,
+          ]}
         >
           <Text variant="label" tone={option === value ? 'accent' : 'muted'} align="center">
             {labelOf(option)}
@@ -48,6 +56,7 @@ export function Segmented<Value extends string>({
 const useStyles = themed((colours) => ({
   group: { backgroundColor: colours.raised, borderRadius: RADIUS, maxWidth: '100%' },
   growing: { flexGrow: 1 },
+  stacked: { width: '100%', paddingHorizontal: 0 },
   option: {
     paddingHorizontal: space.m,
     borderRadius: RADIUS,

@@ -9,13 +9,13 @@ import { changeSchema, LOG_LENGTH, type Heat } from '../logbook/heat';
 import { nextPlantNumber } from '../logbook/plant-number';
 import {
   gradeNamed,
-  gradesOf,
   materialsInUse,
+  shownGrades,
   type Language,
   type Settings,
 } from '../logbook/settings';
 import { byField } from '../model/by-field';
-import { fieldOf } from '../model/charge';
+import { fieldOf, type Charge } from '../model/charge';
 import { gradeWindow, windowMiddle, type Grade } from '../model/grades';
 import { chargeFields, MODES, planFields, planOf, targetOf, type Mode } from '../model/heat-plan';
 import { invalidFields, limitOf } from '../model/limits';
@@ -51,7 +51,7 @@ export const textIn = (draft: Draft, field: string): string =>
   draft.text[field] ?? (field === 'tapWeight' ? '' : '0');
 
 export const draftGrade = ({ gradeCode }: Pick<Draft, 'gradeCode'>, settings: Settings): Grade =>
-  gradeNamed(settings, gradeCode) ?? gradesOf(settings)[0];
+  gradeNamed(settings, gradeCode) ?? shownGrades(settings)[0];
 
 const targetTexts = ({ c, t }: Bath, language: Language) => ({
   targetC: writeNumber(c, language),
@@ -64,10 +64,13 @@ export function newDraft(
   last: Heat | undefined,
   settings: Settings,
   conditions: Conditions,
+  usual?: Omit<Charge, 'materials'>,
 ): Draft {
   const materials = materialsInUse(settings);
-  const grade = draftGrade({ gradeCode: last?.grade.code ?? TYPICAL_GRADE }, settings);
-  const start = last ?? typicalHeat(grade, materials, conditions);
+  const grades = shownGrades(settings);
+  const wanted = last?.grade.code ?? settings.ownGrades.at(0)?.code ?? TYPICAL_GRADE;
+  const grade = grades.find(({ code }) => code === wanted) ?? grades[0];
+  const start = last ?? typicalHeat(grade, materials, conditions, usual);
   const trims = (field: string) =>
     withId(materials, field)?.role === 'coolant' || field === settings.practice.fuel;
   const values = {

@@ -3,6 +3,19 @@ import type { Charge } from '../model/charge';
 import { modelOf, type ModelChoice } from '../model/models';
 import { round } from '../model/precision';
 import { bathAsShown, byBath, type Bath, type Measured, type Sample } from '../model/quantities';
+import type { Alloy, AlloyWeights, Analysis } from '../model/tap/alloys';
+import type { Tapped } from '../model/tap/ladle';
+
+/** A tap whose ladle was analysed. */
+export interface ObservedTap {
+  alloys: Alloy[];
+  weights: AlloyWeights;
+  /** By the last sample. */
+  before: Tapped['analysis'];
+  /** Where it was weighed. */
+  steelTonnes?: number;
+  ladle: Analysis;
+}
 
 /** What went into one heat, and what was measured at its end. */
 export interface Observation extends Charge, Bath, Omit<Sample, keyof Bath> {
@@ -11,6 +24,7 @@ export interface Observation extends Charge, Bath, Omit<Sample, keyof Bath> {
   o2Volume: number;
   /** It comes from the plant's log, and so never gave a bias. */
   imported?: boolean;
+  tap?: ObservedTap;
 }
 
 /** Measured minus predicted, free of floating-point noise. */

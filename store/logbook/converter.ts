@@ -16,6 +16,11 @@ import { NO_CHEMISTRY, type Chemistry } from '../model/residuals';
 
 export const VESSEL_LIMITS = { capacity: { min: 50, max: 650 }, o2Flow: { min: 100, max: 2000 } };
 
+export const MOST_CONVERTERS = 6;
+
+/** It has to fit the rail. */
+export const CONVERTER_NAME_LENGTH = 12;
+
 const MOST_RESETS = 500;
 
 /** A line drawn under the heats saved so far. */
@@ -69,3 +74,7 @@ export const withMemoryReset = (converter: Converter, marker: Marker): Converter
   ...converter,
   resets: [...converter.resets, marker].slice(-MOST_RESETS),
 });
+
+/** "LD 2", "BOF-02" and "2" are one converter. */
+export const converterKey = (name: string): string =>
+  /^\D*0*(\d+)$/.exec(name)?.[1] ?? name.toLowerCase().replace(/\s+/g, '');

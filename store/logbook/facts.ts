@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
-import { count, identifier, instant } from './fields';
+import { ageFields } from './age';
+import { count, identifier, instant, shortText } from './fields';
 
 /** The most that one logbook holds. The heats are twenty years of one converter. */
 export const CAPACITY = { heats: 200_000, pastHeats: 200_000, imports: 500 };
@@ -14,8 +15,14 @@ const importSchema = z.object({
   name: z.string().max(FILE_NAME_LENGTH),
   at: instant,
   heats: count,
+  /** It may be one that the plant has yet to add. */
   converterId: identifier,
-  /** Its converter's learning has been restarted since. */
+  /** What the file called it. */
+  converterName: shortText.optional(),
+  /** Heats saved on this device with a higher number are newer, whatever its clock says. */
+  afterNumber: count,
+  newest: z.object(ageFields),
+  /** Its heats are older than the restart of its converter's learning. */
   beforeRestart: z.boolean(),
 });
 
@@ -46,3 +53,6 @@ export function withUnexported(facts: Facts, now: Date): Facts {
   const earlier = facts.unexportedSince !== null && dayjs(facts.unexportedSince).isBefore(now);
   return { ...facts, unexportedSince: earlier ? facts.unexportedSince : now.toISOString() };
 }
+
+export const teachingImports = ({ imports }: Facts, converterId: string): HistoryImport[] =>
+  imports.filter((each) => each.converterId === converterId && !each.beforeRestart);

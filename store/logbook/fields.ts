@@ -46,6 +46,7 @@ export const sampleFields = byField(ALL_MEASURED, (quantity) =>
 export const gradeSchema = z.object({
   code: shortText.min(1),
   ...byField(['cMin', 'cMax', 'tMin', 'tMax', 'pMax', 'sMax', 'basicityTarget'], () => amount),
+  ladleDesulphurised: z.boolean().optional(),
 }) satisfies z.ZodType<Grade>;
 
 export const materialsSchema = z

@@ -112,3 +112,5 @@ export function measure(
   }));
   return accepted(withLogged(measured, before, after, 'correction', now));
 }
+
+export const observeMeasured = (heat: MeasuredHeat): Observation => observe(heat, heat.measurement);

@@ -16,3 +16,11 @@ export function nextPlantNumber(previous: string): string {
   );
   return tidyPlantNumber(next + year);
 }
+
+/** A figure that rises as plant numbers count up, or NaN. */
+export function rankOf(number = ''): number {
+  if (/^\d+$/.test(number)) return Number(number);
+  const [, counted = number, year = ''] = WITH_YEAR.exec(number) ?? [];
+  const runs = `${year} ${counted}`.match(/\d+/g) ?? [NaN];
+  return runs.map(Number).reduce((rank, run) => 1e6 * rank + run);
+}

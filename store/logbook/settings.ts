@@ -1,12 +1,17 @@
+import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
 import { FIRST_CONVERTER } from './converter';
-import { gradeSchema, identifier, materialsSchema, numberIn, numbersIn } from './fields';
+import { gradeSchema, identifier, materialsSchema, numberIn, numbersIn, shortText } from './fields';
+import { lastLogSchema } from './last-log';
+import { aimsSchema, alloysSchema } from './tap-fields';
 import { DEFAULT_ALPHA } from '../learning/bias';
+import { onceEach } from '../learning/once-each';
 import { STANDARD_GRADES, type Grade } from '../model/grades';
 import { idsOf, OPTIONAL_MATERIALS, STANDARD_MATERIALS, type Material } from '../model/materials';
 import { MODEL_IDS } from '../model/models';
 import { DEFAULT_PRACTICE, type Practice } from '../model/plant';
+import { STANDARD_ALLOYS } from '../model/tap/alloys';
 
 export const LANGUAGES = ['en', 'el'] as const;
 
@@ -43,10 +48,18 @@ export const settingsSchema = z.object({
   /** The one that the screens show. */
   converterId: identifier,
   ownGrades: z.array(gradeSchema),
+  /** The codes of those that the picker leaves out. */
+  hiddenGrades: z.array(shortText),
   materials: materialsSchema,
   /** The ids of those that are switched off. */
   unusedMaterials: z.array(identifier),
   practice: practiceSchema,
+  alloysAtTap: z.boolean(),
+  alloys: alloysSchema,
+  unusedAlloys: z.array(identifier),
+  /** Those that the plant has set or confirmed. */
+  ladleAims: z.array(z.object({ code: shortText, aims: aimsSchema })),
+  lastLog: lastLogSchema.nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -58,15 +71,32 @@ export const defaultSettings = (language: Language): Settings => ({
   shiftStarts: ['06:00', '14:00', '22:00'],
   converterId: FIRST_CONVERTER.id,
   ownGrades: [],
+  hiddenGrades: [],
   materials: STANDARD_MATERIALS,
   unusedMaterials: idsOf(OPTIONAL_MATERIALS),
   practice: DEFAULT_PRACTICE,
+  alloysAtTap: false,
+  alloys: STANDARD_ALLOYS,
+  unusedAlloys: [],
+  ladleAims: [],
+  lastLog: null,
 });
 
 export const gradesOf = ({ ownGrades }: Settings): Grade[] => [...ownGrades, ...STANDARD_GRADES];
 
+/** Those in the picker. Hiding every grade hides none. */
+export function shownGrades(settings: Settings): Grade[] {
+  const shown = gradesOf(settings).filter(({ code }) => !settings.hiddenGrades.includes(code));
+  return shown.length > 0 ? shown : gradesOf(settings);
+}
+
 export const gradeNamed = (settings: Settings, code: string): Grade | undefined =>
   gradesOf(settings).find((grade) => grade.code === code);
 
-export const materialsInUse = ({ materials, unusedMaterials }: Settings): Material[] =>
-  materials.filter(({ id }) => !unusedMaterials.includes(id));
+/** In the order of the form, where all kinds of scrap stand together. */
+export const materialsInUse = onceEach(({ materials, unusedMaterials }: Settings): Material[] =>
+  sortBy(
+    materials.filter(({ id }) => !unusedMaterials.includes(id)),
+    ({ role }) => role !== 'scrap',
+  ),
+);

@@ -1,8 +1,12 @@
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+
+import { chargeTonnes, hotMetalOf, type Charge } from './charge';
 import { withFlux } from './flux';
 import { windowMiddle, type Grade } from './grades';
 import { planOf, type HeatPlan } from './heat-plan';
 import { INPUT_LIMITS, MAX_SHARE } from './limits';
-import type { Material } from './materials';
+import { idsOf, type Material } from './materials';
 import type { Conditions } from './models';
 import { clamp, round, roundDown } from './precision';
 import { predict } from './prediction';
@@ -16,24 +20,37 @@ const SHARE_OF_CAPACITY = 0.97;
 /** [t] A larger charge would need more than the limit on oxygen. */
 const LARGEST_CHARGE = 420;
 
-/** A common heat that fits the vessel, with the share of scrap that brings it to temperature. */
+/** A common heat that fits the vessel, with the share of scrap that brings it to temperature. It is like the plant's `usual`, if that is known. */
 export function typicalHeat(
   grade: Grade,
   materials: Material[],
   inForce: Conditions,
+  usual?: Omit<Charge, 'materials'>,
 ): HeatPlan & { o2Volume: number } {
   // The plain shop formula would ask for scrap enough to freeze it.
   const conditions: Conditions = inForce.calibration ? inForce : { ...inForce, model: 'balance' };
   const { min: leastHotMetal } = INPUT_LIMITS.hmMass;
   const total = clamp(
-    Math.round(conditions.plant.capacity * SHARE_OF_CAPACITY),
+    Math.round(
+      Math.min(
+        conditions.plant.capacity * SHARE_OF_CAPACITY,
+        usual ? chargeTonnes({ ...usual, materials }) : Infinity,
+      ),
+    ),
     leastHotMetal,
     LARGEST_CHARGE,
   );
   const { c: targetC, t: targetT } = windowMiddle(grade);
 
+  const fluxes = idsOf(materials.filter(({ role }) => role === 'flux'));
+  const given = usual
+    ? mapValues({ ...hotMetalOf(usual), ...pick(usual.additions, fluxes) }, (value) =>
+        Number(value.toPrecision(value > 1000 ? 4 : 2)),
+      )
+    : HOT_METAL;
+
   function planWith(scrap: number) {
-    const inputs = { ...HOT_METAL, hmMass: round(total - scrap, 6), scrap, targetC, targetT };
+    const inputs = { ...given, hmMass: round(total - scrap, 6), scrap, targetC, targetT };
     const plan = planOf(grade, 'recipe', materials, inputs);
     return withFlux(plan, conditions);
   }

@@ -5,6 +5,7 @@ import type { Device } from './device';
 import { draftActions } from './draft-actions';
 import { heatActions } from './heat-actions';
 import { historyActions } from './history-actions';
+import { plantActions } from './plant-actions';
 import { reviewActions } from './review-actions';
 import { settingsActions } from './settings-actions';
 import { accepted } from '../logbook/outcome';
@@ -33,6 +34,7 @@ export function createApp(device: Device) {
       ...draftActions(core),
       ...heatActions(core),
       ...settingsActions(core),
+      ...plantActions(core),
       ...reviewActions(core),
       ...historyActions(core),
       ...backupActions(core),

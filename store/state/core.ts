@@ -50,7 +50,13 @@ export function createCore(device: Device) {
   }
 
   const freshDraft = (header: Header, { last, memory }: ConverterRecord) =>
-    newDraft(device.newId(), last, header.settings, conditionsOf(header, memory.bias));
+    newDraft(
+      device.newId(),
+      last,
+      header.settings,
+      conditionsOf(header, memory.bias),
+      converterOf(header).calibrations[header.settings.model]?.typical,
+    );
 
   /** Shows what is stored. */
   async function refresh() {
@@ -143,6 +149,11 @@ export function createCore(device: Device) {
     transact,
     change,
     writeLatest,
+
+    amendHeader: (make: (header: Header) => Header | Promise<Header>) =>
+      change(async ({ writeHeader }) =>
+        accepted(await writeHeader(await make(logbook().header()))),
+      ),
 
     /** A failure shows when the form is saved. */
     keepTyped: () =>

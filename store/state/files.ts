@@ -18,13 +18,14 @@ export function exportFile(
   ).then(accepted, () => refused('notExported'));
 }
 
-/** Lets the user pick a file, and reads it. Null if they pick none. */
+/** Lets the user pick a file, unless it is given, and reads it. Null if they pick none. */
 export async function openFile<Value, Refusal>(
   { device, withProgress }: Core,
   read: (file: SourceFile, progress: Progress) => Promise<Outcome<Value, Refusal>>,
+  picked?: SourceFile,
 ): Promise<Outcome<Value, Refusal | { cause: 'notOpened' }> | null> {
   try {
-    const file = await device.pickFile();
+    const file = picked ?? (await device.pickFile());
     return file && (await withProgress('reading', (progress) => read(file, progress)));
   } catch {
     return refused({ cause: 'notOpened' });

@@ -1,113 +1,175 @@
 import partition from 'lodash/partition';
 
-import { LIST_STATUSES } from './app-state';
 import type { Core } from './core';
 import { exportFile, openFile } from './files';
-import type { Mapping } from '../formats/csv/mapping';
-import { readHeats, type LogReading } from '../formats/csv/read-heats';
-import { readTable, type Table } from '../formats/csv/table';
-import { historyTemplate } from '../formats/csv/write-heats';
-import { mapInSteps, runPaced } from '../learning/steps';
+import type { SourceFile } from '../formats/file';
+import { firstMapping, remembered } from '../formats/log/first-mapping';
+import type { Mapping } from '../formats/log/mapping';
+import { isGarbled, questionsAbout } from '../formats/log/questions';
+import { readHeats, type LeftOut } from '../formats/log/read-heats';
+import { readTable, type FileChoices } from '../formats/log/read-table';
+import type { Table, TableRefusal } from '../formats/log/table';
+import { historyTemplate } from '../formats/log/write-heats';
+import { runPaced } from '../learning/steps';
 import { withRefitDue } from '../logbook/calibrating';
-import { CAPACITY, FILE_NAME_LENGTH, pastHeatCount } from '../logbook/facts';
-import { converterOf, withConverter, withFacts } from '../logbook/header';
-import { isMeasured } from '../logbook/heat';
-import { observe } from '../logbook/measurement';
-import { accepted, refused, type Progress } from '../logbook/outcome';
-import { fingerprint, type PastHeat } from '../logbook/past-heat';
-import { withId } from '../model/materials';
+import { CAPACITY, pastHeatCount, type HistoryImport } from '../logbook/facts';
+import { withConverter, withFacts, withSettings } from '../logbook/header';
+import { isMeasured, WITH_MEASUREMENT, type Heat } from '../logbook/heat';
+import {
+  convertersNamed,
+  planImport,
+  splitAtRestart,
+  withImport,
+  type HeldHeat,
+  type ImportPlan,
+  type LogPart,
+} from '../logbook/import-plan';
+import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
+import { asLogged, type PastHeat } from '../logbook/past-heat';
 
 /** A plant's log, opened for import. */
 export interface OpenLog {
   id: string;
-  name: string;
+  file: SourceFile;
+  choices: FileChoices;
   table: Table;
-  /** How many heats of each fingerprint the device holds. */
-  held: Map<string, number>;
+  /** The first guess. */
+  mapping: Mapping;
 }
 
-export interface ImportPreview extends LogReading {
-  alreadyHeld: number;
+/** All that the user has said about a log. */
+export interface ImportAnswers {
+  log: OpenLog;
+  mapping: Mapping;
+  /** By the file's name for a converter: the id of the one that it is, or `NEW_CONVERTER`. */
+  converters?: ReadonlyMap<string, string>;
+  undatedAreNew?: boolean;
+}
+
+export const NEW_CONVERTER = 'new';
+
+export interface ImportPreview extends ImportPlan {
+  answers: ImportAnswers;
+  inFile: LogPart[];
+  leftOut: LeftOut[];
+  /** The imports that it was worked out against. */
+  imports: HistoryImport[];
 }
 
 export function historyActions(core: Core) {
   const { store, device, logbook, change, withProgress } = core;
 
-  async function heldHeats(progress: Progress) {
-    const held = new Map<string, number>();
-    const count = (heats: Omit<PastHeat, 'grade'>[]) =>
-      heats.map(fingerprint).forEach((print) => held.set(print, (held.get(print) ?? 0) + 1));
+  async function readHeld(): Promise<HeldHeat[]> {
+    const held: HeldHeat[] = [];
     const book = logbook();
-    await book.heats().scan(
-      { statuses: LIST_STATUSES.measured },
-      (heats) => count(heats.filter(isMeasured).map((heat) => observe(heat, heat.measurement))),
-      (done) => progress(0.8 * done),
-    );
-    await book
-      .past()
-      .scan(book.header().facts.imports, count, (done) => progress(0.8 + 0.2 * done));
+    for (const each of book.header().facts.imports) {
+      const take = (heats: PastHeat[]) =>
+        held.push(
+          ...heats.map((heat) => ({ heat, converterId: each.converterId, importId: each.id })),
+        );
+      await book.past().scan([each], take, device.pause);
+    }
+    const takeOwn = (heats: Heat[]) =>
+      held.push(
+        ...heats
+          .filter(isMeasured)
+          .map((heat) => ({ heat: asLogged(heat), converterId: heat.converterId })),
+      );
+    await book.heats().scan({ statuses: WITH_MEASUREMENT }, takeOwn, device.pause);
     return held;
+  }
+
+  /** Read once for each open log, however often its mapping changes. */
+  const heldFor = new WeakMap<OpenLog, { imports: HistoryImport[]; held: Promise<HeldHeat[]> }>();
+
+  async function readLog(
+    file: SourceFile,
+    choices: FileChoices,
+    progress: Progress,
+  ): Promise<Outcome<OpenLog, TableRefusal>> {
+    const table = await readTable(file, choices, progress);
+    if (!table.ok) return table;
+    const { settings } = logbook().header();
+    const mapping = firstMapping(table.value, settings, settings.lastLog);
+    const { encoding = 'utf-8' } = settings.lastLog ?? {};
+    // The question of the script was answered at the last import.
+    if (!choices.encoding && encoding !== 'utf-8' && isGarbled(table.value, mapping))
+      return readLog(file, { encoding }, progress);
+    return accepted({ id: device.newId(), file, choices, table: table.value, mapping });
   }
 
   return {
     exportTemplate: () =>
       exportFile(core, 'template', 'csv', () => (write) => {
-        write(historyTemplate(store.getState().header.settings.language));
+        write(historyTemplate(store.getState().header.settings));
       }),
 
-    openLog: () =>
-      openFile(core, async (file, progress) => {
-        const table = await readTable(file, (done) => progress(done / 2));
-        if (!table.ok) return table;
-        const held = await heldHeats((done) => progress((1 + done) / 2));
-        const name = file.name.slice(0, FILE_NAME_LENGTH);
-        return accepted<OpenLog>({ id: device.newId(), name, table: table.value, held });
-      }),
+    openLog: () => openFile(core, (file, progress) => readLog(file, {}, progress)),
 
-    /** Each held heat cancels one row, so two heats that happen to be alike both count. */
-    async previewImport({
-      log,
-      mapping,
-    }: {
-      log: OpenLog;
-      mapping: Mapping;
-    }): Promise<ImportPreview> {
-      const { heats, ...faults } = await readHeats(log.table, mapping, device.pause);
-      const seen = new Map<string, number>();
-      const isNew = (heat: PastHeat) => {
-        const print = fingerprint(heat);
-        const times = (seen.get(print) ?? 0) + 1;
-        seen.set(print, times);
-        return times > (log.held.get(print) ?? 0);
-      };
-      const fresh = await runPaced(mapInSteps(heats, isNew), device.pause);
-      const added = heats.filter((_, i) => fresh[i]);
-      return { ...faults, heats: added, alreadyHeld: heats.length - added.length };
+    reopenLog: ({ file }: OpenLog, choices: FileChoices) =>
+      openFile(core, (_, progress) => readLog(file, choices, progress), file),
+
+    /** Null while a question is open. */
+    async previewImport(
+      answers: ImportAnswers,
+      superseded?: AbortSignal,
+    ): Promise<ImportPreview | null> {
+      const { log, mapping, converters, undatedAreNew = false } = answers;
+      const header = logbook().header();
+      const { imports } = header.facts;
+      if (questionsAbout(log.table, log.choices, mapping, header.settings).length > 0) return null;
+
+      const pause = () =>
+        superseded?.aborted ? Promise.reject(new Error('Superseded')) : device.pause();
+      const { heats, leftOut } = await runPaced(
+        readHeats(log.table, mapping, header.settings),
+        pause,
+      );
+      const likely = convertersNamed([...heats.keys()], header);
+      const inFile = [...heats].map(([converterName, own], i): LogPart => {
+        const id = converters?.get(converterName) ?? likely[i] ?? NEW_CONVERTER;
+        return {
+          converterName,
+          converterId: id === NEW_CONVERTER ? device.newId() : id,
+          beforeRestart: false,
+          heats: own,
+        };
+      });
+
+      const known = heldFor.get(log);
+      const held = known?.imports === imports ? known.held : readHeld();
+      heldFor.set(log, { imports, held });
+      const plan = await runPaced(planImport(inFile, await held), pause);
+      const parts = plan.parts.flatMap((part) =>
+        splitAtRestart(part, header, device.now(), undatedAreNew),
+      );
+      return { ...plan, parts, answers, inFile, leftOut, imports };
     },
 
-    importHistory: ({ id, name }: OpenLog, heats: PastHeat[]) =>
+    importHistory: ({ answers: { log, mapping }, imports, ...plan }: ImportPreview) =>
       withProgress('importing', (progress) =>
-        change<null, 'historyFull'>(async ({ writePastHeats, writeHeader, tidy }) => {
-          const header = logbook().header();
-          if (withId(header.facts.imports, id)) return accepted(null);
-          const added = {
-            id,
-            name,
-            at: device.now().toISOString(),
-            heats: heats.length,
-            converterId: converterOf(header).id,
-            beforeRestart: false,
-          };
-          const next = withFacts(header, { imports: [...header.facts.imports, added] });
+        change<null, 'historyFull' | 'outdated'>(async ({ writePastHeats, writeHeader, tidy }) => {
+          const before = logbook().header();
+          if (before.facts.imports !== imports) return refused('outdated');
+          const { header, pages } = withImport(
+            before,
+            plan,
+            log.file.name,
+            device.now(),
+            device.newId,
+          );
           if (
-            pastHeatCount(next.facts) > CAPACITY.pastHeats ||
-            next.facts.imports.length > CAPACITY.imports
-          ) {
+            pastHeatCount(header.facts) > CAPACITY.pastHeats ||
+            header.facts.imports.length > CAPACITY.imports
+          )
             return refused('historyFull');
-          }
           try {
-            await writePastHeats(id, heats, progress);
-            await writeHeader(withConverter(next, withRefitDue));
+            for (const [id, heats] of pages) await writePastHeats(id, heats, progress);
+            await writeHeader(
+              withSettings(header, {
+                lastLog: remembered(log.table, mapping, header.settings, log.choices.encoding),
+              }),
+            );
           } finally {
             await tidy(() => progress(1));
           }

@@ -6,7 +6,7 @@ import { LIST_STATUSES, NO_FILTER, recordOf, type ListFilter, type TypedNote } f
 import type { Core } from './core';
 import { exportFile } from './files';
 import type { Overview } from './overview';
-import { heatsCsv } from '../formats/csv/write-heats';
+import { heatsCsv } from '../formats/log/write-heats';
 import { biasOf, type Heat } from '../logbook/heat';
 import { accepted, refused } from '../logbook/outcome';
 import type { Note, Shift } from '../logbook/shift';
@@ -60,8 +60,7 @@ export function reviewActions(core: Core) {
 
     exportList: (filter: ListFilter) =>
       exportFile(core, 'heats', 'csv', (progress) => (write) => {
-        const { language, materials } = logbook().header().settings;
-        const csv = heatsCsv(materials, language);
+        const csv = heatsCsv(logbook().header());
         write(csv.headings);
         const take = (heats: Heat[]) => write(csv.lines(heats));
         return logbook().heats().scan(heatFilterOf(filter), take, progress);

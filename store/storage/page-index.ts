@@ -4,9 +4,12 @@ import { z } from 'zod';
 
 import { pageSchemaOf } from './checked-store';
 import { BLOCK_PAGES, blockOf, firstNumberOn, PAGE_HEATS, pageOf } from './layout';
+import { courseOf } from '../logbook/course';
 import { count, identifier } from '../logbook/fields';
 import { STATUSES, statusOf, type Heat, type HeatStatus } from '../logbook/heat';
 import { isDuring, type Shift } from '../logbook/shift';
+import { tonnesOf } from '../model/charge';
+import { idsOf } from '../model/materials';
 
 const summarySchema = z.object({
   /** For each tag, the heats that have it: a character for each one's place on the page. */
@@ -26,10 +29,19 @@ export type Block = z.infer<typeof blockSchema>;
 
 const placeMark = (place: number) => String.fromCharCode(40 + place);
 
+/** The standard materials cannot be deleted, so nothing asks for their heats. */
+const ownStockIn = (heat: Heat) =>
+  idsOf(
+    heat.materials.filter(
+      ({ id, name }) => name && tonnesOf(heat, id) + tonnesOf(courseOf(heat).total, id) > 0,
+    ),
+  );
+
 const tagsOf = (heat: Heat) => [
   `status:${statusOf(heat)}`,
   `grade:${heat.grade.code}`,
   `converterId:${heat.converterId}`,
+  ...ownStockIn(heat).map((id) => `uses:${id}`),
 ];
 
 export function summarise(heats: Heat[]): Summary | null {
@@ -53,6 +65,8 @@ export function summarise(heats: Heat[]): Summary | null {
 export interface HeatFilter {
   grade?: string;
   converterId?: string;
+  /** The id of one of the plant's own materials or alloys. */
+  uses?: string;
   statuses?: readonly HeatStatus[];
   /** The start of a heat's number, or any part of its plant number. */
   search?: string;
@@ -67,7 +81,7 @@ export function matcherFor(filter: HeatFilter) {
   const search = (filter.search ?? '').trim().toLowerCase().replace(/^#/, '');
   const mayBeNumber = /^\d*$/.test(search);
   const statusTags = statuses.map((status) => `status:${status}`);
-  const neededTags = (['grade', 'converterId'] as const).flatMap((name) =>
+  const neededTags = (['grade', 'converterId', 'uses'] as const).flatMap((name) =>
     filter[name] ? `${name}:${filter[name]}` : [],
   );
 

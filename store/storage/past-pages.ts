@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pageSchemaOf, UNREADABLE, type CheckedStore } from './checked-store';
 import { PAST_PAGE_HEATS, sectionKey } from './layout';
+import { isNewer, mergeByAge } from '../logbook/age';
 import type { HistoryImport } from '../logbook/facts';
 import type { Progress } from '../logbook/outcome';
 import { pastHeatSchema, type PastHeat } from '../logbook/past-heat';
@@ -22,6 +23,14 @@ export function pastPages(store: CheckedStore, generation: number) {
     return stored === UNREADABLE ? [] : (stored ?? []);
   }
 
+  async function lastOf(one: HistoryImport, count: number): Promise<PastHeat[]> {
+    let heats: PastHeat[] = [];
+    for (const { id, page } of pagesOf([one]).reverse()) {
+      if (heats.length < count) heats = [...(await read(id, page)), ...heats];
+    }
+    return heats;
+  }
+
   return {
     async write(id: string, heats: PastHeat[], progress: Progress): Promise<void> {
       for (let from = 0; from < heats.length; from += PAST_PAGE_HEATS) {
@@ -33,12 +42,12 @@ export function pastPages(store: CheckedStore, generation: number) {
       }
     },
 
-    /** The last `count` heats of these imports, oldest first. */
+    /** The newest `count` heats of these imports, oldest first. */
     async latest(imports: HistoryImport[], count: number): Promise<PastHeat[]> {
       let heats: PastHeat[] = [];
-      for (const { id, page } of pagesOf(imports).reverse()) {
-        if (heats.length >= count) break;
-        heats = [...(await read(id, page)), ...heats].slice(-count);
+      for (const each of [...imports].reverse()) {
+        if (heats.length < count || isNewer(each.newest, heats[0]))
+          heats = mergeByAge(await lastOf(each, count), heats).slice(-count);
       }
       return heats;
     },

@@ -63,6 +63,8 @@ export async function recoverRoot(
       at: now.toISOString(),
       heats: count * PAST_PAGE_HEATS,
       converterId: FIRST_CONVERTER.id,
+      afterNumber: 0,
+      newest: {},
       beforeRestart: converterIds.size > 1,
     };
     const heats = (await pastPages(store, generation).latest([found], found.heats)).length;

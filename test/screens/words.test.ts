@@ -20,13 +20,17 @@ test('no English word is left in Greek', () => {
   expect([...new Set(latin)].sort()).toEqual([
     'CSV',
     'CaO',
+    'Excel',
     'FeSi',
     'JSON',
     'MgO',
     'PDF',
-    'TSV',
+    'SiO',
     'Turndown',
     'UTF',
+    'Unicode',
+    'ppm',
+    'xlsx',
   ]);
 });
 

@@ -171,7 +171,7 @@ describe('imported heats', () => {
       heats: 0,
       converters: { first: { memory: { heatIds: [] }, hitRates: { heats: 0 } } },
     });
-    expect(await app.importLog(plantLog(40))).toMatchObject({ heats: [], alreadyHeld: 40 });
+    expect(await app.importLog(plantLog(40))).toMatchObject({ added: 0, held: 40 });
 
     await app.calibrate();
     await app.removeImport(app.state().header.facts.imports[0].id);
@@ -185,11 +185,11 @@ describe('imported heats', () => {
     const app = await withErrors(5, 5, 9);
     await app.exportList({ grade: 'all', status: 'measured', search: '' });
     expect(await app.importLog(app.lastShared())).toMatchObject({
-      heats: [],
+      added: 0,
       leftOut: [],
-      alreadyHeld: 3,
+      held: 3,
     });
-    expect((await (await startApp()).importLog(app.lastShared())).heats).toHaveLength(3);
+    expect((await (await startApp()).importLog(app.lastShared())).added).toBe(3);
   });
 });
 

@@ -3,7 +3,6 @@ import pickBy from 'lodash/pickBy';
 import { fileOf } from '@/dev/file-of';
 import { headlessDevice } from '@/dev/headless-device';
 import { asBackup, textOf } from '@/dev/sample-plant';
-import { matchColumns } from '@/store/formats/csv/mapping';
 import { converterOf } from '@/store/logbook/header';
 import { createApp } from '@/store/state/app';
 import { draftOf, learnedOf, NO_FILTER, recordOf } from '@/store/state/app-state';
@@ -77,17 +76,26 @@ export async function startApp(
       return actions.restore((await actions.openBackup()).value);
     },
 
-    async importLog(text) {
+    async importLog(text, answers = {}, constants = {}) {
       driver.pick(text, 'log.csv');
       const log = (await actions.openLog()).value;
-      const preview = await actions.previewImport({
-        log,
-        mapping: matchColumns(log.table.headings),
-      });
+      const mapping = { ...log.mapping, constants: { ...log.mapping.constants, ...constants } };
+      const preview = await actions.previewImport({ log, mapping, ...answers });
+      if (!preview) return null;
+      const { added, mended } = preview.counts;
       return {
-        ...preview,
-        ...(preview.heats.length > 0 && (await actions.importHistory(log, preview.heats))),
+        ...preview.counts,
+        leftOut: preview.leftOut,
+        ...(added + mended > 0 && (await actions.importHistory(preview))),
       };
+    },
+
+    async commission(text, unticked = []) {
+      await driver.importLog(text);
+      const proposal = await actions.readProposal();
+      await actions.acceptProposal(proposal.filter(({ key }) => !unticked.includes(key)));
+      await app.settled();
+      return proposal;
     },
   };
   return driver;

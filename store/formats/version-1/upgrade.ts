@@ -132,6 +132,8 @@ export function upgradeHeader(old: Version1<'cover'>): Header {
   const imports = old.imports.map((each) => ({
     ...each,
     converterId,
+    afterNumber: 0,
+    newest: {},
     beforeRestart: restart !== null && Date.parse(each.at) <= Date.parse(restart.at),
   }));
   return {

@@ -87,7 +87,7 @@ export function massBalance(contents: Contents, o2Volume: number): Products {
   const atFullPace = carbon - afterImpurities / OXYGEN_PER_TONNE.carbon;
   const carbonLeft = (carbonLeftPct((100 * atFullPace) / iron) * iron) / 100;
   const carbonBurnt = carbon - carbonLeft;
-  const afterCarbon = afterImpurities - carbonBurnt * OXYGEN_PER_TONNE.carbon;
+  const afterCarbon = Math.max(0, afterImpurities - carbonBurnt * OXYGEN_PER_TONNE.carbon);
 
   const ironOxygen = Math.min(
     afterCarbon * IRON_OXYGEN_SHARE,

@@ -2,14 +2,17 @@ import dayjs from 'dayjs';
 import sum from 'lodash/sum';
 import Papa from 'papaparse';
 
-import { COLUMN_NAMES, LOG_FIELDS, type LogField } from './column-names';
+import { headingOf } from './headings';
+import { LAB_COLUMNS } from './meanings';
 import { courseOf } from '../../logbook/course';
+import type { Header } from '../../logbook/header';
 import { entryOf, isMeasured, statusOf, type Blown, type Heat } from '../../logbook/heat';
 import { predictionError } from '../../logbook/measurement';
-import { LANGUAGES, type Language } from '../../logbook/settings';
-import { byField } from '../../model/by-field';
+import { materialsInUse, type Language, type Settings } from '../../logbook/settings';
 import { HOT_METAL_FIELDS, tonnesOf } from '../../model/charge';
-import type { Material } from '../../model/materials';
+import { chargeFields } from '../../model/heat-plan';
+import { withId } from '../../model/materials';
+import { BATH, LAB } from '../../model/quantities';
 import { writeNumber } from '../numbers';
 
 /** Excel splits on the system's list separator, which is a semicolon where commas mark decimals. */
@@ -38,31 +41,31 @@ type Column = [heading: Words, cell: (heat: Heat) => number | string | Words | u
 
 const errorOf = (heat: Heat) => (isMeasured(heat) ? predictionError(heat) : undefined);
 
-const nameOf = ({ id, name = id }: Material): Words =>
-  COLUMN_NAMES[id as LogField] ?? byField(LANGUAGES, () => `${name} (t)`);
-
 const blown = (heat: Heat) => courseOf(heat).atTurndown;
 
 /** What went in after the measurement. */
 const later = (heat: Heat, amount: (blown: Blown) => number) =>
   amount(courseOf(heat).total) - amount(blown(heat));
 
-const columnsFor = (materials: Material[]): Column[] => [
-  [{ en: 'Heat', el: 'Χύτευση' }, (heat) => heat.number],
+const columnsFor = (
+  { settings, converters }: Header,
+  named = (id: string) => headingOf(id, settings),
+): Column[] => [
+  [named('heat'), (heat) => heat.number],
   [{ en: 'Plant number', el: 'Αρ. χύτευσης εργοστασίου' }, (heat) => heat.plantNumber],
-  [{ en: 'Time', el: 'Ώρα' }, (heat) => dayjs(heat.createdAt).format('YYYY-MM-DD HH:mm')],
-  [COLUMN_NAMES.grade, (heat) => heat.grade.code],
+  [named('date'), (heat) => dayjs(heat.createdAt).format('YYYY-MM-DD HH:mm')],
+  [named('grade'), (heat) => heat.grade.code],
   [{ en: 'Status', el: 'Κατάσταση' }, (heat) => WORDS[statusOf(heat)]],
-  ...HOT_METAL_FIELDS.map((field): Column => [COLUMN_NAMES[field], (heat) => heat[field]]),
-  [COLUMN_NAMES.o2Volume, (heat) => blown(heat).o2Volume],
-  ...materials.map((material): Column => [
-    nameOf(material),
+  ...HOT_METAL_FIELDS.map((field): Column => [named(field), (heat) => heat[field]]),
+  [named('o2Volume'), (heat) => blown(heat).o2Volume],
+  ...settings.materials.map((material): Column => [
+    named(material.id),
     (heat) => tonnesOf(blown(heat), material.id),
   ]),
   [{ en: 'Predicted C (%)', el: 'Πρόβλεψη C (%)' }, (heat) => heat.predC],
   [{ en: 'Predicted T (°C)', el: 'Πρόβλεψη T (°C)' }, (heat) => heat.predT],
-  [COLUMN_NAMES.c, (heat) => entryOf(heat)?.c],
-  [COLUMN_NAMES.t, (heat) => entryOf(heat)?.t],
+  [named('c'), (heat) => entryOf(heat)?.c],
+  [named('t'), (heat) => entryOf(heat)?.t],
   [{ en: 'Error C (%)', el: 'Σφάλμα C (%)' }, (heat) => errorOf(heat)?.c],
   [{ en: 'Error T (°C)', el: 'Σφάλμα T (°C)' }, (heat) => errorOf(heat)?.t],
   [{ en: 'Source', el: 'Πηγή' }, ({ measurement }) => measurement && WORDS[measurement.source]],
@@ -76,6 +79,13 @@ const columnsFor = (materials: Material[]): Column[] => [
     { en: 'Added after turndown (t)', el: 'Προσθήκες μετά τη μέτρηση (t)' },
     (heat) => later(heat, ({ additions }) => sum(Object.values(additions))),
   ],
+  ...LAB.map((quantity): Column => [
+    named(LAB_COLUMNS[quantity]),
+    (heat) => entryOf(heat)?.[quantity],
+  ]),
+  ...(converters.length > 1
+    ? [[named('converter'), (heat) => withId(converters, heat.converterId)?.name] satisfies Column]
+    : []),
 ];
 
 function lines(rows: string[][], language: Language): string {
@@ -86,8 +96,9 @@ function lines(rows: string[][], language: Language): string {
 const headingLine = (headings: Words[], language: Language) =>
   BYTE_ORDER_MARK + lines([headings.map((heading) => heading[language])], language);
 
-export function heatsCsv(materials: Material[], language: Language) {
-  const columns = columnsFor(materials);
+export function heatsCsv(header: Header) {
+  const { language } = header.settings;
+  const columns = columnsFor(header);
   const write = (cell: ReturnType<Column[1]> = '') => {
     if (typeof cell === 'number') return writeNumber(cell, language);
     return typeof cell === 'string' ? cell : cell[language];
@@ -106,8 +117,19 @@ export function heatsCsv(materials: Material[], language: Language) {
 }
 
 /** The headings that the history import looks for, with no rows. */
-export const historyTemplate = (language: Language): string =>
-  headingLine(
-    LOG_FIELDS.map((field) => COLUMN_NAMES[field]),
-    language,
+export function historyTemplate(settings: Settings): string {
+  const fields = [
+    'heat',
+    'date',
+    'converter',
+    'grade',
+    ...chargeFields(materialsInUse(settings)),
+    'o2Volume',
+    ...BATH,
+    ...Object.values(LAB_COLUMNS),
+  ];
+  return headingLine(
+    fields.map((id) => headingOf(id, settings)),
+    settings.language,
   );
+}

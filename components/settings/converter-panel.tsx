@@ -5,9 +5,11 @@ import { basicSettingsOf, SETTING_LIMITS, type BasicSetting } from '@/store/logb
 import { within } from '@/store/model/range';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { allowedText } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import { RetryButton, useAutosave } from '../shared/autosave';
-import { allowedText, NumberField } from '../shared/number-field';
+import { NumberField } from '../shared/number-field';
+import { useNamed } from '../shared/use-named';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
@@ -51,11 +53,11 @@ function SettingField({ setting }: { setting: BasicSetting }) {
   );
 }
 
-export function PlantPanel() {
+export function ConverterPanel() {
   const { t } = useWords();
   const { cramped } = useLayout();
   return (
-    <Panel title={t('settings.plant')} fill>
+    <Panel title={useNamed(t('plant.converters.one'))} fill>
       <Columns count={cramped ? 1 : 2} gap="s">
         {(Object.keys(SETTING_LIMITS) as BasicSetting[]).map((setting) => (
           <SettingField key={setting} setting={setting} />

@@ -1,0 +1,1 @@
+export { ConvertersScreen as default } from '@/components/plant/converters-screen';
