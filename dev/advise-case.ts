@@ -1,19 +1,27 @@
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import { z } from 'zod';
 
 import { draftGrade } from '@/store/formats/draft';
 import type { Learned } from '@/store/learning/learn';
+import type { Observation } from '@/store/learning/observation';
+import { NO_TAPPING } from '@/store/learning/recoveries';
 import { withLimeCaO } from '@/store/logbook/basic-settings';
 import { bathFields, numberIn, sampleFields } from '@/store/logbook/fields';
-import { conditionsOf, type Header } from '@/store/logbook/header';
+import { conditionsOf, converterOf, type Header } from '@/store/logbook/header';
 import { assessPlan } from '@/store/logbook/new-heat';
 import { gradesOf, practiceSchema, type Settings } from '@/store/logbook/settings';
+import { steelToTap } from '@/store/logbook/tap';
+import { ladleSchema } from '@/store/logbook/tap-fields';
 import { byField } from '@/store/model/by-field';
 import { OXYGEN_IN } from '@/store/model/chemistry';
 import { finishBlow } from '@/store/model/finish';
 import { MODES, planFields, planOf } from '@/store/model/heat-plan';
 import { INPUT_LIMITS, invalidFields } from '@/store/model/limits';
 import { idsOf, MAIN_MATERIALS, mayCool, withId, type Material } from '@/store/model/materials';
+import { elementsShown } from '@/store/model/tap/aims';
+import { elementIn, type Analysis } from '@/store/model/tap/alloys';
+import { alloyMix } from '@/store/model/tap/mix';
 
 const positive = z.number().positive().optional();
 
@@ -33,7 +41,32 @@ const contextSchemaFor = (settings: Settings) =>
     tapWeight: numberIn(INPUT_LIMITS.tapWeight).optional(),
     scrapCharged: z.boolean().default(false),
     sample: z.object({ ...sampleFields, t: bathFields.t }).optional(),
+    ladle: ladleSchema.optional(),
   });
+
+/** A case gives no limits, so each aim is also the most that is allowed. */
+function adviseTap(observed: Observation, wanted: Analysis, header: Header, learned?: Learned) {
+  const { chemistry, tapping } = converterOf(header);
+  const { alloys } = header.settings;
+  const steel = steelToTap(
+    observed,
+    observed,
+    { history: learned?.lab ?? {}, chemistry },
+    tapping ?? NO_TAPPING,
+  );
+  const aims = mapValues(wanted, (aim = 0) => ({ min: aim, aim, max: Math.max(aim, 1e-6) }));
+  const { weights, ladle } = alloyMix({
+    steel,
+    aims,
+    alloys,
+    recoveries: (tapping ?? NO_TAPPING).recoveries,
+  });
+  return {
+    alloys: weights,
+    addedKg: byField(['c', 'si', 'mn'], (element) => elementIn(alloys, weights, element)),
+    ladle: pick(ladle, elementsShown(aims)),
+  };
+}
 
 /** Answers one case of `npm run advise`, on a device with that header that has learned that much. */
 export function adviseCase(given: Record<string, unknown>, header: Header, learned?: Learned) {
@@ -55,8 +88,18 @@ export function adviseCase(given: Record<string, unknown>, header: Header, learn
   const invalid = [...new Set(badContext), ...invalidFields(inputs, fields, materials)];
   if (!parsed.success || invalid.length > 0) return { invalid };
 
-  const { gradeCode, mode, biasC, biasT, limeCaO, tapWeight, scrapCharged, sample, ...plant } =
-    parsed.data;
+  const {
+    gradeCode,
+    mode,
+    biasC,
+    biasT,
+    limeCaO,
+    tapWeight,
+    scrapCharged,
+    sample,
+    ladle,
+    ...plant
+  } = parsed.data;
   const plan = planOf(
     draftGrade({ gradeCode }, settings),
     mode,
@@ -71,8 +114,15 @@ export function adviseCase(given: Record<string, unknown>, header: Header, learn
     terms: { slag },
   } = advice;
   const followed = tapWeight === undefined ? suggestions.all : suggestions.order;
-  const finish =
-    sample && finishBlow(plan, { c: sample.c ?? advice.predC, t: sample.t }, conditions);
+  const bath = sample && { c: sample.c ?? advice.predC, t: sample.t };
+  const finish = bath && finishBlow(plan, bath, conditions);
+  const observed = bath && {
+    ...plan,
+    ...sample,
+    ...bath,
+    gradeName: gradeCode,
+    o2Volume: advice.o2Volume,
+  };
   return {
     ...pick(
       advice,
@@ -93,5 +143,6 @@ export function adviseCase(given: Record<string, unknown>, header: Header, learn
     alarms: advice.warnings.filter((warning) => !quiet.includes(warning)),
     suggestions: followed?.changes.map(({ reason, ...change }) => change) ?? [],
     finish: finish && { ...finish, ore: finish.coolant.ore ?? 0 },
+    tap: observed && ladle && adviseTap(observed, ladle, header, learned),
   };
 }

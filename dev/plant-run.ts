@@ -1,4 +1,5 @@
 import type { Learned } from '@/store/learning/learn';
+import type { ObservedTap } from '@/store/learning/observation';
 import { HISTORY_WINDOW } from '@/store/learning/plant-history';
 import { runAtOnce } from '@/store/learning/steps';
 import {
@@ -25,7 +26,7 @@ export function createPlantRun(start: Header, { calibrate }: { calibrate: boolea
     conditions: () => conditionsOf(header, memoryOf(measured, header).bias),
 
     /** Its operator accepts calibration as soon as Start prompts for it. */
-    measure(heat: Heat, sample: Sample & Bath, now: Date): MeasuredHeat {
+    measure(heat: Heat, sample: Sample & Bath, now: Date, tap?: ObservedTap): MeasuredHeat {
       const outcome = measure(
         heat,
         { source: 'sublance', takenAt: now.toISOString(), ...sample },
@@ -35,7 +36,9 @@ export function createPlantRun(start: Header, { calibrate }: { calibrate: boolea
       measured = [...measured, outcome.value].slice(-HISTORY_WINDOW);
 
       const { settings } = header;
-      const heats = [...(learned?.heats ?? []), observe(heat, sample)].slice(-HISTORY_WINDOW);
+      const heats = [...(learned?.heats ?? []), { ...observe(heat, sample), tap }].slice(
+        -HISTORY_WINDOW,
+      );
       const round = runAtOnce(
         keepLearning(afterMeasurement(converterOf(header)), settings, heats, learned, now),
       );

@@ -5,21 +5,23 @@ import pick from 'lodash/pick';
 import { columnsMeaning, UNUSED, withColumn } from '@/store/formats/log/mapping';
 import { readHeats } from '@/store/formats/log/read-heats';
 import { medianBath } from '@/store/learning/accuracy';
-import { likelyManganese, likelyPhosphorus } from '@/store/learning/lab-estimates';
+import { NO_TAPPING } from '@/store/learning/recoveries';
 import { runAtOnce } from '@/store/learning/steps';
 import { BASELINE_HEATS } from '@/store/learning/track-record';
 import { inAgeOrder, type Age } from '@/store/logbook/age';
 import { FIRST_CONVERTER } from '@/store/logbook/converter';
-import { blankHeader, withSettings, type Header } from '@/store/logbook/header';
+import { blankHeader, converterOf, withSettings, type Header } from '@/store/logbook/header';
 import { statusOf } from '@/store/logbook/heat';
 import { assessPlan, newHeat } from '@/store/logbook/new-heat';
 import { observePast, type PastHeat } from '@/store/logbook/past-heat';
+import { steelToTap } from '@/store/logbook/tap';
 import { hotMetalOf } from '@/store/model/charge';
 import { STANDARD_GRADES, windowMiddle } from '@/store/model/grades';
 import { planOf, type Mode } from '@/store/model/heat-plan';
 import { predict } from '@/store/model/prediction';
 import { ALL_MEASURED } from '@/store/model/quantities';
 import type { Range } from '@/store/model/range';
+import { ladleAnalysis } from '@/store/model/tap/ladle';
 
 import { fail, MODEL_OPTION, modelNamed, run, typedPath } from './command';
 import { createPlantRun } from './plant-run';
@@ -80,7 +82,22 @@ function replay(heats: PastHeat[], header: Header, calibrate: boolean): string[]
     };
     const atSample = observePast(heat, header.settings);
     const lab = plant.learned()?.lab ?? {};
-    const measured = plant.measure(newHeat(identity, assessment), pick(heat, ALL_MEASURED), now);
+    const tapping = converterOf(plant.header()).tapping ?? NO_TAPPING;
+    const steel = steelToTap(
+      atSample,
+      {},
+      { history: lab, chemistry: conditions.chemistry },
+      tapping,
+    );
+    const ladle =
+      heat.tap &&
+      ladleAnalysis(steel, header.settings.alloys, heat.tap.weights, tapping.recoveries);
+    const measured = plant.measure(
+      newHeat(identity, assessment),
+      pick(heat, ALL_MEASURED),
+      now,
+      atSample.tap,
+    );
     return JSON.stringify({
       heat: name,
       predC: advice.predC,
@@ -90,8 +107,9 @@ function replay(heats: PastHeat[], header: Header, calibrate: boolean): string[]
       ...(range && { modelRangeC: ends(range.c), modelRangeT: ends(range.t) }),
       endP: advice.endP,
       endS: advice.endS,
-      endPAtSample: likelyPhosphorus(atSample, lab, conditions.chemistry).likely,
-      endMnAtSample: likelyManganese(atSample, lab),
+      endPAtSample: steel.analysis.p,
+      endMnAtSample: steel.analysis.mn,
+      ...(ladle && { ladleC: ladle.c, ladleSi: ladle.si, ladleMn: ladle.mn }),
       // The screen gives no figure for an unlike heat. Here it is scored all the same, and flagged.
       ...opinion,
     });

@@ -1,12 +1,18 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
 
+import dayjs from 'dayjs';
 import chunk from 'lodash/chunk';
+import without from 'lodash/without';
+import Papa from 'papaparse';
 
 import { backupOf } from '@/store/formats/backup/write-backup';
 import type { FileContent } from '@/store/formats/file';
+import { headingOf } from '@/store/formats/log/headings';
+import { REQUIRED } from '@/store/formats/log/meanings';
 import { heatsCsv } from '@/store/formats/log/write-heats';
 import { emptyContents, type Contents } from '@/store/logbook/contents';
-import { withFacts, withSettings } from '@/store/logbook/header';
+import { FIRST_CONVERTER } from '@/store/logbook/converter';
+import { blankHeader, withFacts, withSettings } from '@/store/logbook/header';
 import { isMeasured, type Heat } from '@/store/logbook/heat';
 import { memoryOf, RETRIED_HEATS } from '@/store/logbook/memory';
 import type { Language } from '@/store/logbook/settings';
@@ -87,4 +93,36 @@ export async function textOf(content: FileContent): Promise<string> {
   const pieces: string[] = [];
   await content((text) => pieces.push(text));
   return pieces.join('');
+}
+
+/** The log of a shop with two converters and grades of its own, which does not analyse its hot metal's carbon. */
+export function shopLog(count: number, language: Language, until: Date): string {
+  const runs = [1, 2].map((number) =>
+    samplePlant(count / 2, {
+      until: dayjs(until).subtract(30, 'day').toDate(),
+      seed: 1 + number,
+      offsetCelsius: -35 * number,
+    }),
+  );
+  const converters = runs.map((_, i) => ({
+    ...FIRST_CONVERTER,
+    id: String(i),
+    name: `LD${i + 1}`,
+  }));
+  const heats = runs.flatMap((run, i) =>
+    run.heats.map((heat) => ({
+      ...heat,
+      converterId: String(i),
+      number: 41_000 + 10_000 * i + heat.number,
+      grade: { ...heat.grade, code: `K-${/\d+/.exec(heat.grade.code)?.[0]}` },
+    })),
+  );
+  const header = { ...blankHeader(language), converters };
+  const [headings, ...rows] = Papa.parse<string[]>(
+    asPlantLog({ ...emptyContents(header), heats }).trim(),
+  ).data;
+  const kept = ['heat', 'date', 'converter', 'grade', ...without(REQUIRED, 'hmC')].map((id) =>
+    headings.indexOf(headingOf(id, header.settings)[language]),
+  );
+  return Papa.unparse([headings, ...rows].map((cells) => kept.map((column) => cells[column])));
 }

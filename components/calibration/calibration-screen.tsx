@@ -6,6 +6,7 @@ import { useActions, useApp } from '@/store/state/hooks';
 
 import { ImportsPanel } from './imports-panel';
 import { LearnedPanel } from './learned-panel';
+import { RecoveriesPanel } from './recoveries-panel';
 import { useWords } from '../i18n/use-words';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { modelName } from '../shared/model-name';
@@ -48,6 +49,7 @@ function RestartPanel() {
 export function CalibrationScreen() {
   const words = useWords();
   const { tablet } = useLayout();
+  const alloysAtTap = useApp((state) => state.header.settings.alloysAtTap);
   const name = useApp((state) => modelName(words, choiceOf(state.header)));
   return (
     <Screen
@@ -58,7 +60,12 @@ export function CalibrationScreen() {
       <Scroller>
         <Split
           ratio={1.3}
-          first={<LearnedPanel />}
+          first={
+            <>
+              <LearnedPanel />
+              {alloysAtTap && <RecoveriesPanel />}
+            </>
+          }
           second={
             <Grid cell={330}>
               <ImportsPanel />

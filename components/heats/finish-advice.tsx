@@ -1,9 +1,11 @@
 import { courseOf } from '@/store/logbook/course';
 import type { Heat } from '@/store/logbook/heat';
 import type { NextStep, SampleAdvice } from '@/store/logbook/next-step';
+import { aimsOf } from '@/store/logbook/settings';
 import { trimsFor } from '@/store/model/coolant';
 import type { Finish } from '@/store/model/finish';
 import { predictedBath } from '@/store/model/prediction';
+import { useApp } from '@/store/state/hooks';
 
 import { UNITS } from '../i18n/format';
 import { materialName } from '../i18n/names';
@@ -55,6 +57,11 @@ function Reasons({ heat, step }: { heat: Heat; step: SampleAdvice }) {
   const { t, f } = words;
   const { sample, carbonAssumed, finish, overLimit, likelyP, headline } = step;
   const { stillOffCelsius, recarburiseKg } = finish;
+  // The alloys' mix holds that carbon already.
+  const inMix = useApp(
+    ({ header: { settings } }) =>
+      settings.alloysAtTap && 'c' in aimsOf(settings, heat.grade.code).aims,
+  );
   const sentences = [
     t('finish.from', { sample: sampleText(words, sample) }),
     carbonAssumed && t('finish.carbonAssumed'),
@@ -89,7 +96,7 @@ function Reasons({ heat, step }: { heat: Heat; step: SampleAdvice }) {
           })}
         />
       )}
-      {recarburiseKg > 0 && (
+      {recarburiseKg > 0 && !inMix && (
         <Notice text={t('finish.recarburise', { carbon: f.amount('kilograms', recarburiseKg) })} />
       )}
     </>

@@ -1,8 +1,10 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
+import { courseOf } from '@/store/logbook/course';
 import type { Heat } from '@/store/logbook/heat';
 import { useActions } from '@/store/state/hooks';
 
+import { TappedPanel } from './alloys-panel';
 import { NextStepPanel } from './next-step-panel';
 import { NoSuchHeat } from './no-such-heat';
 import { OutcomePanel } from './outcome-panel';
@@ -10,7 +12,7 @@ import { SnapshotPanel } from './snapshot-panel';
 import { Timeline } from './timeline';
 import { useHeat } from './use-heat';
 import { useWords } from '../i18n/use-words';
-import { RetryButton, useAutosave } from '../shared/autosave';
+import { SavedToggle } from '../shared/autosave';
 import { Awaited } from '../shared/awaited';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { StatusLabel } from '../shared/status-label';
@@ -22,28 +24,27 @@ import { Scroller } from '../ui/scroller';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { confirmDone } from '../ui/toast';
-import { Toggle } from '../ui/toggle';
 
 function Story({ heat }: { heat: Heat }) {
   const { t } = useWords();
   const { markSpoilt } = useActions();
   const closed = useIsClosed(heat);
   const step = useNextStep(heat);
-  const spoilt = useAutosave((value: boolean) => markSpoilt(heat.number, value));
+  const { tap } = courseOf(heat);
   return (
     <>
       {closed ? <Hint>{t('measure.closed')}</Hint> : <NextStepPanel heat={heat} step={step} />}
+      {tap && <TappedPanel heat={heat} tap={tap} />}
       <Timeline heat={heat} closed={closed} />
       <OutcomePanel heat={heat}>
         {!closed && (
-          <Toggle
+          <SavedToggle
             testID="spoilt"
             label={t('heat.spoilt')}
             value={heat.spoilt ?? false}
-            onChange={spoilt.save}
+            save={(value) => markSpoilt(heat.number, value)}
           />
         )}
-        <RetryButton {...spoilt} />
       </OutcomePanel>
     </>
   );

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Scale from 'lucide-react-native/icons/scale';
@@ -8,8 +9,9 @@ import Wind from 'lucide-react-native/icons/wind';
 import { entryOf, type Heat } from '@/store/logbook/heat';
 import { advisedAmounts, type NextStep } from '@/store/logbook/next-step';
 import type { Finish } from '@/store/model/finish';
-import { useActions } from '@/store/state/hooks';
+import { useActions, useApp } from '@/store/state/hooks';
 
+import { AlloysPanel } from './alloys-panel';
 import { FinishAdvice } from './finish-advice';
 import { openForm } from './heat-form';
 import { useWords } from '../i18n/use-words';
@@ -18,7 +20,7 @@ import { Button } from '../ui/button';
 import { Panel } from '../ui/panel';
 import { Grid } from '../ui/stack';
 
-type Action = 'measure' | 'reading' | 'followed' | 'reblow' | 'charge';
+type Action = 'measure' | 'reading' | 'followed' | 'reblow' | 'charge' | 'tap' | 'ladle';
 
 /** The action that the headline calls for, if any, and the others that make sense by now. */
 function actionsFor(
@@ -32,6 +34,9 @@ function actionsFor(
       others: ['measure', 'reading', corrects ? 'reblow' : 'charge'],
     };
 
+  if (headline === 'tapped')
+    return { main: heat.pending ? 'measure' : null, others: ['ladle', 'measure'] };
+
   const others: Action[] = ['measure', 'reading', 'reblow'];
   if (corrects) return { main: 'followed', others };
   const awaited = heat.events.at(-1)?.kind === 'turndown' ? 'measure' : 'reading';
@@ -44,6 +49,11 @@ export function NextStepPanel({ heat, step }: { heat: Heat; step: NextStep }) {
   const { logEvent } = useActions();
   const turnedDown = entryOf(heat) !== undefined;
   const { main, others } = actionsFor(heat, step);
+  const mayTap =
+    useApp((state) => state.header.settings.alloysAtTap) &&
+    turnedDown &&
+    step.headline !== 'tapped';
+  const advisesAlloys = mayTap && step.finish?.verdict === 'tap';
 
   const FORMS = {
     measure: heat.measurement
@@ -64,6 +74,8 @@ export function NextStepPanel({ heat, step }: { heat: Heat; step: NextStep }) {
       label: t(main === 'followed' ? 'finish.otherAmounts' : 'finish.reblowOrCooling'),
     },
     charge: { testID: 'update-charge', icon: Scale, label: t('update.title') },
+    tap: { testID: 'change-tap', icon: FlaskConical, label: t('tap.anyway') },
+    ladle: { testID: 'enter-ladle', icon: FlaskConical, label: t('tap.ladle') },
   };
   const opener = (form: keyof typeof FORMS, kind?: 'primary') => (
     <Button key={form} kind={kind} {...FORMS[form]} onPress={() => openForm(heat, form)} />
@@ -87,8 +99,10 @@ export function NextStepPanel({ heat, step }: { heat: Heat; step: NextStep }) {
             )
           : main && opener(main, 'primary')}
       </Panel>
+      {advisesAlloys && <AlloysPanel heat={heat} />}
       <Grid cell={200} gap="s">
         {others.map((action) => action !== main && action !== 'followed' && opener(action))}
+        {mayTap && !advisesAlloys && opener('tap')}
       </Grid>
     </>
   );

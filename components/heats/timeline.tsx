@@ -6,7 +6,13 @@ import { useActions } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
-import { additionsText, recipeText, sampleText } from '../shared/advice-text';
+import {
+  additionsText,
+  alloysText,
+  analysisText,
+  recipeText,
+  sampleText,
+} from '../shared/advice-text';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { changeLine, LogLines, type LogLine } from '../shared/log-lines';
 import { Panel } from '../ui/panel';
@@ -60,6 +66,16 @@ function linesOf(words: Words, heat: Heat): LogLine[] {
           : [];
         return [...taken, ...changes(({ reason }) => reason === 'correction')];
       }
+      case 'tap':
+        return [
+          line(
+            event.at,
+            `${t('next.tapped')}, ${f.amount('steelYield', event.steelTonnes)}`,
+            alloysText(words, event),
+          ),
+        ];
+      case 'ladle':
+        return [line(event.at, t('tap.ladle'), analysisText(words, event.analysis))];
       case 'followed':
       case 'reblow': {
         const amounts = [

@@ -49,7 +49,7 @@ export const en = {
     tooManyEvents: 'This heat’s timeline is full',
     turnedDown: 'The heat has been measured',
     outdated: 'The imports have changed — retry',
-    inUse: 'Saved heats use it, so it stays',
+    inUse: 'Saved heats use it, so it and its name stay',
   },
   replacing: {
     title: 'The stored data is changing',
@@ -541,6 +541,7 @@ export const en = {
       oxygen: 'Oxygen',
       flux: 'Flux',
       reblows: 'Reblows',
+      alloys: 'Alloys',
     },
     section: {
       accuracy: 'Accuracy',
@@ -941,6 +942,7 @@ export const en = {
     tapCold: 'Tap, and make up {{gap}} in the ladle',
     waitForLab: 'Wait for the lab',
     overLimit: '{{elements}} over the limit',
+    tapped: 'Tapped',
   },
   update: {
     title: 'Update the charge',
@@ -1065,5 +1067,69 @@ export const en = {
       trims:
         'Advice cools with scrap first and then with this coolant. It warms a cold heat with the fuel. Switch a material on to find it here.',
     },
+    alloys: {
+      title: 'Alloys at tap',
+      off: 'Alloys at tap is off',
+      offText:
+        'Switched on, a heat that is ready to tap shows the kilograms of each alloy for its grade. List your alloys here, and give each grade its ladle aims.',
+      switchOn: 'Switch it on',
+      on: 'Advise alloys at tap',
+      add: 'Add an alloy',
+      priceText:
+        'A price is optional, in any one currency. The cheapest mix is advised, and an alloy with no price counts as the dearest. With no prices, it is the lightest.',
+    },
+  },
+  alloy: {
+    siMn: 'SiMn',
+    feSi: 'FeSi',
+    feMn: 'FeMn, high C',
+    feMnMediumC: 'FeMn, medium C',
+    feCr: 'FeCr',
+    carburiser: 'Carburiser',
+    aluminium: 'Aluminium',
+    feSiAl: 'FeSiAl',
+    siAlCa: 'SiAlCa',
+  },
+  tap: {
+    title: 'Alloys at tap',
+    added: 'Added in the ladle',
+    none: 'No alloy',
+    record: 'These went in',
+    change: 'Change weights or stock',
+    anyway: 'Tap as it is',
+    expected: 'Expected',
+    limits: 'Limits',
+    part: {
+      min: 'Least',
+      aim: 'Aim',
+      max: 'Most',
+    },
+    noMix: 'No mix meets the grade',
+    nearest: 'The nearest {{element}} is {{nearest}} %, against {{limits}} %.',
+    fromLab: 'For {{steel}} of steel, with the lab’s manganese of {{mn}}.',
+    fromEstimate: 'For {{steel}} of steel, with manganese estimated at {{mn}}.',
+    typedOver: 'As you typed: {{names}}.',
+    without: 'Out of stock: {{names}}.',
+    typical: 'These aims are typical ones, until the plant confirms them in the grade’s settings.',
+    noAims: '{{grade}} has no ladle aims yet.',
+    setAims: 'Set its aims',
+    inStock: 'In stock',
+    outOfStock: 'Out of stock',
+    formText:
+      'A weight that you type stands, and the grey ones are worked out around it. Type 0 for none.',
+    ladle: 'Ladle analysis',
+    ladleText:
+      'Enter what the lab found, before any trimming. Each element that you give teaches its recovery.',
+    notTapped: 'Record this heat’s alloys first.',
+    aims: 'Ladle aims and limits',
+    aimsText:
+      'Alloys are added up to each aim, and never past a most. Leave empty what does not matter.',
+    confirmAims: 'Confirm these aims',
+    moreElements: 'Cr, microalloys and P',
+    recoveries: 'Recovery of alloys',
+    recoveriesText:
+      'The share of each element that stays in the steel, by the carbon at turndown. A softer blow leaves more oxygen to burn it. Each ladle analysis teaches it.',
+    taps: 'Taps',
+    assumed: 'assumed',
   },
 };

@@ -1,6 +1,7 @@
 import { withId, type Material } from '@/store/model/materials';
 import { roundDown } from '@/store/model/precision';
 import type { Range } from '@/store/model/range';
+import type { Alloy } from '@/store/model/tap/alloys';
 
 import { en } from './en';
 import { quantityOf, UNITS, withUnit, type Quantity } from './format';
@@ -27,3 +28,8 @@ export function fieldName(words: Words, materials: Material[], field: string): s
 
 export const allowedText = ({ f }: Words, quantity: Quantity, { min, max }: Range): string =>
   withUnit(`${f.number(min)}–${f.number(max < 1 ? max : roundDown(max, 2))}`, UNITS[quantity]);
+
+const isStandardAlloy = (id: string): id is keyof typeof en.alloy => id in en.alloy;
+
+export const alloyName = ({ t }: Words, { id, name }: Alloy): string =>
+  name ?? (isStandardAlloy(id) ? t(`alloy.${id}`) : id);

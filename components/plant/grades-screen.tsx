@@ -6,13 +6,14 @@ import { gradeNamed, gradesOf } from '@/store/logbook/settings';
 import { STANDARD_GRADES, type Grade } from '@/store/model/grades';
 import { useActions, useApp } from '@/store/state/hooks';
 
+import { AimsForm } from './aims-form';
 import { DeleteRecord, NameField, NumberFields, SaveRecord } from './record-form';
 import { RecordsScreen } from './records-screen';
 import { useSelection, type RecordChoice } from './use-selection';
 import { useTypedRecord } from './use-typed-record';
 import { useWords } from '../i18n/use-words';
 import type { Words } from '../i18n/words';
-import { RetryButton, useAutosave } from '../shared/autosave';
+import { SavedToggle } from '../shared/autosave';
 import { windowText } from '../shared/plant-text';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
@@ -80,17 +81,17 @@ function SavedGrade({ grade, selection }: Props) {
   const { showGrade, deleteGrade } = useActions();
   const { code } = grade;
   const hidden = useApp((state) => state.header.settings.hiddenGrades.includes(code));
-  const shown = useAutosave((value: boolean) => showGrade(code, value));
+  const alloysAtTap = useApp((state) => state.header.settings.alloysAtTap);
   const isStandard = STANDARD_GRADES.includes(grade);
   return (
     <>
       <Panel>
         <Grid cell={200} gap="s">
-          <Toggle
+          <SavedToggle
             testID="record-on"
             label={t('plant.grades.shown')}
             value={!hidden}
-            onChange={shown.save}
+            save={(value) => showGrade(code, value)}
           />
           <Button
             testID="copy-grade"
@@ -101,7 +102,6 @@ function SavedGrade({ grade, selection }: Props) {
             onPress={() => selection.show(code, true)}
           />
         </Grid>
-        <RetryButton {...shown} />
       </Panel>
       {isStandard ? (
         <Panel>
@@ -115,6 +115,7 @@ function SavedGrade({ grade, selection }: Props) {
       ) : (
         <GradeForm grade={grade} selection={selection} />
       )}
+      {alloysAtTap && <AimsForm code={code} />}
       {!isStandard && (
         <DeleteRecord
           name={code}

@@ -22,12 +22,11 @@ import { NEW, useSelection, type RecordChoice } from './use-selection';
 import { useTypedRecord } from './use-typed-record';
 import { materialName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
-import { RetryButton, useAutosave } from '../shared/autosave';
+import { SavedToggle } from '../shared/autosave';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Segmented } from '../ui/segmented';
-import { Toggle } from '../ui/toggle';
 import { useLayout } from '../ui/use-layout';
 
 /** A new material starts as the first standard one of its kind. */
@@ -43,12 +42,16 @@ function InUsePanel({ id }: { id: string }) {
   const { t } = useWords();
   const { switchMaterial } = useActions();
   const off = useApp((state) => state.header.settings.unusedMaterials.includes(id));
-  const inUse = useAutosave((value: boolean) => switchMaterial(id, value));
+
   if (MAIN_MATERIALS.includes(id)) return <Hint>{t('plant.materials.always')}</Hint>;
   return (
     <Panel>
-      <Toggle testID="record-on" label={t('plant.inUse')} value={!off} onChange={inUse.save} />
-      <RetryButton {...inUse} />
+      <SavedToggle
+        testID="record-on"
+        label={t('plant.inUse')}
+        value={!off}
+        save={(value) => switchMaterial(id, value)}
+      />
     </Panel>
   );
 }

@@ -1,9 +1,10 @@
 import Factory from 'lucide-react-native/icons/factory';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Mountain from 'lucide-react-native/icons/mountain';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Tags from 'lucide-react-native/icons/tags';
 
-import { materialsInUse, shownGrades } from '@/store/logbook/settings';
+import { alloysInUse, materialsInUse, shownGrades } from '@/store/logbook/settings';
 import { useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -43,6 +44,13 @@ export function PlantLinks() {
       name: 'practice',
       icon: SlidersHorizontal,
       text: practiceText(words, settings.practice, settings.materials),
+    },
+    {
+      name: 'alloys',
+      icon: FlaskConical,
+      text: settings.alloysAtTap
+        ? t('plant.materials.summary', { used: alloysInUse(settings).length })
+        : t('plant.off'),
     },
   ] as const;
   return (

@@ -1,13 +1,15 @@
 import type { Heat } from '@/store/logbook/heat';
 import type { NextStep } from '@/store/logbook/next-step';
+import type { Tap } from '@/store/logbook/tap-fields';
 import type { Additions } from '@/store/model/charge';
 import { withId, type Material } from '@/store/model/materials';
 import { predictedBath } from '@/store/model/prediction';
 import { ALL_MEASURED, type Sample } from '@/store/model/quantities';
 import type { Suggestion } from '@/store/model/suggestions';
+import type { Analysis } from '@/store/model/tap/alloys';
 
 import { symbolOf } from '../i18n/format';
-import { materialName } from '../i18n/names';
+import { alloyName, materialName } from '../i18n/names';
 import type { Words } from '../i18n/words';
 
 type Write = Words['f']['change'];
@@ -92,3 +94,13 @@ export const recipeText = (
   figures: Pick<Heat, 'o2Volume' | 'predC' | 'predT'>,
 ): string =>
   `${words.f.amount('o2Volume', figures.o2Volume)} → ${sampleText(words, predictedBath(figures))}`;
+
+export const alloysText = (words: Words, { alloys, weights }: Tap): string =>
+  alloys
+    .map((alloy) => `${words.f.amount('kilograms', weights[alloy.id])} ${alloyName(words, alloy)}`)
+    .join(', ') || words.t('tap.none');
+
+export const analysisText = ({ f }: Words, analysis: Analysis): string =>
+  Object.entries(analysis)
+    .map(([element, pct]) => `${symbolOf(element)}\u00A0${f.amount('content', pct)}`)
+    .join(', ');

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWords } from '../i18n/use-words';
 import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
+import { Toggle } from '../ui/toggle';
 
 /** Stores each value as it is given, and remembers one that was refused. */
 export function useAutosave<Value>(store: (value: Value) => Promise<{ ok: boolean }>) {
@@ -26,5 +27,24 @@ export function RetryButton({ failed, retry }: { failed: boolean; retry: () => v
         onPress={retry}
       />
     )
+  );
+}
+
+/** A switch that is stored as it is thrown. */
+export function SavedToggle({
+  save,
+  ...toggle
+}: {
+  testID: string;
+  label: string;
+  value: boolean;
+  save: (value: boolean) => Promise<{ ok: boolean }>;
+}) {
+  const autosave = useAutosave(save);
+  return (
+    <>
+      <Toggle {...toggle} onChange={autosave.save} />
+      <RetryButton {...autosave} />
+    </>
   );
 }

@@ -14,7 +14,7 @@ export const shiftName = ({ f }: Words, { start, end }: Shift): string =>
 export function reportText({ t, f }: Words, report: ShiftReport, converters: Converter[]) {
   const { hitRates, biases } = report;
   const figure = (
-    id: 'heats' | 'steel' | 'inWindow' | 'oxygen' | 'flux' | 'reblows',
+    id: 'heats' | 'steel' | 'inWindow' | 'oxygen' | 'flux' | 'alloys' | 'reblows',
     value: string,
     unit = '',
   ) => ({
@@ -41,6 +41,9 @@ export function reportText({ t, f }: Words, report: ShiftReport, converters: Con
       figure('oxygen', f.number(report.oxygenNm3PerTonne, 1), 'Nm³/t'),
       figure('flux', f.number(report.fluxKgPerTonne, 1), 'kg/t'),
       figure('reblows', f.number(report.reblows)),
+      ...(report.alloyKgPerTonne === undefined
+        ? []
+        : [figure('alloys', f.number(report.alloyKgPerTonne, 1), 'kg/t')]),
     ],
     sections: [
       section('accuracy', [

@@ -1,5 +1,6 @@
 // The forms that add to a saved heat. Each gives its fields' texts and problems, and what they describe.
 
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
@@ -12,13 +13,18 @@ import { courseOf } from '../logbook/course';
 import { entryOf, SOURCES, type Blown, type Heat, type MeasurementEntry } from '../logbook/heat';
 import { blownFields, blownInputs, blownValue } from '../logbook/measurement';
 import type { Language } from '../logbook/settings';
+import { tapOf } from '../logbook/tap';
+import { ALLOY_KG_LIMITS, LADLE_LIMITS } from '../logbook/tap-fields';
 import { byField } from '../model/by-field';
 import { additionsOf } from '../model/charge';
 import { inputsOf, planOf } from '../model/heat-plan';
 import { limitOf, type Inputs } from '../model/limits';
 import { idsOf } from '../model/materials';
+import { round } from '../model/precision';
 import { ALL_MEASURED, BATH, LAB, type Sample } from '../model/quantities';
 import type { Range } from '../model/range';
+import { LADLE_ELEMENTS, type Alloy, type Analysis, type LadleElement } from '../model/tap/alloys';
+import { alloyMix, type MixRequest } from '../model/tap/mix';
 
 /** The fields that have been typed in. The others show what the heat holds. */
 export type FormText = Record<string, string>;
@@ -148,3 +154,42 @@ export function readChargeForm(typed: FormText, heat: Heat, language: Language) 
     plan: valid ? planOf(heat.grade, heat.mode, heat.materials, values) : null,
   };
 }
+
+/** Of the estimate. A weight of steel outside this is a slip. */
+const STEEL_SHARE = { min: 0.4, max: 1.2 };
+
+export const tapFields = (alloys: Alloy[]): string[] => ['steelYield', ...idsOf(alloys)];
+
+/** A weight that is typed stands, and the others are solved around it. An emptied field is solved again. */
+export function readTapForm(typed: FormText, language: Language, asked: MixRequest) {
+  const { values, valid, ...fields } = readFields(typed, language, {
+    held: byField(tapFields(asked.alloys), () => undefined),
+    limitOf: (field) =>
+      field === 'steelYield'
+        ? mapValues(STEEL_SHARE, (share) => round(share * asked.steel.steelTonnes, 0))
+        : ALLOY_KG_LIMITS,
+    mayBeEmpty: () => true,
+  });
+  const { steelYield: steelTonnes = asked.steel.steelTonnes, ...fixed } = values;
+  const request = { ...asked, steel: { ...asked.steel, steelTonnes }, fixed };
+  const mix = valid ? alloyMix(request) : null;
+  return {
+    ...fields,
+    request,
+    advice: mix && { mix, tap: tapOf(request, mix, 'steelYield' in values) },
+  };
+}
+
+/** A correction starts from the analysis on record. */
+export function readLadleForm(typed: FormText, heat: Heat, language: Language) {
+  const { values, valid, ...fields } = readFields(typed, language, {
+    held: byField(ladleFields(heat), (element) => courseOf(heat).ladle?.[element]),
+    limitOf: () => LADLE_LIMITS,
+    mayBeEmpty: () => true,
+  });
+  const analysis: Analysis = pickBy(values);
+  return { ...fields, analysis: valid && !isEmpty(analysis) ? analysis : null };
+}
+
+export const ladleFields = (heat: Heat): LadleElement[] =>
+  LADLE_ELEMENTS.filter((element) => courseOf(heat).tap?.expected[element] !== undefined);

@@ -1,3 +1,4 @@
+import pickBy from 'lodash/pickBy';
 import without from 'lodash/without';
 
 import type { FormText } from './heat-forms';
@@ -6,6 +7,7 @@ import { SETTING_LIMITS } from '../logbook/basic-settings';
 import { VESSEL_LIMITS, type Converter } from '../logbook/converter';
 import type { Header } from '../logbook/header';
 import { gradesOf, PRACTICE_LIMITS, type Language, type Settings } from '../logbook/settings';
+import { LADLE_LIMITS, PRICE_LIMITS } from '../logbook/tap-fields';
 import { byField } from '../model/by-field';
 import type { Grade } from '../model/grades';
 import { INPUT_LIMITS } from '../model/limits';
@@ -13,6 +15,8 @@ import type { Component, Material, Role } from '../model/materials';
 import type { Practice } from '../model/plant';
 import { round } from '../model/precision';
 import { MEASURED } from '../model/quantities';
+import type { LadleAims } from '../model/tap/aims';
+import { LADLE_ELEMENTS, type Alloy } from '../model/tap/alloys';
 
 const GRADE_LIMITS = {
   c: INPUT_LIMITS.targetC,
@@ -119,4 +123,42 @@ export function readPracticeForm(
     coolant: typed.coolant ?? practice.coolant,
     fuel: typed.fuel ?? practice.fuel,
   });
+}
+
+export function readAlloyForm(
+  typed: FormText,
+  { price, ...alloy }: Alloy,
+  names: string[],
+  language: Language,
+): RecordForm<Alloy> {
+  const read = formReader(typed, language);
+  return read.formOf({
+    ...alloy,
+    ...(alloy.name !== undefined && { name: read.name(alloy.name, names) }),
+    ...pickBy({ price: read.optional('price', price, PRICE_LIMITS) }),
+    analysis: read.analysis(LADLE_ELEMENTS, alloy.analysis),
+  });
+}
+
+export const AIM_PARTS = ['min', 'aim', 'max'] as const;
+
+/** Each of an element's three is optional, and no less than those before it. */
+export function readAimsForm(
+  typed: FormText,
+  before: LadleAims,
+  language: Language,
+): RecordForm<LadleAims> {
+  const read = formReader(typed, language);
+  const aims: LadleAims = {};
+  for (const element of LADLE_ELEMENTS) {
+    let min = 0.001;
+    for (const part of AIM_PARTS) {
+      const value = read.optional(`${element}-${part}`, before[element]?.[part], {
+        ...LADLE_LIMITS,
+        min: part === 'min' ? 0 : min,
+      });
+      if (value) aims[element] = { ...aims[element], [part]: (min = value) };
+    }
+  }
+  return read.formOf(aims);
 }

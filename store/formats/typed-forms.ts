@@ -16,7 +16,7 @@ export type TypedForms = z.infer<typeof typedFormsSchema>;
 
 export const NOTHING_TYPED: TypedForms = { drafts: {}, forms: {} };
 
-export type FormName = 'measure' | 'correct' | 'reading' | 'reblow' | 'charge';
+export type FormName = 'measure' | 'correct' | 'reading' | 'reblow' | 'charge' | 'tap' | 'ladle';
 
 /** What is typed belongs to one step of the heat, and does not come back at a later one. */
 export const formKey = ({ id, events }: Heat, form: FormName): string =>

@@ -1,18 +1,24 @@
 import meanBy from 'lodash/meanBy';
+import pick from 'lodash/pick';
 import sum from 'lodash/sum';
 import uniq from 'lodash/uniq';
 
 import { followDrift } from './drift';
 import { likelyManganese, type LabHistory } from './lab-estimates';
 import type { Observation } from './observation';
+import { onceEach } from './once-each';
 import { evaluate, fitLinear } from './regression';
 import { median, recencyWeights } from './statistics';
-import type { Steps } from './steps';
+import { mapInSteps, type Steps } from './steps';
 import { byField } from '../model/by-field';
-import { steelYield } from '../model/charge';
-import { idsOf } from '../model/materials';
+import { additionsOf, steelYield } from '../model/charge';
 import { heldTo, within, type Range } from '../model/range';
-import { AIMED_ELEMENTS, elementIn, type LadleElement } from '../model/tap/alloys';
+import {
+  AIMED_ELEMENTS,
+  elementIn,
+  type AlloyWeights,
+  type LadleElement,
+} from '../model/tap/alloys';
 import {
   extraOxygenPct,
   recoveryAt,
@@ -24,7 +30,7 @@ import {
 
 /** Fitted. */
 const HALF_LIFE_TAPS = 40;
-const WINDOW_TAPS = 150;
+const WINDOW_TAPS = 300;
 
 /** The starting recovery counts as this many taps, so that one mistyped analysis does not set it. */
 const STARTING_TAPS = 1;
@@ -33,7 +39,7 @@ const STARTING_TAPS = 1;
 const FEWEST_OFFSET_TAPS = 30;
 
 /** How far one alloy's recovery is expected to lie from its element's. Fitted. */
-const ALLOY_SPREAD = 0.2;
+const ALLOY_SPREAD = 0.5;
 
 /** [%] Less than this of an element says nothing of its recovery. */
 const LEAST_ADDED_PCT = 0.005;
@@ -58,10 +64,12 @@ interface Gain {
   before: number;
   after: number;
   added: number;
-  addedBy: Record<string, number>;
+  /** Of the element, by alloy. */
+  kilograms: AlloyWeights;
+  pctPerKg: number;
 }
 
-function* fitRecovery(element: LadleElement, gains: Gain[]): Steps<Recovery> {
+function* fitShare(element: LadleElement, gains: Gain[]): Steps<Recovery> {
   const start = STARTING_RECOVERIES[element];
   const recency = recencyWeights(gains.length, HALF_LIFE_TAPS);
   const usual = meanBy(gains, 'added');
@@ -76,19 +84,25 @@ function* fitRecovery(element: LadleElement, gains: Gain[]): Steps<Recovery> {
     leastNoise: 0.03,
   });
   const trust = gains.length / (gains.length + STARTING_TAPS);
-  const recovery = {
+  return {
     ...start,
     share:
       start.share + trust * (heldTo(start.share + constant, recoveryBounds(element)) - start.share),
     perOxygen: start.perOxygen + trust * slopes[0],
   };
-  if (gains.length < FEWEST_OFFSET_TAPS) return recovery;
+}
 
-  // A turndown sample is noisy, so the ladle follows it only in part.
-  const ids = uniq(gains.flatMap(({ addedBy }) => Object.keys(addedBy)));
+/** What the share leaves unexplained. A turndown sample is noisy, so the ladle follows it only in part. */
+function* fitOffsets(element: LadleElement, gains: Gain[], recovery: Recovery): Steps<Recovery> {
+  const ids = Object.keys(
+    Object.assign({}, ...gains.map(({ kilograms }) => kilograms)) as AlloyWeights,
+  );
   const { min, max } = recoveryBounds(element);
   const alloyPrior = { min: min - recovery.share, max: max - recovery.share, spread: ALLOY_SPREAD };
-  const rows = gains.map(({ before, addedBy }) => [before, ...ids.map((id) => addedBy[id] ?? 0)]);
+  const rows = gains.map(({ before, kilograms, pctPerKg }) => [
+    before,
+    ...ids.map((id) => pctPerKg * (kilograms[id] ?? 0)),
+  ]);
   const values = gains.map(
     ({ carbonPct, before, after, added }) =>
       after - before - added * recoveryAt(element, recovery, carbonPct),
@@ -96,7 +110,7 @@ function* fitRecovery(element: LadleElement, gains: Gain[]): Steps<Recovery> {
   const offset = yield* fitLinear({
     rows,
     values,
-    weights: recency,
+    weights: recencyWeights(gains.length, HALF_LIFE_TAPS),
     priors: [{ min: -0.5, max: 0, spread: 0.3 }, ...ids.map(() => alloyPrior)],
     leastNoise: 0.005,
   });
@@ -114,35 +128,65 @@ function* fitRecovery(element: LadleElement, gains: Gain[]): Steps<Recovery> {
   };
 }
 
+/** Its yield by the formula [t], and each element's kilograms by the alloy that brought them. */
+const broughtTo = onceEach((heat: Observation) => {
+  const { alloys = [], weights = {} } = heat.tap ?? {};
+  const kilograms = byField(AIMED_ELEMENTS, (element) =>
+    additionsOf(Object.keys(weights), (id) => elementIn(alloys, { [id]: weights[id] }, element)),
+  );
+  return { formulaTonnes: steelYield(heat), kilograms };
+});
+
 /** From heats given oldest first. */
 export function* learnTapping(heats: Observation[], lab: LabHistory): Steps<Tapping> {
-  const tapped = heats
-    .flatMap((heat) => (heat.tap ? { heat, ...heat.tap } : []))
-    .slice(-WINDOW_TAPS);
-  const factors = tapped.map(({ heat, steelTonnes = NaN }) => steelTonnes / steelYield(heat));
+  const tapped = heats.filter(({ tap }) => tap).slice(-WINDOW_TAPS);
+  const brought = yield* mapInSteps(tapped, broughtTo);
+  const factors = tapped.map(({ tap }, i) => (tap?.steelTonnes ?? NaN) / brought[i].formulaTonnes);
   const yieldFactor = median([1, ...factors.filter((factor) => within(factor, YIELD_BOUNDS))]);
   const learned: Tapping = { recoveries: { ...STARTING_RECOVERIES }, taps: {}, yieldFactor };
 
   for (const element of AIMED_ELEMENTS) {
-    const gains = tapped.flatMap(({ heat, alloys, weights, before, ladle }, i) => {
-      const after = ladle[element];
-      if (after === undefined) return [];
-      const steelTonnes =
-        steelYield(heat) * (within(factors[i], YIELD_BOUNDS) ? factors[i] : yieldFactor);
-      const carriers = alloys.filter(({ id, analysis }) => weights[id] && analysis[element]);
-      const addedBy = byField(
-        idsOf(carriers),
-        (_, n) => elementIn([carriers[n]], weights, element) / (10 * steelTonnes),
-      );
-      const added = sum(Object.values(addedBy));
-      const sampled = before[element] ?? (element === 'mn' ? likelyManganese(heat, lab) : 0);
-      return added < LEAST_ADDED_PCT
-        ? []
-        : { grade: heat.gradeName, carbonPct: before.c, before: sampled, after, added, addedBy };
+    const gains: Gain[] = [];
+    tapped.forEach((heat, i) => {
+      const [after, kilograms] = [heat.tap?.ladle[element], brought[i].kilograms[element]];
+      if (!heat.tap || after === undefined) return;
+      const pctPerKg =
+        0.1 /
+        brought[i].formulaTonnes /
+        (within(factors[i], YIELD_BOUNDS) ? factors[i] : yieldFactor);
+      const before =
+        heat.tap.before[element] ?? (element === 'mn' ? likelyManganese(heat, lab) : 0);
+      gains.push({
+        grade: heat.gradeName,
+        carbonPct: heat.tap.before.c,
+        before,
+        after,
+        added: pctPerKg * sum(Object.values(kilograms)),
+        kilograms,
+        pctPerKg,
+      });
     });
-    if (gains.length === 0) continue;
-    learned.recoveries[element] = yield* fitRecovery(element, gains);
-    learned.taps[element] = gains.length;
+    const telling = gains.filter(({ added }) => added >= LEAST_ADDED_PCT);
+    if (telling.length === 0) continue;
+    const recovery = yield* fitShare(element, telling);
+    learned.recoveries[element] =
+      telling.length < FEWEST_OFFSET_TAPS ? recovery : yield* fitOffsets(element, gains, recovery);
+    learned.taps[element] = telling.length;
   }
   return learned;
+}
+
+/** After a restart, an element's earlier recovery stands in until this many new taps have taught it. */
+const FEWEST_FRESH_TAPS = 5;
+
+export function standingIn(earlier: Tapping, fresh: Tapping): Tapping {
+  const taught = AIMED_ELEMENTS.filter(
+    (element) =>
+      (fresh.taps[element] ?? 0) >= Math.min(FEWEST_FRESH_TAPS, earlier.taps[element] ?? 1),
+  );
+  return {
+    recoveries: { ...earlier.recoveries, ...pick(fresh.recoveries, taught) },
+    taps: { ...earlier.taps, ...pick(fresh.taps, taught) },
+    yieldFactor: (taught.length > 0 ? fresh : earlier).yieldFactor,
+  };
 }

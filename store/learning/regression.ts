@@ -94,12 +94,12 @@ export function* fitLinear({
 }: Regression): Steps<LinearFit> {
   // Centred on the newest row and scaled by the priors, so that every slope has the same ridge.
   const origin = rows[rows.length - 1];
-  const table = rows.map((row, i) =>
-    [1].concat(
-      row.map((input, j) => (input - origin[j]) * priors[j].spread),
-      values[i],
-    ),
-  );
+  const table = rows.map((row, i) => {
+    const line = [1];
+    for (let j = 0; j < row.length; j++) line.push((row[j] - origin[j]) * priors[j].spread);
+    line.push(values[i]);
+    return line;
+  });
   const ranges = [
     { min: -Infinity, max: Infinity },
     ...priors.map(({ min, max, spread }) =>

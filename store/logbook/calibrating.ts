@@ -1,5 +1,7 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 
 import type { Converter } from './converter';
@@ -15,6 +17,7 @@ import {
 import { fitChemistry } from '../learning/fit-chemistry';
 import { learn, type Learned } from '../learning/learn';
 import type { Observation } from '../learning/observation';
+import { learnTapping, standingIn } from '../learning/recoveries';
 import type { Steps } from '../learning/steps';
 import { hotMetalOf } from '../model/charge';
 import type { ModelId } from '../model/models';
@@ -84,8 +87,15 @@ export function* keepLearning(
     ...(converter.restart ? converter.chemistry : NO_CHEMISTRY),
     ...pickBy(yield* fitChemistry(heats)),
   };
+  const learned = yield* learn(settings, heats, previous);
+  const fresh = yield* learnTapping(heats, learned.lab);
+  const tapping =
+    converter.restart && converter.tapping ? standingIn(converter.tapping, fresh) : fresh;
+  const taught = { chemistry, tapping: isEmpty(tapping.taps) ? null : tapping };
   return {
-    converter: isEqual(chemistry, converter.chemistry) ? refitted : { ...refitted, chemistry },
-    learned: yield* learn(settings, heats, previous),
+    converter: isEqual(taught, pick(converter, 'chemistry', 'tapping'))
+      ? refitted
+      : { ...refitted, ...taught },
+    learned,
   };
 }

@@ -10,6 +10,7 @@ import {
   numbersIn,
   shortText,
 } from './fields';
+import { tappingSchema } from './tap-fields';
 import { MODEL_IDS } from '../model/models';
 import { DEFAULT_VESSEL } from '../model/plant';
 import { NO_CHEMISTRY, type Chemistry } from '../model/residuals';
@@ -56,6 +57,8 @@ export const converterSchema = z.object({
       .nullable(),
     sulphur: slopeSchema.extend({ constant: z.number() }).nullable(),
   }) satisfies z.ZodType<Chemistry>,
+  /** Null until a ladle has been analysed. */
+  tapping: tappingSchema.nullable(),
 });
 
 export type Converter = z.infer<typeof converterSchema>;
@@ -68,6 +71,7 @@ export const FIRST_CONVERTER: Converter = {
   restart: null,
   calibrations: {},
   chemistry: NO_CHEMISTRY,
+  tapping: null,
 };
 
 export const withMemoryReset = (converter: Converter, marker: Marker): Converter => ({

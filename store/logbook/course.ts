@@ -4,6 +4,7 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import { entryOf, type Blown, type Heat } from './heat';
+import type { Tap } from './tap-fields';
 import { onceEach } from '../learning/once-each';
 import { plus } from '../model/charge';
 import { bathAfterMore } from '../model/finish';
@@ -16,6 +17,7 @@ import {
   type Bath,
   type Sample,
 } from '../model/quantities';
+import type { Analysis } from '../model/tap/alloys';
 
 export interface Course {
   /** Up to the turndown. Once there is a measurement, its As blown has the last word. */
@@ -24,7 +26,7 @@ export interface Course {
   total: Blown;
   reblows: number;
   /** The last event that bears on what to do next. */
-  stage: 'charged' | 'read' | 'followed' | 'sampled' | 'reblown';
+  stage: 'charged' | 'read' | 'followed' | 'sampled' | 'reblown' | 'tapped';
   /** The latest value of each quantity, as far as it still describes the bath. */
   sample: Sample;
   /** Stands in for what `sample` lacks: the prediction, or what a reblow should have made of the last sample. */
@@ -33,6 +35,8 @@ export interface Course {
   counter: number | undefined;
   /** The last sample after the blow, which says whether the heat was in its window. */
   final: Bath | null;
+  tap?: Tap;
+  ladle?: Analysis;
 }
 
 export const courseOf = onceEach((heat: Heat): Course => {
@@ -93,7 +97,8 @@ export const courseOf = onceEach((heat: Heat): Course => {
     } else if (event.kind === 'followed' || event.kind === 'reblow') {
       add(event);
       if (event.kind === 'reblow' && event.o2Volume > 0) course.reblows += 1;
-    }
+    } else if (event.kind === 'tap') course.tap = event;
+    else if (event.kind === 'ladle') course.ladle = event.analysis;
   }
-  return course;
+  return course.tap ? { ...course, stage: 'tapped' } : course;
 });

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 
+import { courseOf } from './course';
 import { biasOf, entryOf, LOG_LENGTH, withLogged, type Heat, type HeatEvent } from './heat';
 import { assessPlan, newHeat, type Assessment } from './new-heat';
 import { accepted, refused, type Outcome } from './outcome';
@@ -11,10 +12,13 @@ import type { Chemistry } from '../model/residuals';
 
 export type EventRefusal = 'tooManyEvents' | 'turnedDown';
 
-export const withEvent = (heat: Heat, event: HeatEvent): Outcome<Heat, EventRefusal> =>
-  heat.events.length < LOG_LENGTH.events
+export function withEvent(heat: Heat, event: HeatEvent): Outcome<Heat, EventRefusal> {
+  // A heat is tapped once, however often the button is.
+  if (event.kind === 'tap' && courseOf(heat).tap) return accepted(heat);
+  return heat.events.length < LOG_LENGTH.events
     ? accepted({ ...heat, events: [...heat.events, event] })
     : refused('tooManyEvents');
+}
 
 /** Only the last can go, since each rests on those before. A whole measurement is corrected instead. */
 export function removableEvent({ events, pending }: Heat) {

@@ -16,6 +16,7 @@ import {
 } from './fields';
 import { PLANT_NUMBER_LENGTH } from './plant-number';
 import { practiceSchema } from './settings';
+import { ladleSchema, tapSchema } from './tap-fields';
 import { isOutlier } from '../learning/bias';
 import { MODEL_IDS } from '../model/models';
 import type { Plant } from '../model/plant';
@@ -91,6 +92,9 @@ const eventSchema = z.discriminatedUnion('kind', [
   blownSchema.extend({ kind: z.enum(['followed', 'reblow']), at: instant }),
   /** The place of the measurement among the others. */
   z.object({ kind: z.literal('turndown') }),
+  tapSchema.extend({ kind: z.literal('tap'), at: instant }),
+  /** A later analysis of the ladle replaces an earlier one. */
+  z.object({ kind: z.literal('ladle'), at: instant, analysis: ladleSchema }),
 ]);
 
 export type HeatEvent = z.infer<typeof eventSchema>;

@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import { timeRefusal, type TimeRefusal } from './clock';
+import { courseOf } from './course';
 import {
   entryOf,
   savedError,
@@ -113,4 +114,19 @@ export function measure(
   return accepted(withLogged(measured, before, after, 'correction', now));
 }
 
-export const observeMeasured = (heat: MeasuredHeat): Observation => observe(heat, heat.measurement);
+export function observeMeasured(heat: MeasuredHeat): Observation {
+  const observed = observe(heat, heat.measurement);
+  const { tap, ladle, sample, expected } = courseOf(heat);
+  if (!tap || !ladle) return observed;
+  const { alloys, weights, weighed, steelTonnes } = tap;
+  return {
+    ...observed,
+    tap: {
+      alloys,
+      weights,
+      ladle,
+      before: { c: sample.c ?? expected.c, mn: sample.mn },
+      ...(weighed && { steelTonnes }),
+    },
+  };
+}

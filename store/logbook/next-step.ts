@@ -25,7 +25,10 @@ export interface SampleAdvice {
 
 export type NextStep =
   | SampleAdvice
-  | { headline: 'firstBlow' | 'measure' | 'takeTemperature' | 'sampleAgain'; finish?: never };
+  | {
+      headline: 'firstBlow' | 'measure' | 'takeTemperature' | 'sampleAgain' | 'tapped';
+      finish?: never;
+    };
 
 /** What a converter's lab results have taught. */
 export interface LabKnowledge {
@@ -40,6 +43,7 @@ export const observeNow = (heat: Heat, bath: Bath): Observation =>
 export function nextStep(heat: Heat, { history, chemistry }: LabKnowledge): NextStep {
   const { stage, sample: known, expected, total, counter } = courseOf(heat);
   if (stage === 'charged') return { headline: 'firstBlow' };
+  if (stage === 'tapped') return { headline: 'tapped' };
   if (stage === 'followed') return { headline: 'measure' };
   if (stage === 'reblown') return { headline: 'sampleAgain' };
   if (known.t === undefined) return { headline: 'takeTemperature' };

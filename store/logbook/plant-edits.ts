@@ -1,13 +1,16 @@
+import isEmpty from 'lodash/isEmpty';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
 import { withRestart } from './calibrating';
 import { FIRST_CONVERTER, MOST_CONVERTERS, withMemoryReset, type Converter } from './converter';
 import { converterOf, markerAt, withConverter, withSettings, type Header } from './header';
-import { materialsInUse } from './settings';
+import { aimsOf, materialsInUse } from './settings';
 import type { Grade } from '../model/grades';
 import { MAIN_MATERIALS, mayCool, withId, type Material } from '../model/materials';
 import { DEFAULT_PRACTICE } from '../model/plant';
+import type { LadleAims } from '../model/tap/aims';
+import type { Alloy } from '../model/tap/alloys';
 
 // Changes to what a plant has. Saved heats keep copies of their own, so none of these reaches them.
 
@@ -18,7 +21,7 @@ export const MOST_OWN = { grades: 300, materials: 20, alloys: 20 };
 export const OWN_NAME_LENGTH = 24;
 
 /** In the place of the record that it replaces, or else last. */
-export const saved = <Record>(
+const saved = <Record>(
   records: Record[],
   record: Record,
   replaces: (other: Record) => boolean,
@@ -27,7 +30,7 @@ export const saved = <Record>(
     ? records.map((other) => (replaces(other) ? record : other))
     : [...records, record];
 
-export const listed = (names: string[], name: string, isIn: boolean): string[] =>
+const listed = (names: string[], name: string, isIn: boolean): string[] =>
   isIn ? union(names, [name]) : without(names, name);
 
 export function nextConverterName({ converters }: Header): string {
@@ -70,11 +73,13 @@ export function withGrade(
 ): Header {
   const { ownGrades, hiddenGrades, ladleAims } = header.settings;
   const isOld = ({ code }: { code: string }) => !copy && code === from;
-  const aims = ladleAims.find(({ code }) => code === from);
+  const taken = aimsOf(header.settings, from);
   return withSettings(header, {
     ownGrades: saved(ownGrades, grade, isOld),
     hiddenGrades: hiddenGrades.map((code) => (isOld({ code }) ? grade.code : code)),
-    ladleAims: aims ? saved(ladleAims, { ...aims, code: grade.code }, isOld) : ladleAims,
+    ladleAims: isEmpty(taken.aims)
+      ? ladleAims
+      : saved(ladleAims, { ...taken, code: grade.code }, (other) => isOld(other)),
   });
 }
 
@@ -119,6 +124,37 @@ export const withMaterialInUse = (header: Header, id: string, inUse: boolean): H
 export const withoutMaterial = (header: Header, id: string): Header =>
   withMaterialInUse(
     withSettings(header, { materials: header.settings.materials.filter((each) => each.id !== id) }),
+    id,
+    true,
+  );
+
+export const withAims = (header: Header, code: string, aims: LadleAims): Header =>
+  withSettings(header, {
+    ladleAims: saved(
+      header.settings.ladleAims,
+      { code, aims, typical: false },
+      (other) => other.code === code,
+    ),
+  });
+
+export const withAlloy = (header: Header, alloy: Alloy): Header =>
+  withSettings(header, {
+    alloys: saved<Alloy>(header.settings.alloys, alloy, ({ id }) => id === alloy.id),
+  });
+
+export const withAlloyInStock = (header: Header, id: string, inStock: boolean): Header =>
+  withSettings(header, {
+    alloys: header.settings.alloys.map((alloy) =>
+      alloy.id === id ? { ...alloy, outOfStock: !inStock } : alloy,
+    ),
+  });
+
+export const withAlloyInUse = (header: Header, id: string, inUse: boolean): Header =>
+  withSettings(header, { unusedAlloys: listed(header.settings.unusedAlloys, id, !inUse) });
+
+export const withoutAlloy = (header: Header, id: string): Header =>
+  withAlloyInUse(
+    withSettings(header, { alloys: header.settings.alloys.filter((each) => each.id !== id) }),
     id,
     true,
   );

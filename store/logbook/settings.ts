@@ -11,7 +11,8 @@ import { STANDARD_GRADES, type Grade } from '../model/grades';
 import { idsOf, OPTIONAL_MATERIALS, STANDARD_MATERIALS, type Material } from '../model/materials';
 import { MODEL_IDS } from '../model/models';
 import { DEFAULT_PRACTICE, type Practice } from '../model/plant';
-import { STANDARD_ALLOYS } from '../model/tap/alloys';
+import { TYPICAL_AIMS, type LadleAims } from '../model/tap/aims';
+import { STANDARD_ALLOYS, type Alloy } from '../model/tap/alloys';
 
 export const LANGUAGES = ['en', 'el'] as const;
 
@@ -57,8 +58,8 @@ export const settingsSchema = z.object({
   alloysAtTap: z.boolean(),
   alloys: alloysSchema,
   unusedAlloys: z.array(identifier),
-  /** Those that the plant has set or confirmed. */
-  ladleAims: z.array(z.object({ code: shortText, aims: aimsSchema })),
+
+  ladleAims: z.array(z.object({ code: shortText, aims: aimsSchema, typical: z.boolean() })),
   lastLog: lastLogSchema.nullable(),
 });
 
@@ -100,3 +101,16 @@ export const materialsInUse = onceEach(({ materials, unusedMaterials }: Settings
     ({ role }) => role !== 'scrap',
   ),
 );
+
+export const alloysInUse = ({ alloys, unusedAlloys }: Settings): Alloy[] =>
+  alloys.filter(({ id }) => !unusedAlloys.includes(id));
+
+/** `typical` until the plant has saved them itself. */
+export function aimsOf(
+  { ladleAims }: Settings,
+  gradeCode: string,
+): { aims: LadleAims; typical: boolean } {
+  const own = ladleAims.find(({ code }) => code === gradeCode);
+  const aims = own?.aims ?? TYPICAL_AIMS.get(gradeCode) ?? {};
+  return { aims, typical: own?.typical ?? TYPICAL_AIMS.has(gradeCode) };
+}

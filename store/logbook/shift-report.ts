@@ -5,6 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 import { courseOf } from './course';
 import { biasOf, isMeasured, statusOf, type Heat } from './heat';
 import { hitRatesOf } from './memory';
+import { alloysPerTonne } from './tap';
 import { roleTonnes, steelYield } from '../model/charge';
 import { inWindow } from '../model/grades';
 import type { Bath } from '../model/quantities';
@@ -39,6 +40,7 @@ export function shiftReport(heats: Heat[], closingBiases: Record<string, Bath>) 
     hitRates: hitRatesOf(rated, measured.filter((heat) => statusOf(heat) === 'outlier').length),
     oxygenNm3PerTonne: sumBy(blown, 'o2Volume') / steelTonnes,
     fluxKgPerTonne: (1000 * fluxTonnes) / steelTonnes,
+    alloyKgPerTonne: alloysPerTonne(heats),
     reblows: sumBy(heats, (heat) => courseOf(heat).reblows),
     warnings: tally(
       WARNINGS,

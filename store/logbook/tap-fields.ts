@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { identifier, numberIn, shortText } from './fields';
+import { additionsSchema, amount, count, identifier, numberIn, shortText } from './fields';
+import type { Tapping } from '../learning/recoveries';
 import { byField } from '../model/by-field';
 import type { Range } from '../model/range';
 import type { LadleAims } from '../model/tap/aims';
@@ -30,5 +31,30 @@ export const alloysSchema = z.array(
 
 export const aimsSchema = z.partialRecord(
   z.enum(LADLE_ELEMENTS),
-  z.object(byField(['min', 'aim', 'max'], () => numberIn(LADLE_LIMITS).optional())),
+  z.object(byField(['min', 'aim', 'max'] as const, () => numberIn(LADLE_LIMITS).optional())),
 ) satisfies z.ZodType<LadleAims>;
+
+export const tappingSchema = z.object({
+  recoveries: z.record(
+    z.enum(LADLE_ELEMENTS),
+    z.object({
+      ...byField(['share', 'perOxygen', 'ofSample', 'pickUp'] as const, () => z.number()),
+      byAlloy: z.record(identifier, z.number()),
+      byGrade: z.array(z.object({ code: shortText, pickUp: z.number() })),
+    }),
+  ),
+  taps: z.partialRecord(z.enum(LADLE_ELEMENTS), count),
+  yieldFactor: z.number().positive(),
+}) satisfies z.ZodType<Tapping>;
+
+/** What went into the ladle, with the analyses that its alloys had. */
+export const tapSchema = z.object({
+  alloys: alloysSchema,
+  weights: additionsSchema,
+  steelTonnes: amount,
+  /** The steel's weight is the operator's, and no estimate. */
+  weighed: z.boolean(),
+  expected: z.partialRecord(z.enum(LADLE_ELEMENTS), amount),
+});
+
+export type Tap = z.infer<typeof tapSchema>;

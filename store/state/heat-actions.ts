@@ -7,8 +7,8 @@ import { isClosed } from '../logbook/clock';
 import { withEvent, withoutLastEvent, withUpdatedCharge } from '../logbook/events';
 import { withUnexported } from '../logbook/facts';
 import { withConverter, withFacts, type Header } from '../logbook/header';
-import type { Heat, HeatEvent, MeasurementEntry } from '../logbook/heat';
-import { measure, taughtBy } from '../logbook/measurement';
+import { isMeasured, type Heat, type HeatEvent, type MeasurementEntry } from '../logbook/heat';
+import { measure, observeMeasured, taughtBy } from '../logbook/measurement';
 import type { Assessment } from '../logbook/new-heat';
 import { accepted, refused, type Outcome } from '../logbook/outcome';
 
@@ -21,6 +21,9 @@ const withTeachingChanged = (header: Header, before: Heat, after: Heat | null): 
         before.measurement ? withRefitDue : afterMeasurement,
         before.converterId,
       );
+
+const lessonOf = (heat: Heat | null) =>
+  heat && isMeasured(heat) && !heat.spoilt ? observeMeasured(heat) : null;
 
 /** Forms that were typed in and never saved are dropped in the end. */
 const MOST_FORMS = 20;
@@ -44,8 +47,7 @@ export function heatActions({ store, device, logbook, change, keepTyped }: Core)
       if (after.value && isClosed(before, store.getState().overview.latest, now))
         return refused('tooLate');
       const header = withFacts(logbook().header(), withUnexported(logbook().header().facts, now));
-      const teaches =
-        before.measurement !== after.value?.measurement || before.spoilt !== after.value?.spoilt;
+      const teaches = !isEqual(lessonOf(before), lessonOf(after.value));
       await writeHeat(number, after.value, withTeachingChanged(header, before, after.value));
       if (teaches)
         store.setState((state) => ({ measurementChanges: state.measurementChanges + 1 }));

@@ -8,12 +8,17 @@ import type { Header } from '../logbook/header';
 import { accepted, refused } from '../logbook/outcome';
 import { observePast, type PastHeat } from '../logbook/past-heat';
 import {
+  withAims,
+  withAlloy,
+  withAlloyInStock,
+  withAlloyInUse,
   withConverterSaved,
   withGrade,
   withGradeShown,
   withMaterial,
   withMaterialInUse,
   withNewLining,
+  withoutAlloy,
   withoutConverter,
   withoutGrade,
   withoutMaterial,
@@ -26,6 +31,7 @@ import {
   type LoggedConverter,
   type Proposed,
 } from '../logbook/proposal';
+import type { Grade } from '../model/grades';
 import type { HeatFilter } from '../storage/page-index';
 
 export function plantActions(core: Core) {
@@ -37,13 +43,13 @@ export function plantActions(core: Core) {
     (...given: Arguments) =>
       amendHeader((header) => edit(header, ...given));
 
-  const deleting =
-    (remove: (header: Header, id: string) => Header, isUsed: (id: string) => Promise<boolean>) =>
+  const unlessUsed =
+    (edit: (header: Header, id: string) => Header, isUsed: (id: string) => Promise<boolean>) =>
     (id: string) =>
       change<void, 'inUse'>(async ({ writeHeader }) =>
         (await isUsed(id))
           ? refused('inUse')
-          : accepted(await writeHeader(remove(logbook().header(), id))),
+          : accepted(await writeHeader(edit(logbook().header(), id))),
       );
 
   const anyHeat = async (filter: HeatFilter) =>
@@ -70,18 +76,29 @@ export function plantActions(core: Core) {
     newId: device.newId,
 
     saveConverter: amending(withConverterSaved),
-    deleteConverter: deleting(withoutConverter, hasHeats),
+    deleteConverter: unlessUsed(withoutConverter, hasHeats),
     newLining: (id: string) => amendHeader((header) => withNewLining(header, id, device.now())),
 
-    saveGrade: amending(withGrade),
+    /** Heats know their grade by its code, so that stays once one has it. */
+    saveGrade: (grade: Grade, { from = grade.code, copy = false } = {}) =>
+      unlessUsed(
+        (header) => withGrade(header, grade, { from, copy }),
+        async () => !copy && from !== grade.code && anyHeat({ grade: from }),
+      )(from),
     showGrade: amending(withGradeShown),
-    deleteGrade: deleting(withoutGrade, (grade) => anyHeat({ grade })),
+    deleteGrade: unlessUsed(withoutGrade, (grade) => anyHeat({ grade })),
 
     saveMaterial: amending(withMaterial),
     switchMaterial: amending(withMaterialInUse),
-    deleteMaterial: deleting(withoutMaterial, isCharged),
+    deleteMaterial: unlessUsed(withoutMaterial, isCharged),
 
     savePractice: amending(withPractice),
+
+    saveAims: amending(withAims),
+    saveAlloy: amending(withAlloy),
+    stockAlloy: amending(withAlloyInStock),
+    switchAlloy: amending(withAlloyInUse),
+    deleteAlloy: unlessUsed(withoutAlloy, isCharged),
 
     async readProposal(): Promise<Proposed[]> {
       const header = logbook().header();

@@ -29,13 +29,12 @@ export type Block = z.infer<typeof blockSchema>;
 
 const placeMark = (place: number) => String.fromCharCode(40 + place);
 
-/** The standard materials cannot be deleted, so nothing asks for their heats. */
-const ownStockIn = (heat: Heat) =>
-  idsOf(
-    heat.materials.filter(
-      ({ id, name }) => name && tonnesOf(heat, id) + tonnesOf(courseOf(heat).total, id) > 0,
-    ),
-  );
+/** The standard materials and alloys cannot be deleted, so nothing asks for their heats. */
+function ownStockIn(heat: Heat): string[] {
+  const { total, tap } = courseOf(heat);
+  const charged = heat.materials.filter(({ id }) => tonnesOf(heat, id) + tonnesOf(total, id) > 0);
+  return idsOf([...charged, ...(tap?.alloys ?? [])].filter(({ name }) => name));
+}
 
 const tagsOf = (heat: Heat) => [
   `status:${statusOf(heat)}`,

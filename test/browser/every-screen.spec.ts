@@ -26,7 +26,9 @@ function flaws() {
         found.push(`split: ${word}`);
     }
   }
-  for (const control of document.querySelectorAll('button, input, [role=radio], [role=switch]')) {
+  for (const control of document.querySelectorAll(
+    'button, input, [role=radio], [role=switch], [role=checkbox]',
+  )) {
     const { width, height } = control.getBoundingClientRect();
     if (control.checkVisibility() && Math.min(width, height) < 47.5)
       found.push(`small: ${control.dataset.testid}`);
@@ -37,7 +39,8 @@ function flaws() {
 }
 
 /** Names, symbols and the files' own headings, which Greek keeps as they are. */
-const KEPT_IN_GREEK = /Turndown|English|CSV|TSV|UTF|CaO|MnCr|min|log\.csv/g;
+const KEPT_IN_GREEK =
+  /Turndown|English|CSV|Excel|ppm|CaO|MgO|SiO|(Fe|Si|Mn|Al|Ca|Cr){2,}|min|log\.csv/g;
 
 const VIEWS = [
   ['1280x800', 'en', 'dark'],

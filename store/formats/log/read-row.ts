@@ -72,7 +72,10 @@ export function rowReader(
       byField(inLadle, (element) => valueOf(LADLE_COLUMNS[element]) ?? 0),
       (pct) => pct > 0 && within(pct, LADLE_LIMITS),
     );
-    if (isEmpty(ladle) || !Object.values(weights).every((kg) => within(kg, ALLOY_KG_LIMITS)))
+    if (
+      (isEmpty(ladle) && isEmpty(weights)) ||
+      !Object.values(weights).every((kg) => within(kg, ALLOY_KG_LIMITS))
+    )
       return undefined;
     const steelTonnes = valueOf('steel') ?? NaN;
     return { weights, ladle, ...(within(steelTonnes, INPUT_LIMITS.tapWeight) && { steelTonnes }) };
@@ -122,7 +125,7 @@ export function rowReader(
       const value = valueOf(LAB_COLUMNS[quantity]) ?? NaN;
       if (within(value, MEASURED[quantity].limits)) heat[quantity] = value;
     }
-    const tap = inLadle.length > 0 && tapIn(valueOf);
+    const tap = alloys.length > 0 && tapIn(valueOf);
     return tap ? { ...heat, tap } : heat;
   };
 }

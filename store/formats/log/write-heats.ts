@@ -3,16 +3,18 @@ import sum from 'lodash/sum';
 import Papa from 'papaparse';
 
 import { headingOf } from './headings';
-import { LAB_COLUMNS } from './meanings';
+import { LAB_COLUMNS, LADLE_COLUMNS } from './meanings';
 import { courseOf } from '../../logbook/course';
 import type { Header } from '../../logbook/header';
 import { entryOf, isMeasured, statusOf, type Blown, type Heat } from '../../logbook/heat';
 import { predictionError } from '../../logbook/measurement';
 import { materialsInUse, type Language, type Settings } from '../../logbook/settings';
+import { alloysPerTonne } from '../../logbook/tap';
 import { HOT_METAL_FIELDS, tonnesOf } from '../../model/charge';
 import { chargeFields } from '../../model/heat-plan';
 import { withId } from '../../model/materials';
 import { BATH, LAB } from '../../model/quantities';
+import { LADLE_ELEMENTS } from '../../model/tap/alloys';
 import { writeNumber } from '../numbers';
 
 /** Excel splits on the system's list separator, which is a semicolon where commas mark decimals. */
@@ -46,6 +48,19 @@ const blown = (heat: Heat) => courseOf(heat).atTurndown;
 /** What went in after the measurement. */
 const later = (heat: Heat, amount: (blown: Blown) => number) =>
   amount(courseOf(heat).total) - amount(blown(heat));
+
+const tapColumns = (settings: Settings): Column[] => [
+  [{ en: 'Alloys (kg/t)', el: 'Κράματα (kg/t)' }, (heat) => alloysPerTonne([heat])],
+  [headingOf('steel', settings), (heat) => courseOf(heat).tap?.steelTonnes],
+  ...settings.alloys.map(({ id }): Column => [
+    headingOf(id, settings),
+    (heat) => courseOf(heat).tap?.weights[id],
+  ]),
+  ...LADLE_ELEMENTS.map((element): Column => [
+    headingOf(LADLE_COLUMNS[element], settings),
+    (heat) => courseOf(heat).ladle?.[element],
+  ]),
+];
 
 const columnsFor = (
   { settings, converters }: Header,
@@ -86,6 +101,7 @@ const columnsFor = (
   ...(converters.length > 1
     ? [[named('converter'), (heat) => withId(converters, heat.converterId)?.name] satisfies Column]
     : []),
+  ...(settings.alloysAtTap ? tapColumns(settings) : []),
 ];
 
 function lines(rows: string[][], language: Language): string {

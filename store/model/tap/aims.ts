@@ -1,4 +1,4 @@
-import type { LadleElement } from './alloys';
+import { LADLE_ELEMENTS, type LadleElement } from './alloys';
 
 /** [%] An element with only a `max` is kept down, and never added for its own sake. */
 export interface Aim {
@@ -43,3 +43,8 @@ export const TYPICAL_AIMS = new Map<string, LadleAims>([
     },
   ],
 ]);
+
+const ALWAYS_SHOWN: LadleElement[] = ['c', 'si', 'mn', 'p'];
+
+export const elementsShown = (aims: LadleAims): LadleElement[] =>
+  LADLE_ELEMENTS.filter((element) => aims[element] ?? ALWAYS_SHOWN.includes(element));

@@ -78,23 +78,24 @@ export interface Tapped {
   analysis: Analysis & { c: number };
 }
 
-/** [%] The ladle's content of an element with no alloy, and what each kilogram of an alloy adds. */
+/** [%] What each kilogram of an alloy adds, and what a mix comes to. That is below zero while oxygen is left to burn the element. */
 export function responseOf(
   element: LadleElement,
   { gradeCode, steelTonnes, analysis }: Tapped,
   recoveries: Recoveries,
 ) {
   const recovery = recoveries[element];
+  const pickUp =
+    recovery.pickUp + (recovery.byGrade.find(({ code }) => code === gradeCode)?.pickUp ?? 0);
+  const perKg = (alloy: Alloy) =>
+    (recoveryAt(element, recovery, analysis.c, alloy.id) * (alloy.analysis[element] ?? 0)) /
+    (1000 * steelTonnes);
   return {
-    base: Math.max(
-      0,
+    perKg,
+    contentWith: (alloys: Alloy[], weights: AlloyWeights) =>
       recovery.ofSample * (analysis[element] ?? 0) +
-        recovery.pickUp +
-        (recovery.byGrade.find(({ code }) => code === gradeCode)?.pickUp ?? 0),
-    ),
-    perKg: (alloy: Alloy) =>
-      (recoveryAt(element, recovery, analysis.c, alloy.id) * (alloy.analysis[element] ?? 0)) /
-      (1000 * steelTonnes),
+      pickUp +
+      sumBy(alloys, (alloy) => perKg(alloy) * (weights[alloy.id] ?? 0)),
   };
 }
 
@@ -105,6 +106,6 @@ export const ladleAnalysis = (
   recoveries: Recoveries,
 ): Record<LadleElement, number> =>
   byField(LADLE_ELEMENTS, (element) => {
-    const { base, perKg } = responseOf(element, steel, recoveries);
-    return base + sumBy(alloys, (alloy) => perKg(alloy) * (weights[alloy.id] ?? 0));
+    const { contentWith } = responseOf(element, steel, recoveries);
+    return Math.max(0, contentWith(alloys, weights));
   });

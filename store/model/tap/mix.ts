@@ -8,7 +8,7 @@ import { byField } from '../by-field';
 import { additionsOf } from '../charge';
 import { idsOf } from '../materials';
 import { round } from '../precision';
-import { within } from '../range';
+import { widened, within } from '../range';
 
 export interface MixRequest {
   steel: Tapped;
@@ -29,6 +29,9 @@ export interface Mix {
 /** The programme counts contents in 0.001 %, which keeps its coefficients near 1. */
 const UNITS_PER_PCT = 1000;
 
+/** [%] Half of the last digit shown. */
+const UNSEEN_PCT = 0.0005;
+
 /** An alloy with no price counts as the dearest, so with no prices at all the lightest mix wins. */
 export function costsOf(alloys: Alloy[]): Record<string, number> {
   const dearest = Math.max(0, ...alloys.map(({ price }) => price ?? 0)) || 1;
@@ -41,21 +44,22 @@ function solveMix(
   withinLimits: boolean,
 ): AlloyWeights | null {
   const free = alloys.filter(({ id, outOfStock }) => !outOfStock && !(id in fixed));
-  const start = ladleAnalysis(steel, alloys, fixed, recoveries);
+
   const costs = costsOf(alloys);
   const constraints: Record<string, Constraint> = {};
   const variables = byField(idsOf(free), (id): Record<string, number> => ({ cost: costs[id] }));
 
   for (const element of LADLE_ELEMENTS) {
     const { min = 0, aim = min, max = 100 } = aims[element] ?? {};
-    const gapTo = (pct: number) => (pct - start[element]) * UNITS_PER_PCT;
+    const { perKg, contentWith } = responseOf(element, steel, recoveries);
+    const gapTo = (pct: number) =>
+      pct > 0 ? (pct - contentWith(alloys, fixed)) * UNITS_PER_PCT : undefined;
     const [toAim, toLimits] = [`${element} aim`, `${element} limits`];
     constraints[toAim] = { min: gapTo(aim) };
     constraints[toLimits] = { min: withinLimits ? gapTo(min) : undefined, max: gapTo(max) };
     variables[`${element} short`] = { [toAim]: 1, miss: 1 };
     if (!withinLimits) variables[`${element} over`] = { [toLimits]: -1, miss: 1 };
 
-    const { perKg } = responseOf(element, steel, recoveries);
     for (const alloy of free) {
       variables[alloy.id][toAim] = variables[alloy.id][toLimits] = perKg(alloy) * UNITS_PER_PCT;
     }
@@ -78,7 +82,7 @@ export function alloyMix(request: MixRequest): Mix {
   const unrounded = ladleAnalysis(steel, alloys, exact, recoveries);
   const misses = LADLE_ELEMENTS.filter((element) => {
     const { min = 0, max = 100 } = aims[element] ?? {};
-    return !within(round(unrounded[element], 3), { min, max });
+    return !within(unrounded[element], widened({ min, max }, UNSEEN_PCT));
   });
   return { weights, ladle, misses };
 }

@@ -1,0 +1,1 @@
+export { LadleScreen as default } from '@/components/heats/ladle-screen';

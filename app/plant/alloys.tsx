@@ -1,0 +1,1 @@
+export { AlloysScreen as default } from '@/components/plant/alloys-screen';
