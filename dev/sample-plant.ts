@@ -59,7 +59,7 @@ export function samplePlant(
       i + 1,
       age - (age % run.length),
     );
-    return age === 0 ? { ...heat, measurement: undefined } : heat;
+    return age === 0 ? { ...heat, measurement: undefined, events: [] } : heat;
   });
   return {
     ...emptyContents(withSettings(withFacts(header, { lastNumber: count }), { language })),

@@ -6,9 +6,9 @@ import sirv from 'sirv';
 
 import { launchOptions } from './chromium';
 
-/** Serves `dist/` on a free loopback port, to a browser whose new profile is on disk like a user's. */
-export async function openBuild(context: BrowserContextOptions, flags: string[] = []) {
-  const server = createServer(sirv('dist', { single: true }));
+/** Serves a web build on a free loopback port, to a browser whose new profile is on disk like a user's. */
+export async function openBuild(context: BrowserContextOptions, flags: string[] = [], build = 'dist') {
+  const server = createServer(sirv(build, { single: true }));
   await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
   const { args, ...launch } = launchOptions();
   const browser = await chromium.launchPersistentContext('', {

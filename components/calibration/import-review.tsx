@@ -18,9 +18,9 @@ import { TaskButton } from '../shared/task-button';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { useIsStillHere } from '../ui/screen';
+import { Footer, useIsStillHere } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
-import { Grid, Split } from '../ui/stack';
+import { Split } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
 
@@ -68,31 +68,25 @@ export function ImportReview({
         )}
         {preview && <Preview preview={preview} />}
         {preview && <WhoseHeats preview={preview} onChange={answer} />}
-        <LongTask />
-        <Grid cell={190} gap="s">
-          <TaskButton
-            testID="confirm-import"
-            kind="primary"
-            once
-            label={t('history.confirm', { count })}
-            disabled={count === 0}
-            action={async () => (preview ? importHistory(preview) : null)}
-            onDone={leave}
-          />
-          <Button label={t('history.otherFile')} onPress={() => onOpen(null)} />
-        </Grid>
+        
+        <Button label={t('history.otherFile')} onPress={() => onOpen(null)} />
       </Panel>
     </>
   );
 
   if (aboutFile) return <Scroller narrow>{outcome}</Scroller>;
-  return (
-    <Scroller>
+  return (<>
+<Scroller>
       {wide ? (
         <Split ratio={1.4} first={columns} second={outcome} />
       ) : (
         <Split first={outcome} second={columns} />
       )}
     </Scroller>
-  );
+<Footer>
+<LongTask />
+<TaskButton testID="confirm-import" kind="primary" once label={t('history.confirm', { count })} disabled={count === 0} action={async () => (preview ? importHistory(preview) : null)} onDone={leave} />
+</Footer>
+</>
+);
 }

@@ -37,7 +37,9 @@ export function QuestionsPanel({ questions, ...props }: MappingProps & { questio
   const words = useWords();
   const { t } = words;
   const stock = useApp((state) => state.header.settings);
-  if (questions.length + lackingIn(mapping).length === 0) return null;
+  const meanings = lackingIn(mapping);
+const textOf = (question: Question) => questionText(words, question, table, mapping, stock);
+if (questions.length + meanings.length === 0) return null;
 
   function answerTo(column: number) {
     const { doubt, ...choice } = mapping.columns[column];
@@ -59,12 +61,14 @@ export function QuestionsPanel({ questions, ...props }: MappingProps & { questio
 
   return (
     <Panel title={t('history.questions')} testID="import-questions">
-      {questions.map((question) => (
-        <Column key={'column' in question ? question.column : question.kind} gap="s">
-          <Notice tone="warning" text={questionText(words, question, table, mapping, stock)} />
-          {'column' in question && answerTo(question.column)}
-        </Column>
-      ))}
+      {questions.map((question) => 'column' in question && (
+<Column key={question.column} gap="s">
+<Notice tone="warning" text={textOf(question)} />
+{answerTo(question.column)}
+</Column>
+))}
+{/* It stays once it is answered, so that no field moves while it is typed in. */}
+{meanings.length > 0 && <Notice tone={questions.some(({ kind }) => kind === 'lacking') ? 'warning' : 'muted'} text={textOf({ kind: 'lacking', meanings })} />}
       <Constants {...props} />
     </Panel>
   );

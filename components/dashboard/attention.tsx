@@ -5,9 +5,10 @@ import { useApp } from '@/store/state/hooks';
 
 import { LastNote } from './last-note';
 import { useWords } from '../i18n/use-words';
+import { BackupButtons } from '../shared/backup-buttons';
 import { CalibrationOffer, useOffer } from '../shared/calibration-offer';
 import { DamageNotice } from '../shared/damage-notice';
-import { ExportButton } from '../shared/export-button';
+import { EvictionNotice, TroubleNotices, UpdateNotice } from '../shared/device-notices';
 import { LongTask } from '../shared/long-task';
 import { useNow } from '../shared/use-now';
 import { Hint } from '../ui/hint';
@@ -24,6 +25,8 @@ export function Attention() {
   return (
     <>
       <DamageNotice />
+<TroubleNotices />
+<UpdateNotice />
       <LastNote />
       {notLearning && (
         <Notice tone="warning" title={t('notLearning.title')} text={t(`notLearning.${cure}`)} />
@@ -37,13 +40,17 @@ export function ExportReminder() {
   const { t } = useWords();
   const now = useNow();
   const overdue = useApp((state) => isExportOverdue(state.header.facts, now));
-  return (
-    overdue && (
-      <Panel testID="export-reminder">
-        <Hint>{t('data.overdue')}</Hint>
-        <ExportButton />
-        <LongTask />
-      </Panel>
-    )
-  );
+  const hasHeats = useApp((state) => state.overview.heats > 0);
+return (
+<>
+{overdue && (
+<Panel testID="export-reminder">
+<Hint>{t('data.overdue')}</Hint>
+<BackupButtons />
+<LongTask />
+</Panel>
+)}
+{hasHeats && <EvictionNotice />}
+</>
+);
 }

@@ -24,7 +24,8 @@ export function DashboardScreen() {
           first={
             <>
               <MainActions />
-              {!wide && <Attention />}
+              {!wide && <BiasPanel />}
+{!wide && <Attention />}
               <LatestHeats />
             </>
           }
@@ -33,11 +34,11 @@ export function DashboardScreen() {
               {wide && <Attention />}
 
               <Grid cell={300}>
-                <BiasPanel />
-                <HitRatePanel />
-              </Grid>
-              <CalibrationLink />
-              <ExportReminder />
+                {wide && <BiasPanel />}
+<HitRatePanel />
+<CalibrationLink />
+</Grid>
+<ExportReminder />
             </>
           }
         />

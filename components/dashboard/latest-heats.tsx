@@ -1,3 +1,4 @@
+import type { Heat } from '@/store/logbook/heat';
 import { useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
@@ -15,10 +16,11 @@ export function LatestHeats() {
       </Panel>
     );
   }
-  return (
-    <Panel flush title={t('start.latest')}>
+  // Once a later heat is being blown, an earlier one has left the vessel.
+const isInVessel = (heat: Heat) => !latest.some(({ number, converterId, events }) => number > heat.number && converterId === heat.converterId && events.length > 0);
+return (<Panel flush title={t('start.latest')}>
       {latest.map((heat) => (
-        <HeatRow key={heat.id} heat={heat} showsNextStep />
+        <HeatRow key={heat.id} heat={heat} showsNextStep={isInVessel(heat)} />
       ))}
     </Panel>
   );

@@ -9,10 +9,12 @@ import { useWords } from '../i18n/use-words';
 import { useNamed } from '../shared/use-named';
 import { Button } from '../ui/button';
 import { Grid } from '../ui/stack';
+import { useLayout } from '../ui/use-layout';
 
 export function MainActions() {
   const { t } = useWords();
-  const { filterList } = useActions();
+  const { tablet } = useLayout();
+const { filterList } = useActions();
   const waiting = useApp((state) => state.overview.waiting);
 
   function showWaiting() {
@@ -21,7 +23,7 @@ export function MainActions() {
   }
 
   return (
-    <Grid cell={240}>
+    <Grid cell={160}>
       <Button
         testID="new-heat"
         kind="primary"
@@ -33,7 +35,7 @@ export function MainActions() {
       <Button
         testID="awaiting"
         large
-        icon={Clock}
+        icon={tablet ? Clock : undefined}
         label={t('start.awaiting', { waiting })}
         onPress={showWaiting}
       />

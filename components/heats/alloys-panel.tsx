@@ -47,7 +47,13 @@ function Weights({ tap: { alloys, weights }, size }: { tap: Tap; size: 'figure' 
   );
 }
 
-function Advice({ heat }: { heat: Heat }) {
+interface Props {
+heat: Heat;
+/** Nothing else is to be done first. */
+isNext: boolean;
+}
+
+function Advice({ heat, isNext }: Props) {
   const words = useWords();
   const { t, f } = words;
   const { logEvent } = useActions();
@@ -93,7 +99,7 @@ function Advice({ heat }: { heat: Heat }) {
       <Grid cell={200} gap="s">
         <TaskButton
           testID="record-tap"
-          kind="primary"
+          kind={isNext ? 'primary' : 'tinted'}
           icon={Check}
           label={t('tap.record')}
           disabled={!advice}
@@ -113,12 +119,12 @@ function Advice({ heat }: { heat: Heat }) {
 }
 
 /** It waits for the converter's learning, so that no weight changes under the operator's eyes. */
-export function AlloysPanel({ heat }: { heat: Heat }) {
+export function AlloysPanel({ heat, isNext }: Props) {
   const { t } = useWords();
   const ready = useApp((state) => state.learned[heat.converterId] !== undefined);
   return (
     <Panel title={t('tap.title')} testID="alloys">
-      {ready ? <Advice heat={heat} /> : <Loading />}
+      {ready ? <Advice heat={heat} isNext={isNext} /> : <Loading />}
     </Panel>
   );
 }

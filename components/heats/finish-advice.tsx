@@ -116,7 +116,7 @@ export function FinishAdvice({ heat, step }: { heat: Heat; step: NextStep }) {
       {step.finish ? (
         <Reasons heat={heat} step={step} />
       ) : (
-        step.headline !== 'measure' && <Hint>{words.t('finish.expect', { end })}</Hint>
+        step.headline !== 'measure' && step.headline !== 'tapped' && <Hint>{words.t('finish.expect', { end })}</Hint>
       )}
     </>
   );

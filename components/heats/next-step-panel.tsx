@@ -99,7 +99,7 @@ export function NextStepPanel({ heat, step }: { heat: Heat; step: NextStep }) {
             )
           : main && opener(main, 'primary')}
       </Panel>
-      {advisesAlloys && <AlloysPanel heat={heat} />}
+      {advisesAlloys && <AlloysPanel heat={heat} isNext={!main} />}
       <Grid cell={200} gap="s">
         {others.map((action) => action !== main && action !== 'followed' && opener(action))}
         {mayTap && !advisesAlloys && opener('tap')}

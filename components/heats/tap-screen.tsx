@@ -10,19 +10,19 @@ import { NO_FIGURE } from '../i18n/format';
 import { alloyName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import { alloysText } from '../shared/advice-text';
+import { SavedToggle } from '../shared/autosave';
 import { NumberField } from '../shared/number-field';
-import { StockToggle } from '../shared/stock-toggle';
 import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { Column, Columns } from '../ui/stack';
+import { Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
 
 function TapForm({ heat }: { heat: Heat }) {
   const words = useWords();
   const { t, f } = words;
   const { cramped, roomy, tablet } = useLayout();
-  const { logEvent } = useActions();
+  const { logEvent, stockAlloy } = useActions();
   const { form, asked, advice, ...fields } = useTapForm(heat);
   const columns = cramped ? 1 : roomy ? 5 : tablet ? 3 : 2;
 
@@ -47,15 +47,13 @@ function TapForm({ heat }: { heat: Heat }) {
             placeholder={f.figure('steelYield', asked.steel.steelTonnes)}
           />
           {asked.alloys.map((alloy) => (
-            <Column key={alloy.id} gap="none" role="group" aria-label={alloyName(words, alloy)}>
-              <NumberField
+            <NumberField key={alloy.id}
                 {...form.field(fields, alloy.id)}
                 quantity="kilograms"
                 label={alloyName(words, alloy)}
                 placeholder={advice ? f.number(advice.mix.weights[alloy.id] ?? 0) : NO_FIGURE}
               />
-              <StockToggle alloy={alloy} />
-            </Column>
+              
           ))}
         </Columns>
       </Panel>
@@ -64,7 +62,14 @@ function TapForm({ heat }: { heat: Heat }) {
           <MixOutcome aims={asked.aims} mix={advice.mix} />
         </Panel>
       )}
-    </HeatFormLayout>
+    <Panel title={t('tap.inStock')}>
+<Columns count={roomy ? 4 : tablet ? 2 : 1}>
+{asked.alloys.map((alloy) => (
+<SavedToggle key={alloy.id} testID={`in-stock-${alloy.id}`} label={alloyName(words, alloy)} value={!alloy.outOfStock} save={(value) => stockAlloy(alloy.id, value)} />
+))}
+</Columns>
+</Panel>
+</HeatFormLayout>
   );
 }
 

@@ -17,7 +17,6 @@ import { alloyName } from '../i18n/names';
 import { useWords } from '../i18n/use-words';
 import { analysisText } from '../shared/advice-text';
 import { SavedToggle } from '../shared/autosave';
-import { StockToggle } from '../shared/stock-toggle';
 import { TaskButton } from '../shared/task-button';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -30,7 +29,7 @@ import { useLayout } from '../ui/use-layout';
 
 function UsePanel({ alloy }: { alloy: Alloy }) {
   const { t } = useWords();
-  const { switchAlloy } = useActions();
+  const { switchAlloy, stockAlloy } = useActions();
   const off = useApp((state) => state.header.settings.unusedAlloys.includes(alloy.id));
   return (
     <Panel>
@@ -41,7 +40,7 @@ function UsePanel({ alloy }: { alloy: Alloy }) {
           value={!off}
           save={(value) => switchAlloy(alloy.id, value)}
         />
-        <StockToggle alloy={alloy} />
+        <SavedToggle testID={`in-stock-${alloy.id}`} label={t('tap.inStock')} value={!alloy.outOfStock} save={(value) => stockAlloy(alloy.id, value)} />
       </Grid>
     </Panel>
   );

@@ -55,7 +55,7 @@ export function PracticeScreen() {
           <Grid cell={200} gap="s">
             {picker('coolant', optionsOf(inUse.filter(mayCool)))}
             {picker('fuel', [
-              { value: NO_FUEL, label: t('common.none') },
+              { value: NO_FUEL, label: t('plant.practice.noFuel') },
               ...optionsOf(inUse.filter(({ role }) => role === 'fuel')),
             ])}
           </Grid>

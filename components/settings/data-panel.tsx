@@ -6,27 +6,28 @@ import { useState } from 'react';
 import type { Backup } from '@/store/formats/backup/check';
 import { BACKUP_LIMIT_MEGABYTES } from '@/store/formats/backup/schema';
 import { CAPACITY } from '@/store/logbook/facts';
-import { useActions, useApp } from '@/store/state/hooks';
+import { useActions, useApp, useQuery } from '@/store/state/hooks';
 
 import { RestoreSheet } from './restore-sheet';
 import { useWords } from '../i18n/use-words';
+import { BackupButtons } from '../shared/backup-buttons';
 import { ConfirmButton } from '../shared/confirm-sheet';
 import { DamageNotice } from '../shared/damage-notice';
-import { ExportButton } from '../shared/export-button';
+import { EvictionNotice, TroubleNotices } from '../shared/device-notices';
 import { LongTask } from '../shared/long-task';
 import { useTask } from '../shared/use-task';
 import { Button } from '../ui/button';
 import { Hint } from '../ui/hint';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
-import { Grid } from '../ui/stack';
 import { Text } from '../ui/text';
 
 const LIMITS = { megabytes: BACKUP_LIMIT_MEGABYTES, heats: CAPACITY.heats };
 
 export function DataPanel() {
   const { t, f } = useWords();
-  const { openBackup, deleteAllData } = useActions();
+  const { openBackup, deleteAllData, repeatsDaily } = useActions();
+const daily = useQuery(repeatsDaily, null).found?.value;
   const lastExportAt = useApp((state) => state.header.facts.lastExportAt);
   const [backup, setBackup] = useState<Backup | null>(null);
   const { run, refusal } = useTask(openBackup, setBackup);
@@ -39,11 +40,12 @@ export function DataPanel() {
           ? t('data.lastExport', { date: f.dateTime(lastExportAt) })
           : t('data.neverExported')}
       </Text>
-      <DamageNotice />
-      <Grid cell={220} gap="s">
-        <ExportButton />
+      {daily && <Hint>{t('data.daily')}</Hint>}
+<DamageNotice />
+      <TroubleNotices />
+<BackupButtons>
         <Button testID="import-backup" icon={Download} label={t('data.import')} onPress={run} />
-      </Grid>
+      </BackupButtons>
       {!backup && <LongTask />}
       {refusal && (
         <Notice
@@ -62,7 +64,8 @@ export function DataPanel() {
         action={deleteAllData}
         onDone={() => router.dismissTo('/')}
       />
-      {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
+      <EvictionNotice />
+{backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
     </Panel>
   );
 }

@@ -1,13 +1,14 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
 import { converterOf } from '@/store/logbook/header';
-import { useApp } from '@/store/state/hooks';
+import { useActions, useApp } from '@/store/state/hooks';
 
 import { ConverterPanel } from './converter-panel';
 import { DataPanel } from './data-panel';
 import { LanguagePanel } from './language-panel';
 import { ModelPanel } from './model-panel';
 import { PlantLinks } from './plant-links';
+import { ReleasePanel } from './release-panel';
 import { ShiftsPanel } from './shifts-panel';
 import { useWords } from '../i18n/use-words';
 import { LinkRow } from '../ui/link-row';
@@ -17,6 +18,7 @@ import { Grid, Split } from '../ui/stack';
 
 export function SettingsScreen() {
   const { t } = useWords();
+const { hosting } = useActions();
   // Fields keep their own text, which must not outlive the logbook that it was typed for.
   const replacements = useApp((state) => state.replacements);
   const converterId = useApp((state) => converterOf(state.header).id);
@@ -43,14 +45,17 @@ export function SettingsScreen() {
         />
 
         <PlantLinks />
-        <LinkRow
+        <Grid cell={300}>
+<LinkRow
           testID="open-help"
           href="/help"
           icon={CircleQuestionMark}
           title={t('nav.help')}
           text={t('help.summary')}
         />
-      </Scroller>
+      {hosting && <ReleasePanel hosting={hosting} />}
+</Grid>
+</Scroller>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { AppState } from '@/store/state/app-state';
 import { useActions } from '@/store/state/hooks';
 
+import { CopyOffer } from './copy-offer';
 import { RescuePanel } from './rescue-panel';
 import { TroubleScreen } from './trouble-screen';
 import { useWords } from '../i18n/use-words';
@@ -20,7 +21,8 @@ export function ClosedScreen({
 }) {
   const { t } = useWords();
   const { open } = useActions();
-  const trouble = { title: t(`recovery.${reason}.title`), text: t(`recovery.${reason}.text`) };
+  if (reason === 'copyFound') return <CopyOffer />;
+const trouble = { title: t(`recovery.${reason}.title`), text: t(`recovery.${reason}.text`) };
   if (reason === 'otherTab') return <TroubleScreen icon={AppWindow} {...trouble} />;
   if (reason === 'upgrading')
     return (

@@ -3,6 +3,7 @@ import { describeKey } from '@/store/storage/layout';
 
 import { RescuePanel } from './rescue-panel';
 import { useWords } from '../i18n/use-words';
+import { MendButton } from '../shared/damage-notice';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
 import { Screen } from '../ui/screen';
@@ -12,7 +13,8 @@ import { Text } from '../ui/text';
 export function RecoveryScreen() {
   const { t } = useWords();
   const keys = useApp((state) => state.unreadableKeys);
-  const losses = new Set(
+  
+const losses = new Set(
     keys.map(describeKey).map(({ part, from, to }) => t(`recovery.part.${part}`, { from, to })),
   );
   return (
@@ -23,7 +25,8 @@ export function RecoveryScreen() {
             <Notice key={loss} tone="warning" text={loss} />
           ))}
           {losses.size > 0 && <Text>{t('recovery.kept')}</Text>}
-        </Panel>
+        <MendButton />
+</Panel>
         <RescuePanel />
       </Scroller>
     </Screen>

@@ -3,12 +3,11 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { useWords } from '../i18n/use-words';
-import { ExportButton } from '../shared/export-button';
+import { BackupButtons } from '../shared/backup-buttons';
 import { LongTask } from '../shared/long-task';
 import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
-import { Row } from '../ui/stack';
 
 /** The ways to get data off the device when something is wrong. */
 export function RescuePanel() {
@@ -18,16 +17,16 @@ export function RescuePanel() {
   return (
     <Panel title={t('recovery.rescue')}>
       {open && <Hint>{t('recovery.backupHolds')}</Hint>}
-      <Hint>{t('recovery.rawHolds')}</Hint>
-      <Row wrap>
-        {open && <ExportButton />}
+      {open && <BackupButtons />}
+<Hint>{t('recovery.rawHolds')}</Hint>
+      
         <TaskButton
           testID="export-raw"
           icon={FileCode}
           label={t('recovery.exportRaw')}
           action={exportRaw}
         />
-      </Row>
+      
       <LongTask />
     </Panel>
   );

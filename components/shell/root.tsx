@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, useColorScheme, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createApp } from '@/store/state/app';
@@ -33,15 +33,13 @@ function Frame() {
 
   return (
     <WordsContext value={WORDS[language]}>
-      <GestureHandlerRootView>
-        <StatusBar style="auto" />
+      <StatusBar style="auto" />
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>
           <SafeAreaView style={styles.frame}>
             <CrashBoundary>{content()}</CrashBoundary>
           </SafeAreaView>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </WordsContext>
+      </WordsContext>
   );
 }
 

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { FILE_TYPES } from './file-types';
-import { MEGABYTE } from '../formats/file';
-import type { Device } from '../state/device';
+import { inLargePieces, type FileContent } from '../formats/file';
+import type { Device, FileKind } from '../state/device';
 
 /** Long enough for the browser to have started the download. */
 const KEEP_DOWNLOAD_MS = 60_000;
@@ -23,21 +23,17 @@ export const pickFile: Device['pickFile'] = async () => {
   };
 };
 
+/** Each piece becomes a blob at once, which moves it out of the page's memory. */
+async function blobOf(content: FileContent, kind: FileKind): Promise<Blob> {
+const pieces: Blob[] = [];
+await inLargePieces(content)((text) => pieces.push(new Blob([text])));
+return new Blob(pieces, { type: FILE_TYPES[kind].mimeType });
+}
+
 export const shareFile: Device['shareFile'] = async (name, kind, content) => {
-  // Each megabyte becomes a blob, which moves it out of the page's memory.
-  const pieces: Blob[] = [];
-  let pending = '';
-  await content((text) => {
-    pending += text;
-    if (pending.length < MEGABYTE) return;
-    pieces.push(new Blob([pending]));
-    pending = '';
-  });
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    new Blob([...pieces, pending], { type: FILE_TYPES[kind].mimeType }),
-  );
-  link.download = `${name}.${kind}`;
+const link = document.createElement('a');
+link.href = URL.createObjectURL(await blobOf(content, kind));
+link.download = `${name}.${kind}`;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_DOWNLOAD_MS);
 };

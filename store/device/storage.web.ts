@@ -1,35 +1,9 @@
-import { openDB } from 'idb';
-
+import { database, DATABASE_NAME } from './browser-database';
 import { newId } from './ids';
 import type { Device } from '../state/device';
 
-const NAME = 'turndown';
-
-interface Schema {
-  values: { key: string; value: string };
-  /** Used only where the browser has no locks: the tab that opened last, and alone may write. */
-  writer: { key: 'tab'; value: string };
-}
-
-let connection: ReturnType<typeof connect> | undefined;
 let claim: Promise<void> | undefined;
 let thisTab: string | undefined;
-
-const connect = () =>
-  openDB<Schema>(NAME, 1, {
-    upgrade(db) {
-      db.createObjectStore('values');
-      db.createObjectStore('writer');
-    },
-    terminated: () => (connection = undefined),
-  });
-
-/** A browser may close the connection, or fail to make one; the next call then tries afresh. */
-function database() {
-  connection ??= connect();
-  connection.catch(() => (connection = undefined));
-  return connection;
-}
 
 export const storage: Device['storage'] = {
   load: async (key) => (await (await database()).get('values', key)) ?? null,
@@ -58,7 +32,7 @@ const RELOAD_MS = 400;
 function lock(onWait: () => void): Promise<void> {
   const waiting = setTimeout(onWait, RELOAD_MS);
   return new Promise<void>((granted, failed) => {
-    navigator.locks.request(NAME, () => new Promise(() => granted())).catch(failed);
+    navigator.locks.request(DATABASE_NAME, () => new Promise(() => granted())).catch(failed);
   }).finally(() => clearTimeout(waiting));
 }
 

@@ -1,6 +1,9 @@
 import { getLocales } from 'expo-localization';
 
 import { forgetFiles, pickFile, shareFile, sharePdf } from './files';
+import { folders } from './folders';
+import { hosting } from './hosting';
+import { freeBytes, spare } from './spare';
 import { newId } from './ids';
 import { giveWay, idle, pause } from './pacing';
 import { claimStorage, storage } from './storage';
@@ -15,8 +18,12 @@ const language = () =>
 
 export const thisDevice: Device = {
   storage,
-  claimStorage,
-  now: () => new Date(),
+spare,
+freeBytes,
+folders,
+hosting,
+claimStorage,
+now: () => new Date(),
   newId,
   language,
   pause,

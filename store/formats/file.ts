@@ -31,3 +31,17 @@ export async function readPieces(
   }
   return 'whole';
 }
+
+/** The same content in pieces of about a megabyte, for a writer that is costly to call. */
+export const inLargePieces =
+  (content: FileContent): FileContent =>
+  async (write) => {
+    let pending = '';
+    await content((text) => {
+      pending += text;
+      if (pending.length < MEGABYTE) return;
+      write(pending);
+      pending = '';
+    });
+    write(pending);
+  };

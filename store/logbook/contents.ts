@@ -1,3 +1,4 @@
+import { pastHeatCount } from './facts';
 import type { Header } from './header';
 import type { Heat } from './heat';
 import type { PastHeat } from './past-heat';
@@ -18,3 +19,9 @@ export const emptyContents = (header: Header): Contents => ({
   pastHeats: new Map(),
   notes: [],
 });
+
+/** [bytes] About what one record takes when it is stored. Measured. */
+const STORED_BYTES = { heat: 1500, pastHeat: 250 };
+
+/** [bytes] */
+export const roomNeeded = ({ heats, header }: Contents): number => heats.length * STORED_BYTES.heat + pastHeatCount(header.facts) * STORED_BYTES.pastHeat;

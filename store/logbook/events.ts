@@ -77,3 +77,10 @@ export function withUpdatedCharge(
     ...pick(heat, 'o2Volume', 'predC', 'predT'),
   });
 }
+
+/** A backup lists measurements apart from their heats, so an edited one may have either without the other. */
+export function withTurndownPlaced(heat: Heat): Heat {
+  const others = heat.events.filter(({ kind }) => kind !== 'turndown');
+  const wanted: HeatEvent[] = entryOf(heat) ? [{ kind: 'turndown' }] : [];
+  return others.length + wanted.length === heat.events.length ? heat : { ...heat, events: [...others, ...wanted] };
+}

@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import { inAgeOrder } from './age';
 import { withRefitDue } from './calibrating';
 import { converterKey } from './converter';
-import { FILE_NAME_LENGTH } from './facts';
+import { FILE_NAME_LENGTH, withUnexported } from './facts';
 import { converterOf, withConverter, withFacts, type Header } from './header';
 import type { PastHeat } from './past-heat';
 import { matchHeats } from './same-heat';
@@ -144,7 +144,7 @@ export function withImport(
   const taught = imports.filter(({ id, beforeRestart }) => pages.has(id) && !beforeRestart);
   const header = taught.reduce(
     (each, { converterId }) => withConverter(each, withRefitDue, converterId),
-    withFacts(before, { imports }),
+    withFacts(before, { ...withUnexported(before.facts, now), imports }),
   );
   return { header, pages };
 }

@@ -1,8 +1,10 @@
 import { learnInBackground } from './background-learning';
 import { backupActions } from './backup-actions';
+import { keepCopy } from './copy-keeping';
 import { createCore } from './core';
 import type { Device } from './device';
 import { draftActions } from './draft-actions';
+import { exportActions } from './export-actions';
 import { heatActions } from './heat-actions';
 import { historyActions } from './history-actions';
 import { plantActions } from './plant-actions';
@@ -14,7 +16,15 @@ import { accepted } from '../logbook/outcome';
 export function createApp(device: Device) {
   const core = createCore(device);
   const learning = learnInBackground(core);
-  let chores = Promise.resolve();
+  const copying = keepCopy(core);
+const { repeatSaveToFolder, ...exporting } = exportActions(core);
+let chores = Promise.resolve();
+
+device.hosting?.onUpdateWaiting(() => core.store.setState({ updateWaiting: true }));
+core.store.subscribe(({ phase, overview }, previous) => {
+if (phase === 'ready' && previous.phase !== 'ready') chores = doChores();
+if (overview !== previous.overview) chores = chores.then(repeatSaveToFolder);
+});
 
   async function doChores() {
     await device.idle();
@@ -27,10 +37,12 @@ export function createApp(device: Device) {
 
     actions: {
       now: device.now,
-      async open({ insist = false } = {}) {
-        await core.open(insist);
-        if (core.store.getState().phase === 'ready') chores = doChores();
-      },
+      open: ({ insist = false } = {}) => core.open(insist),
+hosting: device.hosting,
+/** Once all that was typed is stored. */
+restartToUpdate: () => core.inLongTurn(() => core.logbook().idle().then(device.hosting?.restart)),
+...copying.actions,
+...exporting,
       ...draftActions(core),
       ...heatActions(core),
       ...settingsActions(core),
@@ -45,7 +57,8 @@ export function createApp(device: Device) {
       await chores;
       await learning();
       if (core.store.getState().phase === 'ready') await core.logbook().idle();
-    },
+await copying.settled();
+},
   };
 }
 

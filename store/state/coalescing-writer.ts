@@ -1,5 +1,6 @@
 import { accepted, type Outcome } from '../logbook/outcome';
-import type { Logbook, Transaction, WriteRefusal } from '../storage/logbook';
+import type { WriteRefusal } from '../storage/checked-store';
+import type { Logbook, Transaction } from '../storage/logbook';
 
 type Write = (transaction: Transaction) => Promise<unknown>;
 type Written = Promise<Outcome<unknown, WriteRefusal>>;

@@ -15,6 +15,7 @@ import { createCheckedStore } from '../storage/checked-store';
 import type { Logbook } from '../storage/logbook';
 import { openLogbook } from '../storage/open';
 import { createQueue } from '../storage/queue';
+import { createSpareCopy, describeCopy } from '../storage/spare-copy';
 
 /** The state, the open logbook, and the one way in which actions change both. */
 export function createCore(device: Device) {
@@ -22,6 +23,9 @@ export function createCore(device: Device) {
   const store = createStore<AppState>(() => ({
     phase: 'opening',
     unreadableKeys: [],
+heatsInCopy: 0,
+troubles: {},
+updateWaiting: false,
     header: blank,
     overview: EMPTY_OVERVIEW,
     learned: {},
@@ -37,9 +41,7 @@ export function createCore(device: Device) {
     replacements: 0,
     measurementChanges: 0,
   }));
-  const storage = createCheckedStore(device.storage, (unreadableKeys) =>
-    store.setState({ unreadableKeys }),
-  );
+  const copy = createSpareCopy(device.storage, device.spare, (watched) => createCheckedStore(watched, (unreadableKeys) => store.setState({ unreadableKeys })));
   /** Long tasks take turns among themselves, so that none clears away what another is reading. */
   const inLongTurn = createQueue();
   let opened: Logbook | undefined;
@@ -106,10 +108,17 @@ export function createCore(device: Device) {
     }
   }
 
-  const transact: Logbook['transact'] = (work) => {
-    closeShifts();
-    return logbook().transact(work);
-  };
+  function note(trouble: keyof AppState['troubles'], stands: boolean) {
+const { troubles } = store.getState();
+if (stands !== (troubles[trouble] ?? false)) store.setState({ troubles: { ...troubles, [trouble]: stands } });
+}
+
+const transact: Logbook['transact'] = async (work) => {
+closeShifts();
+const outcome = await logbook().transact(work);
+if (!outcome.ok && outcome.refusal === 'storageFull') note('storageFull', true);
+return outcome;
+};
 
   const writeLatest = createCoalescingWriter(transact);
 
@@ -117,7 +126,9 @@ export function createCore(device: Device) {
   const change: Logbook['transact'] = (work) =>
     transact(async (transaction) => {
       const outcome = await work(transaction);
-      if (outcome.ok) await refresh();
+      if (!outcome.ok) return outcome;
+note('storageFull', false);
+await refresh();
       return outcome;
     });
 
@@ -127,13 +138,19 @@ export function createCore(device: Device) {
     return device.pause();
   }
 
-  async function open(insist: boolean) {
+  async function hasCopy() {
+const found = await describeCopy(device.spare).catch(() => null);
+if (found) store.setState({ heatsInCopy: found.heats, header: blankHeader(found.language) });
+return found !== null;
+}
+
+async function open(insist: boolean) {
     await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
     function progress(done: number) {
       if (store.getState().phase !== 'upgrading') store.setState({ phase: 'upgrading' });
       return show('upgrading', done);
     }
-    const outcome = await openLogbook(storage, { blank, now: device.now(), insist, progress });
+    const outcome = await openLogbook(copy.main, { blank, now: device.now(), insist, hasCopy, progress });
     if (!outcome.ok) return store.setState({ phase: outcome.refusal });
     opened = outcome.value;
     store.setState(await opened.readTyped());
@@ -142,9 +159,13 @@ export function createCore(device: Device) {
 
   return {
     device,
-    store,
-    logbook,
-    freshDraft,
+store,
+copy,
+note,
+inLongTurn,
+reopen: () => open(false),
+logbook,
+freshDraft,
     refresh,
     transact,
     change,

@@ -5,6 +5,8 @@ import type { FileKind } from './device';
 import type { FileContent, SourceFile } from '../formats/file';
 import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
 
+export const datedName = (subject: string, time: dayjs.ConfigType): string => `turndown-${subject}-${dayjs(time).format('YYYY-MM-DD-HHmm')}`;
+
 /** Writes a dated file and hands it to the user. */
 export function exportFile(
   { device, withProgress }: Core,
@@ -12,7 +14,7 @@ export function exportFile(
   kind: FileKind,
   content: (progress: Progress) => FileContent | Promise<FileContent>,
 ): Promise<Outcome<void, 'notExported'>> {
-  const name = `turndown-${subject}-${dayjs(device.now()).format('YYYY-MM-DD-HHmm')}`;
+  const name = datedName(subject, device.now());
   return withProgress('exporting', async (progress) =>
     device.shareFile(name, kind, await content(progress)),
   ).then(accepted, () => refused('notExported'));

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 
 import { LIST_STATUSES, NO_FILTER, recordOf, type ListFilter, type TypedNote } from './app-state';
 import type { Core } from './core';
-import { exportFile } from './files';
+import { datedName, exportFile } from './files';
 import type { Overview } from './overview';
 import { heatsCsv } from '../formats/log/write-heats';
 import { biasOf, type Heat } from '../logbook/heat';
@@ -107,7 +107,7 @@ export function reviewActions(core: Core) {
 
     shareReport: (shift: Shift, html: string) =>
       device
-        .sharePdf(`turndown-shift-${dayjs(shift.start).format('YYYY-MM-DD-HHmm')}`, html)
+        .sharePdf(datedName('shift', shift.start), html)
         .then(accepted, () => refused('notExported')),
   };
 }

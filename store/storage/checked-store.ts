@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from './key-value-store';
 import { SCHEMA_VERSION } from '../formats/version';
+import { refused } from '../logbook/outcome';
 
 /** Android writes a value of over 2 MB and then cannot read it. Ours are nearly all ASCII. */
 const LONGEST_VALUE = 1_500_000;
@@ -9,7 +10,20 @@ const LONGEST_VALUE = 1_500_000;
 export const UNREADABLE = 'unreadable';
 
 /** A write that was not stored. */
-export class NotStored extends Error {}
+export class NotStored extends Error {
+/** By the words of IndexedDB, of Android's SQLite and of iOS's file system. */
+get refusal() {
+return /quota|\bfull\b|SQLITE_FULL|ENOSPC|out of space|no space|Code=640/i.test(String(this.cause)) ? 'storageFull' : 'notSaved';
+}
+}
+
+export type WriteRefusal = NotStored['refusal'];
+
+/** For a `catch`: anything but a refused write is a bug. */
+export function refusedWrite(error: unknown) {
+if (error instanceof NotStored) return refused(error.refusal);
+throw error;
+}
 
 /** Every page says which format version it is in. */
 export const pageSchemaOf = <Content>(content: z.ZodType<Content>): z.ZodType<Content> =>
@@ -74,6 +88,7 @@ export function createCheckedStore(store: KeyValueStore, onUnreadable: (keys: st
 
   return {
     keys: store.keys,
+load,
     read,
     write,
     /** For a schema made by `pageSchemaOf`. */
@@ -82,7 +97,20 @@ export function createCheckedStore(store: KeyValueStore, onUnreadable: (keys: st
     forgetFailures: () => unanswered.clear(),
     markUnreadable: (key: string) => mark(key, true),
 
-    /** False while storage itself turns the read down, which unlike damage may pass. */
+    /** For a key that is known to have been there. */
+markVanished(key: string) {
+unanswered.add(key);
+mark(key, true);
+},
+
+/** Only at the user's word: it writes over an unreadable key. */
+async replace(key: string, text: string): Promise<void> {
+await save(key, text);
+unanswered.delete(key);
+mark(key, false);
+},
+
+/** False while storage itself turns the read down, which unlike damage may pass. */
     answers: (key: string) =>
       load(key).then(
         () => true,

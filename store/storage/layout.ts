@@ -10,6 +10,8 @@ export const blockOf = (page: number): number => Math.floor(page / BLOCK_PAGES);
 
 export const rootKey = (slot: number): string => `root/${slot}`;
 
+export const isRootKey = (key: string): boolean => key.startsWith('root/');
+
 type Section = 'heats' | 'index' | 'past' | 'notes' | 'draft';
 
 export const sectionKey = (generation: number, section: Section): string =>

@@ -1,21 +1,21 @@
 import groupBy from 'lodash/groupBy';
 
-import { NotStored, type CheckedStore } from './checked-store';
+import { NotStored, refusedWrite, type CheckedStore, type WriteRefusal } from './checked-store';
 import { createHeatPages } from './heat-pages';
 import { heatQueries } from './heat-queries';
-import { pageOf } from './layout';
+import { isRootKey, pageOf } from './layout';
 import { notePages } from './note-pages';
 import { countHeat, totalOf, type HeatFilter } from './page-index';
 import { pastPages } from './past-pages';
 import { createQueue } from './queue';
 import { blankRoot, COPIES, type Root } from './root';
-import { sweep } from './sweep';
+import { discardAll, sweep } from './sweep';
 import { typedFormsSlot } from './typed-forms';
 import type { TypedForms } from '../formats/typed-forms';
 import type { Contents } from '../logbook/contents';
 import type { Header } from '../logbook/header';
 import type { Heat } from '../logbook/heat';
-import { refused, type Outcome, type Progress } from '../logbook/outcome';
+import type { Outcome, Progress } from '../logbook/outcome';
 import type { PastHeat } from '../logbook/past-heat';
 import type { Note } from '../logbook/shift';
 
@@ -103,7 +103,9 @@ export function createLogbook(store: CheckedStore, opened: Root, copies: Copies)
       if (copies.retiredKeys.length < COPIES) await tidy(progress);
     },
 
-    /** Writes the contents beside the live data, switches to them, and only then clears up. */
+    
+
+/** Writes the contents beside the live data, switches to them, and only then clears up. */
     async replaceAll({ header, heats, pastHeats, notes }: Contents, progress: Progress) {
       if (!copies.agreed) await writeCopies(root);
       await sweep(store, root, () => progress(0)).catch((cause: unknown) => {
@@ -143,20 +145,20 @@ export function createLogbook(store: CheckedStore, opened: Root, copies: Copies)
     ): Promise<Outcome<Value, Refusal | WriteRefusal>> {
       const outcome = inTurn(() => takeBack().then(() => work(transaction)));
       void inTurn(settle);
-      return outcome.catch((error: unknown) => {
-        if (error instanceof NotStored) return refused('notSaved');
-        throw error;
-      });
+      return outcome.catch(refusedWrite);
     },
 
-    /** Resolves once the transactions begun so far have ended. */
+    /** For when storage is too full to take even an empty logbook's root. It cannot be taken back. */
+discardRecords: () => inTurn(async () => discardAll(store, (await store.keys()).filter((key) => !isRootKey(key)), () => {})).catch(refusedWrite),
+
+/** Resolves once the transactions begun so far have ended. */
     idle: () => inTurn(async () => {}),
   };
 }
 
 type Reading<Section> = Omit<Section, 'write'>;
 
-export type WriteRefusal = 'notSaved';
+
 
 export type Logbook = ReturnType<typeof createLogbook>;
 

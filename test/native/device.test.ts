@@ -65,7 +65,7 @@ test('a failed write says so, keeps the form, and a retry makes one heat', async
   const ui = await renderApp();
   await ui.tap('new-heat');
   await ui.type({ hmMass: '131,5' });
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Locked'));
   await ui.tap('save-heat');
   ui.expectWords('Not saved — retry');
   ui.expectValue('hmMass', '131,5');

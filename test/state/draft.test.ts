@@ -100,8 +100,10 @@ test('an export is overdue seven days after the first change that it would hold'
   expect(overdueAfter(30)).toBe(false);
   await app.addHeat();
   expect([overdueAfter(6.9), overdueAfter(7)]).toEqual([false, true]);
-  await app.exported();
-  expect(overdueAfter(30)).toBe(false);
+  const { value: written } = await app.exportBackup();
+app.pick(app.lastShared());
+await app.checkExport(written);
+expect(overdueAfter(30)).toBe(false);
 });
 
 test('typed oxygen outlasts a look at Recipe, and typed targets the heat', async () => {

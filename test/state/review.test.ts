@@ -4,6 +4,7 @@ import { shiftAt } from '@/store/logbook/shift';
 import { NO_FILTER } from '@/store/state/app-state';
 
 import { startApp } from '../support/app';
+import { faultyStore } from '../support/faulty-store';
 import { gradeOf } from '../support/heats';
 
 const numbers = (heats) => heats.map(({ number }) => number);
@@ -39,7 +40,7 @@ describe('a logbook of 3,100 heats', () => {
   });
 
   test('reads one page to find one old heat, and none that are old to save a new one', async () => {
-    const fresh = await app.restart();
+const fresh = await startApp(faultyStore(app.storage.data), app.clock, { spare: faultyStore(app.storage.data) });
     expect(fresh.storage.reads.filter((key) => key.includes('heats')).length).toBeLessThan(15);
     fresh.storage.reads = [];
     expect(numbers(await fresh.list({ grade: 'C45' }, 10))).toEqual([7]);

@@ -130,7 +130,7 @@ test('a restore that fills the disk gives the room back', async () => {
   app.storage.quota = app.storage.size() * 2.5;
   expect(await app.restoreFrom(samplePlant(200, { until, calibrate: false }))).toEqual({
     ok: false,
-    refusal: 'notSaved',
+    refusal: 'storageFull',
   });
   expect(app.storage.data).toEqual(stored);
 });

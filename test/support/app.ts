@@ -16,6 +16,7 @@ let ids = 0;
 export async function startApp(
   storage = faultyStore(),
   clock = { time: Date.parse('2027-01-07T10:00:00Z') },
+device = {},
 ) {
   const shared = [];
   let picked = null;
@@ -26,7 +27,8 @@ export async function startApp(
 
     pickFile: async () => picked,
     shareFile: async (name, kind, content) => void shared.push(await textOf(content)),
-  });
+...device,
+});
   await app.actions.open();
   await app.settled();
 

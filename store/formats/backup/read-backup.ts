@@ -1,16 +1,9 @@
 import { JSONParser } from '@streamparser/json';
 
-import {
-  backupFrom,
-  checkedFrame,
-  checkedLists,
-  Damaged,
-  joinHeats,
-  type Backup,
-  type BackupJson,
-} from './check';
+import { backupFrom, checkedFrame, checkedLists, Damaged, joinHeats, type Backup, type BackupJson } from './check';
 import { BACKUP_FORMAT, BACKUP_LIMIT_MEGABYTES, frameSchema, nested, RECORDS } from './schema';
 import { mapInSteps, runPaced, type Steps } from '../../learning/steps';
+import { withTurndownPlaced } from '../../logbook/events';
 import { CAPACITY } from '../../logbook/facts';
 import { accepted, refused, type Outcome, type Progress } from '../../logbook/outcome';
 import { MEGABYTE, readPieces, type SourceFile } from '../file';
@@ -27,7 +20,7 @@ function* readCurrent(json: BackupJson): Steps<Backup> {
   const lists = yield* checkedLists(json, RECORDS);
   const heats = yield* joinHeats(lists, ({ status, ...saved }, own) => {
     const shared = recordsAt(saved, lists);
-    return shared && { ...nested(saved), ...own, ...shared };
+    return shared && withTurndownPlaced({ ...nested(saved), ...own, ...shared });
   });
   const pastHeats = yield* mapInSteps(lists.pastHeats, ({ importId, ...heat }) => ({
     importId,

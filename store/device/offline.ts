@@ -1,2 +1,0 @@
-/** An installed app holds all its files already. */
-export function keepOffline(): void {}
