@@ -6,11 +6,11 @@ import type { KeyValueStore } from '@/store/storage/key-value-store';
 /** A device with storage and nothing else, for running the app without its screens. */
 export const headlessDevice = (storage: Device['storage']): Device => ({
   storage,
-spare: memoryStore(),
-freeBytes: async () => Infinity,
-folders: null,
-hosting: null,
-claimStorage: async () => {},
+  spare: memoryStore(),
+  freeBytes: async () => Infinity,
+  folders: null,
+  hosting: null,
+  claimStorage: async () => {},
   now: () => new Date(),
   newId: randomUUID,
   language: () => 'en',

@@ -7,7 +7,11 @@ import sirv from 'sirv';
 import { launchOptions } from './chromium';
 
 /** Serves a web build on a free loopback port, to a browser whose new profile is on disk like a user's. */
-export async function openBuild(context: BrowserContextOptions, flags: string[] = [], build = 'dist') {
+export async function openBuild(
+  context: BrowserContextOptions,
+  flags: string[] = [],
+  build = 'dist',
+) {
   const server = createServer(sirv(build, { single: true }));
   await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
   const { args, ...launch } = launchOptions();

@@ -70,7 +70,9 @@ async function commissioning(
     'start-afresh',
     'grade',
     'grade-K-235',
-    'save-heat', 'heat-121', 'enter-measurement',
+    'save-heat',
+    'heat-121',
+    'enter-measurement',
   );
   await type({ c: '0.12', t: 1648 });
   await hideKeypad();

@@ -68,25 +68,34 @@ export function ImportReview({
         )}
         {preview && <Preview preview={preview} />}
         {preview && <WhoseHeats preview={preview} onChange={answer} />}
-        
+
         <Button label={t('history.otherFile')} onPress={() => onOpen(null)} />
       </Panel>
     </>
   );
 
   if (aboutFile) return <Scroller narrow>{outcome}</Scroller>;
-  return (<>
-<Scroller>
-      {wide ? (
-        <Split ratio={1.4} first={columns} second={outcome} />
-      ) : (
-        <Split first={outcome} second={columns} />
-      )}
-    </Scroller>
-<Footer>
-<LongTask />
-<TaskButton testID="confirm-import" kind="primary" once label={t('history.confirm', { count })} disabled={count === 0} action={async () => (preview ? importHistory(preview) : null)} onDone={leave} />
-</Footer>
-</>
-);
+  return (
+    <>
+      <Scroller>
+        {wide ? (
+          <Split ratio={1.4} first={columns} second={outcome} />
+        ) : (
+          <Split first={outcome} second={columns} />
+        )}
+      </Scroller>
+      <Footer>
+        <LongTask />
+        <TaskButton
+          testID="confirm-import"
+          kind="primary"
+          once
+          label={t('history.confirm', { count })}
+          disabled={count === 0}
+          action={async () => (preview ? importHistory(preview) : null)}
+          onDone={leave}
+        />
+      </Footer>
+    </>
+  );
 }

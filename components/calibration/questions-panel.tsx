@@ -38,8 +38,8 @@ export function QuestionsPanel({ questions, ...props }: MappingProps & { questio
   const { t } = words;
   const stock = useApp((state) => state.header.settings);
   const meanings = lackingIn(mapping);
-const textOf = (question: Question) => questionText(words, question, table, mapping, stock);
-if (questions.length + meanings.length === 0) return null;
+  const textOf = (question: Question) => questionText(words, question, table, mapping, stock);
+  if (questions.length + meanings.length === 0) return null;
 
   function answerTo(column: number) {
     const { doubt, ...choice } = mapping.columns[column];
@@ -61,14 +61,22 @@ if (questions.length + meanings.length === 0) return null;
 
   return (
     <Panel title={t('history.questions')} testID="import-questions">
-      {questions.map((question) => 'column' in question && (
-<Column key={question.column} gap="s">
-<Notice tone="warning" text={textOf(question)} />
-{answerTo(question.column)}
-</Column>
-))}
-{/* It stays once it is answered, so that no field moves while it is typed in. */}
-{meanings.length > 0 && <Notice tone={questions.some(({ kind }) => kind === 'lacking') ? 'warning' : 'muted'} text={textOf({ kind: 'lacking', meanings })} />}
+      {questions.map(
+        (question) =>
+          'column' in question && (
+            <Column key={question.column} gap="s">
+              <Notice tone="warning" text={textOf(question)} />
+              {answerTo(question.column)}
+            </Column>
+          ),
+      )}
+      {/* It stays once it is answered, so that no field moves while it is typed in. */}
+      {meanings.length > 0 && (
+        <Notice
+          tone={questions.some(({ kind }) => kind === 'lacking') ? 'warning' : 'muted'}
+          text={textOf({ kind: 'lacking', meanings })}
+        />
+      )}
       <Constants {...props} />
     </Panel>
   );

@@ -25,8 +25,8 @@ export function Attention() {
   return (
     <>
       <DamageNotice />
-<TroubleNotices />
-<UpdateNotice />
+      <TroubleNotices />
+      <UpdateNotice />
       <LastNote />
       {notLearning && (
         <Notice tone="warning" title={t('notLearning.title')} text={t(`notLearning.${cure}`)} />
@@ -41,16 +41,16 @@ export function ExportReminder() {
   const now = useNow();
   const overdue = useApp((state) => isExportOverdue(state.header.facts, now));
   const hasHeats = useApp((state) => state.overview.heats > 0);
-return (
-<>
-{overdue && (
-<Panel testID="export-reminder">
-<Hint>{t('data.overdue')}</Hint>
-<BackupButtons />
-<LongTask />
-</Panel>
-)}
-{hasHeats && <EvictionNotice />}
-</>
-);
+  return (
+    <>
+      {overdue && (
+        <Panel testID="export-reminder">
+          <Hint>{t('data.overdue')}</Hint>
+          <BackupButtons />
+          <LongTask />
+        </Panel>
+      )}
+      {hasHeats && <EvictionNotice />}
+    </>
+  );
 }

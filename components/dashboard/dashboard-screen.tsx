@@ -25,7 +25,7 @@ export function DashboardScreen() {
             <>
               <MainActions />
               {!wide && <BiasPanel />}
-{!wide && <Attention />}
+              {!wide && <Attention />}
               <LatestHeats />
             </>
           }
@@ -35,10 +35,10 @@ export function DashboardScreen() {
 
               <Grid cell={300}>
                 {wide && <BiasPanel />}
-<HitRatePanel />
-<CalibrationLink />
-</Grid>
-<ExportReminder />
+                <HitRatePanel />
+                <CalibrationLink />
+              </Grid>
+              <ExportReminder />
             </>
           }
         />

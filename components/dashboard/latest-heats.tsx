@@ -17,8 +17,13 @@ export function LatestHeats() {
     );
   }
   // Once a later heat is being blown, an earlier one has left the vessel.
-const isInVessel = (heat: Heat) => !latest.some(({ number, converterId, events }) => number > heat.number && converterId === heat.converterId && events.length > 0);
-return (<Panel flush title={t('start.latest')}>
+  const isInVessel = (heat: Heat) =>
+    !latest.some(
+      ({ number, converterId, events }) =>
+        number > heat.number && converterId === heat.converterId && events.length > 0,
+    );
+  return (
+    <Panel flush title={t('start.latest')}>
       {latest.map((heat) => (
         <HeatRow key={heat.id} heat={heat} showsNextStep={isInVessel(heat)} />
       ))}

@@ -14,7 +14,7 @@ import { useLayout } from '../ui/use-layout';
 export function MainActions() {
   const { t } = useWords();
   const { tablet } = useLayout();
-const { filterList } = useActions();
+  const { filterList } = useActions();
   const waiting = useApp((state) => state.overview.waiting);
 
   function showWaiting() {

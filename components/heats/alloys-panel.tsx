@@ -48,9 +48,9 @@ function Weights({ tap: { alloys, weights }, size }: { tap: Tap; size: 'figure' 
 }
 
 interface Props {
-heat: Heat;
-/** Nothing else is to be done first. */
-isNext: boolean;
+  heat: Heat;
+  /** Nothing else is to be done first. */
+  isNext: boolean;
 }
 
 function Advice({ heat, isNext }: Props) {

@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+
 import type { Fields } from '@/store/formats/heat-forms';
 import { parseNumber } from '@/store/formats/numbers';
 import type { Heat } from '@/store/logbook/heat';
@@ -22,6 +24,34 @@ interface Props {
   planned?: Record<string, number>;
 }
 
+interface AmountProps extends Pick<
+  ComponentProps<typeof NumberField>,
+  'field' | 'materials' | 'problem' | 'autoFocus' | 'faint' | 'hint'
+> {
+  text: string;
+  edit: HeatForm['edit'];
+}
+
+/** Its props hold still while another field is typed in, so it is not drawn again then. */
+function AmountField({
+  field,
+  materials,
+  text,
+  problem,
+  edit,
+  autoFocus,
+  faint,
+  hint,
+}: AmountProps) {
+  return (
+    <NumberField
+      {...{ field, materials, problem, autoFocus, faint, hint }}
+      value={text}
+      onEdit={(make) => edit(field, text, make)}
+    />
+  );
+}
+
 /** Amounts on a saved heat's form. */
 export function AmountFields({ form, fields, shown, heat, planned, autoFocus }: Props) {
   const { t, f } = useWords();
@@ -38,10 +68,14 @@ export function AmountFields({ form, fields, shown, heat, planned, autoFocus }: 
   const grid = (names: readonly string[]) => (
     <Columns count={cramped ? 1 : roomy ? 5 : tablet ? 3 : 2} gap="xs">
       {names.map((field) => (
-        <NumberField
+        <AmountField
           key={field}
+          field={field}
+          materials={heat.materials}
+          text={fields.text[field]}
+          problem={fields.problems[field]}
+          edit={form.edit}
           autoFocus={autoFocus && field === shown[0]}
-          {...form.field(fields, field)}
           {...comparison(field)}
         />
       ))}

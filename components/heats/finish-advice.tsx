@@ -116,7 +116,8 @@ export function FinishAdvice({ heat, step }: { heat: Heat; step: NextStep }) {
       {step.finish ? (
         <Reasons heat={heat} step={step} />
       ) : (
-        step.headline !== 'measure' && step.headline !== 'tapped' && <Hint>{words.t('finish.expect', { end })}</Hint>
+        step.headline !== 'measure' &&
+        step.headline !== 'tapped' && <Hint>{words.t('finish.expect', { end })}</Hint>
       )}
     </>
   );

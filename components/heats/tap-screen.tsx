@@ -47,13 +47,13 @@ function TapForm({ heat }: { heat: Heat }) {
             placeholder={f.figure('steelYield', asked.steel.steelTonnes)}
           />
           {asked.alloys.map((alloy) => (
-            <NumberField key={alloy.id}
-                {...form.field(fields, alloy.id)}
-                quantity="kilograms"
-                label={alloyName(words, alloy)}
-                placeholder={advice ? f.number(advice.mix.weights[alloy.id] ?? 0) : NO_FIGURE}
-              />
-              
+            <NumberField
+              key={alloy.id}
+              {...form.field(fields, alloy.id)}
+              quantity="kilograms"
+              label={alloyName(words, alloy)}
+              placeholder={advice ? f.number(advice.mix.weights[alloy.id] ?? 0) : NO_FIGURE}
+            />
           ))}
         </Columns>
       </Panel>
@@ -62,14 +62,20 @@ function TapForm({ heat }: { heat: Heat }) {
           <MixOutcome aims={asked.aims} mix={advice.mix} />
         </Panel>
       )}
-    <Panel title={t('tap.inStock')}>
-<Columns count={roomy ? 4 : tablet ? 2 : 1}>
-{asked.alloys.map((alloy) => (
-<SavedToggle key={alloy.id} testID={`in-stock-${alloy.id}`} label={alloyName(words, alloy)} value={!alloy.outOfStock} save={(value) => stockAlloy(alloy.id, value)} />
-))}
-</Columns>
-</Panel>
-</HeatFormLayout>
+      <Panel title={t('tap.inStock')}>
+        <Columns count={roomy ? 4 : tablet ? 2 : 1}>
+          {asked.alloys.map((alloy) => (
+            <SavedToggle
+              key={alloy.id}
+              testID={`in-stock-${alloy.id}`}
+              label={alloyName(words, alloy)}
+              value={!alloy.outOfStock}
+              save={(value) => stockAlloy(alloy.id, value)}
+            />
+          ))}
+        </Columns>
+      </Panel>
+    </HeatFormLayout>
   );
 }
 

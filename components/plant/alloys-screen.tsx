@@ -40,7 +40,12 @@ function UsePanel({ alloy }: { alloy: Alloy }) {
           value={!off}
           save={(value) => switchAlloy(alloy.id, value)}
         />
-        <SavedToggle testID={`in-stock-${alloy.id}`} label={t('tap.inStock')} value={!alloy.outOfStock} save={(value) => stockAlloy(alloy.id, value)} />
+        <SavedToggle
+          testID={`in-stock-${alloy.id}`}
+          label={t('tap.inStock')}
+          value={!alloy.outOfStock}
+          save={(value) => stockAlloy(alloy.id, value)}
+        />
       </Grid>
     </Panel>
   );

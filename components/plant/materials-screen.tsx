@@ -5,7 +5,15 @@ import { useState } from 'react';
 
 import { readMaterialForm } from '@/store/formats/plant-forms';
 import { MOST_OWN, OWN_NAME_LENGTH } from '@/store/logbook/plant-edits';
-import { idsOf, MAIN_MATERIALS, ROLES, STANDARD_MATERIALS, withId, type Component, type Material } from '@/store/model/materials';
+import {
+  idsOf,
+  MAIN_MATERIALS,
+  ROLES,
+  STANDARD_MATERIALS,
+  withId,
+  type Component,
+  type Material,
+} from '@/store/model/materials';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { DeleteRecord, NameField, NumberFields, SaveRecord } from './record-form';
@@ -67,7 +75,14 @@ function Editor({ saved, selection }: { saved: Material | undefined; selection: 
       {saved && <InUsePanel id={id} />}
       <Panel>
         {!saved && (
-          <Picker labelled testID="role" label={t('plant.materials.kind')} options={ROLES.map((value) => ({ value, label: t(`plant.role.${value}`) }))} value={material.role} onChange={(role) => typing.type('role', role)} />
+          <Picker
+            labelled
+            testID="role"
+            label={t('plant.materials.kind')}
+            options={ROLES.map((value) => ({ value, label: t(`plant.role.${value}`) }))}
+            value={material.role}
+            onChange={(role) => typing.type('role', role)}
+          />
         )}
         <NameField {...editing} maxLength={OWN_NAME_LENGTH} />
         <Hint>{t('plant.materials.text')}</Hint>

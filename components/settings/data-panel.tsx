@@ -27,7 +27,7 @@ const LIMITS = { megabytes: BACKUP_LIMIT_MEGABYTES, heats: CAPACITY.heats };
 export function DataPanel() {
   const { t, f } = useWords();
   const { openBackup, deleteAllData, repeatsDaily } = useActions();
-const daily = useQuery(repeatsDaily, null).found?.value;
+  const daily = useQuery(repeatsDaily, null).found?.value;
   const lastExportAt = useApp((state) => state.header.facts.lastExportAt);
   const [backup, setBackup] = useState<Backup | null>(null);
   const { run, refusal } = useTask(openBackup, setBackup);
@@ -41,9 +41,9 @@ const daily = useQuery(repeatsDaily, null).found?.value;
           : t('data.neverExported')}
       </Text>
       {daily && <Hint>{t('data.daily')}</Hint>}
-<DamageNotice />
+      <DamageNotice />
       <TroubleNotices />
-<BackupButtons>
+      <BackupButtons>
         <Button testID="import-backup" icon={Download} label={t('data.import')} onPress={run} />
       </BackupButtons>
       {!backup && <LongTask />}
@@ -65,7 +65,7 @@ const daily = useQuery(repeatsDaily, null).found?.value;
         onDone={() => router.dismissTo('/')}
       />
       <EvictionNotice />
-{backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
+      {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
     </Panel>
   );
 }

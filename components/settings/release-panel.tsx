@@ -12,7 +12,6 @@ import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { space } from '../ui/theme';
 
-
 /** Only the web app updates itself. */
 export function ReleasePanel({ hosting }: { hosting: Hosting }) {
   const { t } = useWords();
@@ -21,7 +20,14 @@ export function ReleasePanel({ hosting }: { hosting: Hosting }) {
   if (waiting) return <UpdateNotice />;
   return (
     <Panel fill style={{ justifyContent: 'center', paddingVertical: space.s }}>
-      <TaskButton testID="check-for-update" icon={RefreshCw} label={t('release.check')} busyLabel={t('release.checking')} action={() => hosting.checkForUpdate().then(accepted)} onDone={setFound} />
+      <TaskButton
+        testID="check-for-update"
+        icon={RefreshCw}
+        label={t('release.check')}
+        busyLabel={t('release.checking')}
+        action={() => hosting.checkForUpdate().then(accepted)}
+        onDone={setFound}
+      />
       {found && <Hint>{t(`release.${found}`)}</Hint>}
     </Panel>
   );

@@ -21,6 +21,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
   });
   return (
     <ConfirmSheet
+      afterPicker
       icon={Download}
       title={t('restore.title')}
       text={t('restore.text', {

@@ -18,7 +18,7 @@ import { Grid, Split } from '../ui/stack';
 
 export function SettingsScreen() {
   const { t } = useWords();
-const { hosting } = useActions();
+  const { hosting } = useActions();
   // Fields keep their own text, which must not outlive the logbook that it was typed for.
   const replacements = useApp((state) => state.replacements);
   const converterId = useApp((state) => converterOf(state.header).id);
@@ -46,16 +46,16 @@ const { hosting } = useActions();
 
         <PlantLinks />
         <Grid cell={300}>
-<LinkRow
-          testID="open-help"
-          href="/help"
-          icon={CircleQuestionMark}
-          title={t('nav.help')}
-          text={t('help.summary')}
-        />
-      {hosting && <ReleasePanel hosting={hosting} />}
-</Grid>
-</Scroller>
+          <LinkRow
+            testID="open-help"
+            href="/help"
+            icon={CircleQuestionMark}
+            title={t('nav.help')}
+            text={t('help.summary')}
+          />
+          {hosting && <ReleasePanel hosting={hosting} />}
+        </Grid>
+      </Scroller>
     </Screen>
   );
 }

@@ -12,7 +12,6 @@ import { Notice } from '../ui/notice';
 import { Grid } from '../ui/stack';
 import { confirmDone } from '../ui/toast';
 
-
 /** The ways to take a backup off the device. */
 export function BackupButtons({ children }: { children?: ReactNode }) {
   const { t } = useWords();
@@ -27,13 +26,34 @@ export function BackupButtons({ children }: { children?: ReactNode }) {
   return (
     <>
       <Grid cell={200} gap="s">
-        {canSaveToFolder && <TaskButton testID="save-to-folder" kind="tinted" icon={FolderDown} label={t('data.saveToFolder')} action={saveToFolder} onDone={known} />}
-        <TaskButton testID="export-backup" icon={Upload} label={t('data.export')} action={exportBackup} onDone={setShared} />
+        {canSaveToFolder && (
+          <TaskButton
+            testID="save-to-folder"
+            kind="tinted"
+            icon={FolderDown}
+            label={t('data.saveToFolder')}
+            action={saveToFolder}
+            onDone={known}
+          />
+        )}
+        <TaskButton
+          testID="export-backup"
+          icon={Upload}
+          label={t('data.export')}
+          action={exportBackup}
+          onDone={setShared}
+        />
         {children}
       </Grid>
       {shared && (
         <Notice text={t('data.unchecked')}>
-          <TaskButton testID="check-export" icon={FileCheck} label={t('data.check')} action={() => checkExport(shared)} onDone={known} />
+          <TaskButton
+            testID="check-export"
+            icon={FileCheck}
+            label={t('data.check')}
+            action={() => checkExport(shared)}
+            onDone={known}
+          />
         </Notice>
       )}
     </>

@@ -35,10 +35,15 @@ export function ConfirmSheet({
   onDone,
   onClose,
   children,
-}: Question & { onClose: () => void }) {
+  afterPicker,
+}: Question & {
+  onClose: () => void;
+  /** It opens once a file has been read, so no tap can run on into it. */
+  afterPicker?: boolean;
+}) {
   const { t } = useWords();
   const working = useApp((state) => state.progress !== null);
-  const armed = useElapsed(DOUBLE_TAP_MS);
+  const armed = useElapsed(DOUBLE_TAP_MS) || afterPicker;
   return (
     <Sheet title={title} onClose={() => !working && onClose()}>
       <Text>{text}</Text>

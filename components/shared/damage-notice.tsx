@@ -10,10 +10,23 @@ import { Notice } from '../ui/notice';
 
 /** Shows only where the automatic copy has something that could not be read. */
 export function MendButton() {
-const { t } = useWords();
-const { copyHolds, mendFromCopy } = useActions();
-const mendable = useQuery(copyHolds, useApp((state) => state.unreadableKeys)).found?.value;
-return mendable && <TaskButton testID="restore-copy" kind="primary" icon={DatabaseBackup} label={t('copy.mend')} action={mendFromCopy} />;
+  const { t } = useWords();
+  const { copyHolds, mendFromCopy } = useActions();
+  const mendable = useQuery(
+    copyHolds,
+    useApp((state) => state.unreadableKeys),
+  ).found?.value;
+  return (
+    mendable && (
+      <TaskButton
+        testID="restore-copy"
+        kind="primary"
+        icon={DatabaseBackup}
+        label={t('copy.mend')}
+        action={mendFromCopy}
+      />
+    )
+  );
 }
 
 export function DamageNotice() {
@@ -23,7 +36,7 @@ export function DamageNotice() {
     damaged && (
       <Notice tone="danger" title={t('recovery.unreadable')} text={t('recovery.carryOn')}>
         <MendButton />
-<Button
+        <Button
           testID="open-recovery"
           label={t('recovery.open')}
           onPress={() => router.navigate('/recovery')}

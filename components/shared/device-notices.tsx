@@ -7,14 +7,18 @@ import { useWords } from '../i18n/use-words';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 
-
 const TROUBLES = ['storageFull', 'copyFailed', 'folderFailed'] as const;
 
 export function TroubleNotices() {
   const { t } = useWords();
   const troubles = useApp((state) => state.troubles);
   return TROUBLES.filter((trouble) => troubles[trouble]).map((trouble) => (
-    <Notice key={trouble} tone={trouble === 'storageFull' ? 'danger' : 'warning'} title={t(`trouble.${trouble}.title`)} text={t(`trouble.${trouble}.text`)} />
+    <Notice
+      key={trouble}
+      tone={trouble === 'storageFull' ? 'danger' : 'warning'}
+      title={t(`trouble.${trouble}.title`)}
+      text={t(`trouble.${trouble}.text`)}
+    />
   ));
 }
 
@@ -24,7 +28,13 @@ export function UpdateNotice() {
   return (
     useApp((state) => state.updateWaiting) && (
       <Notice title={t('release.waiting')} text={t('release.waitingText')}>
-        <Button testID="restart-to-update" kind="tinted" icon={RefreshCw} label={t('release.restart')} onPress={() => void restartToUpdate()} />
+        <Button
+          testID="restart-to-update"
+          kind="tinted"
+          icon={RefreshCw}
+          label={t('release.restart')}
+          onPress={() => void restartToUpdate()}
+        />
       </Notice>
     )
   );
@@ -39,8 +49,13 @@ export function EvictionNotice() {
   const kept = useQuery(hosting?.keepsData ?? alwaysKept, asked, { keepLast: true }).found?.value;
   return (
     kept === false && (
-      <Notice title={t('data.mayEvict')} text={t(asked ? 'data.stillMayEvict' : 'data.mayEvictText')}>
-        {!asked && <Button testID="keep-data" label={t('data.askToKeep')} onPress={() => setAsked(true)} />}
+      <Notice
+        title={t('data.mayEvict')}
+        text={t(asked ? 'data.stillMayEvict' : 'data.mayEvictText')}
+      >
+        {!asked && (
+          <Button testID="keep-data" label={t('data.askToKeep')} onPress={() => setAsked(true)} />
+        )}
       </Notice>
     )
   );

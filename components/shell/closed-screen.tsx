@@ -22,7 +22,7 @@ export function ClosedScreen({
   const { t } = useWords();
   const { open } = useActions();
   if (reason === 'copyFound') return <CopyOffer />;
-const trouble = { title: t(`recovery.${reason}.title`), text: t(`recovery.${reason}.text`) };
+  const trouble = { title: t(`recovery.${reason}.title`), text: t(`recovery.${reason}.text`) };
   if (reason === 'otherTab') return <TroubleScreen icon={AppWindow} {...trouble} />;
   if (reason === 'upgrading')
     return (

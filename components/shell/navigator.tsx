@@ -1,13 +1,15 @@
 import { Stack, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { learnedOf } from '@/store/state/app-state';
 import { useApp } from '@/store/state/hooks';
 
 import { PhoneConverterSwitch } from './converter-switch';
 import { CrashBoundary } from './crash-boundary';
 import { DESTINATIONS, NavigationBar } from './navigation-bar';
 import { ReplacingScreen } from './replacing-screen';
+import { fetchAhead } from '../ui/animated/load';
 import { themed } from '../ui/theme';
 import { Toast } from '../ui/toast';
 import { useLayout } from '../ui/use-layout';
@@ -31,6 +33,8 @@ function ScreenFrame({ route, children }: FrameProps) {
 const screenLayout = (props: FrameProps) => <ScreenFrame {...props} />;
 
 export function Navigator() {
+  const hasSettled = useApp((state) => learnedOf(state) !== undefined);
+  useEffect(() => (hasSettled ? fetchAhead() : undefined), [hasSettled]);
   const styles = useStyles();
   const { tablet } = useLayout();
   const several = useApp((state) => state.header.converters.length > 1);

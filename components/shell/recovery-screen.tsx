@@ -13,8 +13,8 @@ import { Text } from '../ui/text';
 export function RecoveryScreen() {
   const { t } = useWords();
   const keys = useApp((state) => state.unreadableKeys);
-  
-const losses = new Set(
+
+  const losses = new Set(
     keys.map(describeKey).map(({ part, from, to }) => t(`recovery.part.${part}`, { from, to })),
   );
   return (
@@ -25,8 +25,8 @@ const losses = new Set(
             <Notice key={loss} tone="warning" text={loss} />
           ))}
           {losses.size > 0 && <Text>{t('recovery.kept')}</Text>}
-        <MendButton />
-</Panel>
+          <MendButton />
+        </Panel>
         <RescuePanel />
       </Scroller>
     </Screen>

@@ -18,15 +18,15 @@ export function RescuePanel() {
     <Panel title={t('recovery.rescue')}>
       {open && <Hint>{t('recovery.backupHolds')}</Hint>}
       {open && <BackupButtons />}
-<Hint>{t('recovery.rawHolds')}</Hint>
-      
-        <TaskButton
-          testID="export-raw"
-          icon={FileCode}
-          label={t('recovery.exportRaw')}
-          action={exportRaw}
-        />
-      
+      <Hint>{t('recovery.rawHolds')}</Hint>
+
+      <TaskButton
+        testID="export-raw"
+        icon={FileCode}
+        label={t('recovery.exportRaw')}
+        action={exportRaw}
+      />
+
       <LongTask />
     </Panel>
   );

@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, useColorScheme, useWindowDimensions } from 'react-native';
-
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createApp } from '@/store/state/app';
@@ -17,7 +16,11 @@ import { WordsContext } from '../i18n/use-words';
 import { WORDS } from '../i18n/words';
 import { Loading } from '../ui/empty-state';
 import { DarkContext, FONT_FILES, themed } from '../ui/theme';
+import { useElapsed } from '../ui/use-elapsed';
 import { LayoutContext, layoutFor } from '../ui/use-layout';
+
+/** A spinner that shows for a blink only delays the screen after it. */
+const Opening = () => useElapsed(600) && <Loading />;
 
 function Frame() {
   const styles = useStyles();
@@ -27,19 +30,19 @@ function Frame() {
   useEffect(() => declareLanguage(language), [language]);
 
   function content() {
-    if (phase === 'opening' || !(fontsLoaded || fontError)) return <Loading />;
+    if (phase === 'opening' || !(fontsLoaded || fontError)) return <Opening />;
     return phase === 'ready' ? <Navigator /> : <ClosedScreen reason={phase} />;
   }
 
   return (
     <WordsContext value={WORDS[language]}>
       <StatusBar style="auto" />
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <SafeAreaView style={styles.frame}>
-            <CrashBoundary>{content()}</CrashBoundary>
-          </SafeAreaView>
-        </KeyboardAvoidingView>
-      </WordsContext>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <SafeAreaView style={styles.frame}>
+          <CrashBoundary>{content()}</CrashBoundary>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </WordsContext>
   );
 }
 

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
-import { LazyChart } from './lazy-chart';
-import type { ChartProps } from './series';
+import type { Series } from './series';
 import { NO_FIGURE } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
+import type { ChartProps } from '../ui/animated/chart';
+import { useChartModule } from '../ui/animated/load';
+import { Loading } from '../ui/empty-state';
 import { Panel } from '../ui/panel';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
@@ -11,11 +13,15 @@ import { space, themed } from '../ui/theme';
 
 const MARKS = ['error', 'bias', 'band', 'outlier', 'reset'] as const;
 
-export function ChartPanel(props: ChartProps) {
+export function ChartPanel({
+  series: { quantity, ...series },
+  ...props
+}: { series: Series } & Pick<ChartProps, 'selected' | 'onSelect'>) {
   const styles = useStyles();
   const { t, f } = useWords();
-  const { quantity, points, band } = props.series;
-  const { heatNumber, value } = points[props.selected];
+  const loaded = useChartModule();
+  const { points, band } = series;
+  const { label, value } = points[props.selected];
   const write = quantity === 'p' ? f.amount : f.change;
   const tolerance = f.amount(quantity, band.max);
   const legend = (mark: (typeof MARKS)[number]) =>
@@ -27,7 +33,7 @@ export function ChartPanel(props: ChartProps) {
     <Panel
       title={title}
       aside={
-        <Text variant="note">{`#${heatNumber}: ${value === null ? NO_FIGURE : write(quantity, value)}`}</Text>
+        <Text variant="note">{`#${label}: ${value === null ? NO_FIGURE : write(quantity, value)}`}</Text>
       }
     >
       <Column gap="none">
@@ -38,7 +44,15 @@ export function ChartPanel(props: ChartProps) {
           aria-label={t('trend.chart.spoken', { title })}
           style={styles.chart}
         >
-          <LazyChart {...props} />
+          {loaded ? (
+            <loaded.Chart
+              {...series}
+              {...props}
+              writeValue={(tick) => (quantity === 'p' ? f.figure : f.signed)(quantity, tick)}
+            />
+          ) : (
+            <Loading />
+          )}
         </View>
         <Text variant="small" tone="muted" align="center">
           {t('trend.chart.axis')}

@@ -6,16 +6,7 @@ import type { Bath } from '@/store/model/quantities';
 import type { Range } from '@/store/model/range';
 
 import { axisReach } from './axis-reach';
-
-export interface ChartPoint {
-  heatNumber: number;
-  /** Null where the heat has no such value. */
-  value: number | null;
-  /** The line that the values are read against. */
-  guide: number | null;
-  flagged: boolean;
-  resetAfter: boolean;
-}
+import type { ChartPoint } from '../ui/animated/chart';
 
 export interface Series {
   quantity: keyof Bath | 'p';
@@ -24,16 +15,9 @@ export interface Series {
   band: Range;
 }
 
-export interface ChartProps {
-  series: Series;
-  /** The position in `points` of the heat that is named. */
-  selected: number;
-  onSelect: (position: number) => void;
-}
-
 const around = (reach: number): Range => ({ min: -reach, max: reach });
 
-const placeOf = ({ heat, resetAfter }: TrendPoint) => ({ heatNumber: heat.number, resetAfter });
+const placeOf = ({ heat, resetAfter }: TrendPoint) => ({ label: heat.number, resetAfter });
 
 export const errorSeries = (points: TrendPoint[], quantity: keyof Bath): Series => ({
   quantity,

@@ -9,7 +9,6 @@ import { recordOf } from '@/store/state/app-state';
 import { useActions, useApp } from '@/store/state/hooks';
 
 import { ChartPanel } from './chart-panel';
-import { canDrawCharts } from './lazy-chart';
 import { errorSeries, phosphorusSeries } from './series';
 import { TrackRecordPanel } from './track-record-panel';
 import { TrendTable } from './trend-table';
@@ -19,6 +18,7 @@ import { ConfirmButton } from '../shared/confirm-sheet';
 import { HeatRow } from '../shared/heat-row';
 import { HitRatePanel } from '../shared/hit-rate-panel';
 import { useNamed } from '../shared/use-named';
+import { canDrawCharts } from '../ui/animated/load';
 import { useLiveRegion } from '../ui/announce';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';

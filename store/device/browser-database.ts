@@ -1,4 +1,3 @@
-
 import { openDB } from 'idb';
 
 export const DATABASE_NAME = 'turndown';
@@ -26,4 +25,3 @@ export function database() {
   connection.catch(() => (connection = undefined));
   return connection;
 }
-

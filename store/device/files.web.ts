@@ -25,15 +25,15 @@ export const pickFile: Device['pickFile'] = async () => {
 
 /** Each piece becomes a blob at once, which moves it out of the page's memory. */
 async function blobOf(content: FileContent, kind: FileKind): Promise<Blob> {
-const pieces: Blob[] = [];
-await inLargePieces(content)((text) => pieces.push(new Blob([text])));
-return new Blob(pieces, { type: FILE_TYPES[kind].mimeType });
+  const pieces: Blob[] = [];
+  await inLargePieces(content)((text) => pieces.push(new Blob([text])));
+  return new Blob(pieces, { type: FILE_TYPES[kind].mimeType });
 }
 
 export const shareFile: Device['shareFile'] = async (name, kind, content) => {
-const link = document.createElement('a');
-link.href = URL.createObjectURL(await blobOf(content, kind));
-link.download = `${name}.${kind}`;
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(await blobOf(content, kind));
+  link.download = `${name}.${kind}`;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_DOWNLOAD_MS);
 };

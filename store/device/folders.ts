@@ -1,4 +1,3 @@
-
 import { Directory, File, Paths } from 'expo-file-system';
 import attempt from 'lodash/attempt';
 import { Platform } from 'react-native';
@@ -15,7 +14,10 @@ let picked: Directory | undefined;
 const folderAt = (directory: Directory): Folder => ({
   async write(name, content) {
     // Android would number a second file of that name, and gives a file's name only within its address.
-    directory.list().find(({ uri }) => uri.endsWith(name))?.delete();
+    directory
+      .list()
+      .find(({ uri }) => uri.endsWith(name))
+      ?.delete();
     const file = directory.createFile(name, FILE_TYPES.json.mimeType);
     let written = 0;
     await inLargePieces(content)((text) => {
@@ -38,7 +40,8 @@ export const folders: Device['folders'] = {
   },
 
   async remembered() {
-    if (!picked && keptAddress().exists && keptAddress().size > 0) picked = new Directory(await keptAddress().text());
+    if (!picked && keptAddress().exists && keptAddress().size > 0)
+      picked = new Directory(await keptAddress().text());
     return picked ? folderAt(picked) : null;
   },
 

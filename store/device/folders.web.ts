@@ -1,10 +1,11 @@
-
 import { database } from './browser-database';
 import { inLargePieces } from '../formats/file';
 import type { Device, Folder } from '../state/device';
 
 /** Only Chromium has these, so TypeScript's library lacks them. */
-type Handle = FileSystemDirectoryHandle & { queryPermission: (options: typeof TO_WRITE) => Promise<PermissionState> };
+type Handle = FileSystemDirectoryHandle & {
+  queryPermission: (options: typeof TO_WRITE) => Promise<PermissionState>;
+};
 const browser = window as { showDirectoryPicker?: (options: typeof TO_WRITE) => Promise<Handle> };
 
 const TO_WRITE = { mode: 'readwrite' };
@@ -24,13 +25,19 @@ export const folders: Device['folders'] = browser.showDirectoryPicker
         // It rejects when the user picks none.
         const handle = await browser.showDirectoryPicker?.(TO_WRITE).catch(() => null);
         if (!handle) return null;
-        await database().then((db) => db.put('writer', handle, 'folder')).catch(() => {});
+        await database()
+          .then((db) => db.put('writer', handle, 'folder'))
+          .catch(() => {});
         return folderAt(handle);
       },
 
       async remembered() {
-        const handle = (await database().then((db) => db.get('writer', 'folder')).catch(() => {})) as Handle | undefined;
-        return handle && (await handle.queryPermission(TO_WRITE)) === 'granted' ? folderAt(handle) : null;
+        const handle = (await database()
+          .then((db) => db.get('writer', 'folder'))
+          .catch(() => {})) as Handle | undefined;
+        return handle && (await handle.queryPermission(TO_WRITE)) === 'granted'
+          ? folderAt(handle)
+          : null;
       },
 
       forget: async () => (await database()).delete('writer', 'folder'),

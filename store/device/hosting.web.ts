@@ -1,10 +1,15 @@
 import type { Device } from '../state/device';
 
-
 /** The worker keeps the app's files. With the network off, the one that is already installed carries on. */
-const registered = __DEV__ || !('serviceWorker' in navigator) ? undefined : navigator.serviceWorker.register('/sw.js').catch(() => navigator.serviceWorker.getRegistration());
+const registered =
+  __DEV__ || !('serviceWorker' in navigator)
+    ? undefined
+    : navigator.serviceWorker
+        .register('/sw.js')
+        .catch(() => navigator.serviceWorker.getRegistration());
 
-const movedOn = (worker: ServiceWorker | null) => worker && new Promise((ended) => worker.addEventListener('statechange', ended));
+const movedOn = (worker: ServiceWorker | null) =>
+  worker && new Promise((ended) => worker.addEventListener('statechange', ended));
 
 export const hosting: Device['hosting'] = {
   onUpdateWaiting(listener) {
@@ -20,7 +25,10 @@ export const hosting: Device['hosting'] = {
 
   async checkForUpdate() {
     const registration = await registered;
-    const reached = await registration?.update().then(() => true, () => false);
+    const reached = await registration?.update().then(
+      () => true,
+      () => false,
+    );
     if (!registration || !reached) return 'unreachable';
     const found = await movedOn(registration.installing);
     return registration.waiting ? 'waiting' : found ? 'unreachable' : 'current';
@@ -35,5 +43,6 @@ export const hosting: Device['hosting'] = {
     location.reload();
   },
 
-  keepsData: async (ask) => window.isSecureContext && (ask ? navigator.storage.persist() : navigator.storage.persisted()),
+  keepsData: async (ask) =>
+    window.isSecureContext && (ask ? navigator.storage.persist() : navigator.storage.persisted()),
 };

@@ -9,6 +9,9 @@ const spareTime = () =>
     ? new Promise((done) => requestIdleCallback(done, { timeout: IDLE_MS }))
     : wait(0);
 
+/** A browser holds a repeated timer back by 4 ms, which is a third of a slice. */
+const nextTask = () => (typeof scheduler === 'object' ? scheduler.postTask(() => {}) : wait(0));
+
 /** Once work has run for `sliceMs`, it waits for `turn`. */
 function paced(sliceMs: number, turn: () => Promise<unknown>) {
   let sliceStart = 0;
@@ -19,7 +22,7 @@ function paced(sliceMs: number, turn: () => Promise<unknown>) {
   };
 }
 
-export const pause = paced(10, () => wait(0));
+export const pause = paced(12, nextTask);
 
 export const giveWay = paced(5, spareTime);
 

@@ -1,4 +1,3 @@
-
 import { Directory, File, Paths } from 'expo-file-system';
 import without from 'lodash/without';
 import { Platform } from 'react-native';
@@ -26,7 +25,15 @@ export const spare: Device['spare'] = {
     await fresh.move(file, { overwrite: true });
   },
 
-  keys: async () => without(folder().exists ? folder().list().map(({ name }) => name.replace(/\./g, '/')) : [], HALF_WRITTEN),
+  keys: async () =>
+    without(
+      folder().exists
+        ? folder()
+            .list()
+            .map(({ name }) => name.replace(/\./g, '/'))
+        : [],
+      HALF_WRITTEN,
+    ),
 };
 
 export const freeBytes: Device['freeBytes'] = async () => Paths.availableDiskSpace ?? Infinity;

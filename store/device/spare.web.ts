@@ -1,6 +1,5 @@
 import type { Device } from '../state/device';
 
-
 const PREFIX = '/copy/';
 
 /** Apart from IndexedDB, which a browser deletes whole when it finds it corrupt. Plain http has none. */
@@ -11,10 +10,15 @@ export const spare: Device['spare'] = {
 
   async save(key, value) {
     const opened = await cache();
-    await (value === null ? opened?.delete(PREFIX + key) : opened?.put(PREFIX + key, new Response(value)));
+    await (value === null
+      ? opened?.delete(PREFIX + key)
+      : opened?.put(PREFIX + key, new Response(value)));
   },
 
-  keys: async () => ((await (await cache())?.keys()) ?? []).map(({ url }) => new URL(url).pathname.slice(PREFIX.length)),
+  keys: async () =>
+    ((await (await cache())?.keys()) ?? []).map(({ url }) =>
+      new URL(url).pathname.slice(PREFIX.length),
+    ),
 };
 
 export const freeBytes: Device['freeBytes'] = async () => {

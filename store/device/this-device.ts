@@ -3,9 +3,9 @@ import { getLocales } from 'expo-localization';
 import { forgetFiles, pickFile, shareFile, sharePdf } from './files';
 import { folders } from './folders';
 import { hosting } from './hosting';
-import { freeBytes, spare } from './spare';
 import { newId } from './ids';
 import { giveWay, idle, pause } from './pacing';
+import { freeBytes, spare } from './spare';
 import { claimStorage, storage } from './storage';
 import { LANGUAGES } from '../logbook/settings';
 import type { Device } from '../state/device';
@@ -18,12 +18,12 @@ const language = () =>
 
 export const thisDevice: Device = {
   storage,
-spare,
-freeBytes,
-folders,
-hosting,
-claimStorage,
-now: () => new Date(),
+  spare,
+  freeBytes,
+  folders,
+  hosting,
+  claimStorage,
+  now: () => new Date(),
   newId,
   language,
   pause,

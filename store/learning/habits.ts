@@ -102,17 +102,21 @@ export function usualGrades(ends: End[], plantBasicity: number): { grade: Grade;
     groupBy(named.length > 0 ? named : ends, ({ gradeName }) => ` ${gradeName.toLowerCase()}`),
   );
   const inPlant = byField(['c', 't', 'basicity', 'p', 's'], (figure) => {
-const valuesOf = (some: End[]) => some.map((end) => end[figure]);
-const common = groups.filter((own) => own.length > 2 * BORROWED_HEATS);
-const scatter = (common.length > 0 ? common : [ends]).map(valuesOf).flatMap((values) => {
-const middle = median(values);
-return values.map((value) => value - middle);
-});
-const middle = median(valuesOf(ends));
-return { middle, window: mapValues(middleRange(scatter, COVERED.window), (end) => middle + end), limit: quantile(valuesOf(ends), COVERED.limit) };
-});
+    const valuesOf = (some: End[]) => some.map((end) => end[figure]);
+    const common = groups.filter((own) => own.length > 2 * BORROWED_HEATS);
+    const scatter = (common.length > 0 ? common : [ends]).map(valuesOf).flatMap((values) => {
+      const middle = median(values);
+      return values.map((value) => value - middle);
+    });
+    const middle = median(valuesOf(ends));
+    return {
+      middle,
+      window: mapValues(middleRange(scatter, COVERED.window), (end) => middle + end),
+      limit: quantile(valuesOf(ends), COVERED.limit),
+    };
+  });
 
-return sortBy(groups, (own) => -own.length).map((own) => {
+  return sortBy(groups, (own) => -own.length).map((own) => {
     const valuesOf = (figure: keyof typeof inPlant) => own.map((end) => end[figure]);
     const shiftOf = (figure: keyof typeof inPlant) =>
       ((median(valuesOf(figure)) - inPlant[figure].middle) * own.length) /

@@ -24,4 +24,5 @@ export const emptyContents = (header: Header): Contents => ({
 const STORED_BYTES = { heat: 1500, pastHeat: 250 };
 
 /** [bytes] */
-export const roomNeeded = ({ heats, header }: Contents): number => heats.length * STORED_BYTES.heat + pastHeatCount(header.facts) * STORED_BYTES.pastHeat;
+export const roomNeeded = ({ heats, header }: Contents): number =>
+  heats.length * STORED_BYTES.heat + pastHeatCount(header.facts) * STORED_BYTES.pastHeat;

@@ -82,5 +82,7 @@ export function withUpdatedCharge(
 export function withTurndownPlaced(heat: Heat): Heat {
   const others = heat.events.filter(({ kind }) => kind !== 'turndown');
   const wanted: HeatEvent[] = entryOf(heat) ? [{ kind: 'turndown' }] : [];
-  return others.length + wanted.length === heat.events.length ? heat : { ...heat, events: [...others, ...wanted] };
+  return others.length + wanted.length === heat.events.length
+    ? heat
+    : { ...heat, events: [...others, ...wanted] };
 }

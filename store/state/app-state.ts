@@ -35,11 +35,11 @@ export type LongTask =
 export interface AppState {
   phase: 'opening' | 'otherTab' | 'upgrading' | OpenRefusal | 'ready';
   unreadableKeys: string[];
-/** In the automatic copy, while it is on offer. */
-heatsInCopy: number;
-/** What last failed in the background, or for want of room, and has not worked since. */
-troubles: Partial<Record<'storageFull' | 'copyFailed' | 'folderFailed', boolean>>;
-updateWaiting: boolean;
+  /** In the automatic copy, while it is on offer. */
+  heatsInCopy: number;
+  /** What last failed in the background, or for want of room, and has not worked since. */
+  troubles: Partial<Record<'storageFull' | 'copyFailed' | 'folderFailed', boolean>>;
+  updateWaiting: boolean;
   /** What is stored, and what follows from it. A new overview tells screens to read again. */
   header: Header;
   overview: Overview;

@@ -17,14 +17,14 @@ export function createApp(device: Device) {
   const core = createCore(device);
   const learning = learnInBackground(core);
   const copying = keepCopy(core);
-const { repeatSaveToFolder, ...exporting } = exportActions(core);
-let chores = Promise.resolve();
+  const { repeatSaveToFolder, ...exporting } = exportActions(core);
+  let chores = Promise.resolve();
 
-device.hosting?.onUpdateWaiting(() => core.store.setState({ updateWaiting: true }));
-core.store.subscribe(({ phase, overview }, previous) => {
-if (phase === 'ready' && previous.phase !== 'ready') chores = doChores();
-if (overview !== previous.overview) chores = chores.then(repeatSaveToFolder);
-});
+  device.hosting?.onUpdateWaiting(() => core.store.setState({ updateWaiting: true }));
+  core.store.subscribe(({ phase, overview }, previous) => {
+    if (phase === 'ready' && previous.phase !== 'ready') chores = doChores();
+    if (overview !== previous.overview) chores = chores.then(repeatSaveToFolder);
+  });
 
   async function doChores() {
     await device.idle();
@@ -38,11 +38,12 @@ if (overview !== previous.overview) chores = chores.then(repeatSaveToFolder);
     actions: {
       now: device.now,
       open: ({ insist = false } = {}) => core.open(insist),
-hosting: device.hosting,
-/** Once all that was typed is stored. */
-restartToUpdate: () => core.inLongTurn(() => core.logbook().idle().then(device.hosting?.restart)),
-...copying.actions,
-...exporting,
+      hosting: device.hosting,
+      /** Once all that was typed is stored. */
+      restartToUpdate: () =>
+        core.inLongTurn(() => core.logbook().idle().then(device.hosting?.restart)),
+      ...copying.actions,
+      ...exporting,
       ...draftActions(core),
       ...heatActions(core),
       ...settingsActions(core),
@@ -57,8 +58,8 @@ restartToUpdate: () => core.inLongTurn(() => core.logbook().idle().then(device.h
       await chores;
       await learning();
       if (core.store.getState().phase === 'ready') await core.logbook().idle();
-await copying.settled();
-},
+      await copying.settled();
+    },
   };
 }
 

@@ -16,8 +16,7 @@ export function backupActions(core: Core) {
     store.setState({ replacing: true });
     return withProgress(task, (progress) =>
       change(async (transaction) => {
-        
-await transaction.replaceAll(contents(), progress);
+        await transaction.replaceAll(contents(), progress);
         store.setState({
           drafts: mapValues(store.getState().drafts, (draft) => ({ ...draft, edited: false })),
           learned: {},
@@ -32,23 +31,31 @@ await transaction.replaceAll(contents(), progress);
   }
 
   return {
-openBackup: () => openFile(core, readBackup),
+    openBackup: () => openFile(core, readBackup),
 
     async restore({ contents }: Backup) {
-if (roomNeeded(contents) > (await device.freeBytes())) return refused('noRoom');
-return replaceAll('restoring', () => {
-const lastNumber = Math.max(contents.header.facts.lastNumber, logbook().header().facts.lastNumber);
-return { ...contents, header: withFacts(contents.header, { lastNumber }) };
-});
-},
+      if (roomNeeded(contents) > (await device.freeBytes())) return refused('noRoom');
+      return replaceAll('restoring', () => {
+        const lastNumber = Math.max(
+          contents.header.facts.lastNumber,
+          logbook().header().facts.lastNumber,
+        );
+        return { ...contents, header: withFacts(contents.header, { lastNumber }) };
+      });
+    },
 
-async deleteAllData() {
-const empty = () => replaceAll('deleting', () => emptyContents(blankHeader(device.language())));
-let outcome = await empty();
-if (!outcome.ok && outcome.refusal === 'storageFull') outcome = await logbook().discardRecords().then(empty);
-if (!outcome.ok) return outcome;
-device.forgetFiles();
-return Promise.all([core.copy.remove(), device.folders?.forget()]).then(() => outcome, () => refused('notSaved'));
-},
-};
+    async deleteAllData() {
+      const empty = () =>
+        replaceAll('deleting', () => emptyContents(blankHeader(device.language())));
+      let outcome = await empty();
+      if (!outcome.ok && outcome.refusal === 'storageFull')
+        outcome = await logbook().discardRecords().then(empty);
+      if (!outcome.ok) return outcome;
+      device.forgetFiles();
+      return Promise.all([core.copy.remove(), device.folders?.forget()]).then(
+        () => outcome,
+        () => refused('notSaved'),
+      );
+    },
+  };
 }

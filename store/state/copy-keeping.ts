@@ -2,21 +2,31 @@ import type { Core } from './core';
 import { accepted, refused } from '../logbook/outcome';
 import { refusedWrite } from '../storage/checked-store';
 
-
 /** Keeps the automatic copy current without making any action wait, and brings it back on request. */
-export function keepCopy({ store, device, copy, note, logbook, reopen, inLongTurn, withProgress }: Core) {
+export function keepCopy({
+  store,
+  device,
+  copy,
+  note,
+  logbook,
+  reopen,
+  inLongTurn,
+  withProgress,
+}: Core) {
   let compared: Promise<void> | undefined;
   let running: Promise<void> | null = null;
   let wanted = false;
 
   async function update() {
     await device.idle();
-    
+
     wanted = false;
     // Storage that did not open says nothing of what the copy should hold.
     if (store.getState().phase !== 'ready') return;
-await logbook().idle();
-await (compared ??= copy.compare().then((vanished) => vanished.forEach(copy.main.markVanished)));
+    await logbook().idle();
+    await (compared ??= copy
+      .compare()
+      .then((vanished) => vanished.forEach(copy.main.markVanished)));
     await copy.update(device.giveWay);
   }
 
@@ -42,7 +52,7 @@ await (compared ??= copy.compare().then((vanished) => vanished.forEach(copy.main
   const putBack = (keys?: string[]) =>
     withProgress('restoring', async (progress) => {
       if (keys) await logbook().idle();
-      await copy.putBack( keys, progress);
+      await copy.putBack(keys, progress);
       await reopen();
       store.setState(({ measurementChanges }) => ({ measurementChanges: measurementChanges + 1 }));
       return accepted(null);
@@ -53,7 +63,8 @@ await (compared ??= copy.compare().then((vanished) => vanished.forEach(copy.main
       restoreCopy: () => putBack(),
       mendFromCopy: () => putBack(store.getState().unreadableKeys),
       copyHolds: async (keys: string[]) => (await copy.keys()).some((key) => keys.includes(key)),
-      giveUpCopy: () => inLongTurn(() => copy.remove().then(reopen)).then(accepted, () => refused('notSaved')),
+      giveUpCopy: () =>
+        inLongTurn(() => copy.remove().then(reopen)).then(accepted, () => refused('notSaved')),
     },
 
     async settled() {

@@ -17,15 +17,18 @@ import { openLogbook } from '../storage/open';
 import { createQueue } from '../storage/queue';
 import { createSpareCopy, describeCopy } from '../storage/spare-copy';
 
+/** Drawing progress more often would take time from the work. */
+const PROGRESS_EVERY_MS = 200;
+
 /** The state, the open logbook, and the one way in which actions change both. */
 export function createCore(device: Device) {
   const blank = blankHeader(device.language());
   const store = createStore<AppState>(() => ({
     phase: 'opening',
     unreadableKeys: [],
-heatsInCopy: 0,
-troubles: {},
-updateWaiting: false,
+    heatsInCopy: 0,
+    troubles: {},
+    updateWaiting: false,
     header: blank,
     overview: EMPTY_OVERVIEW,
     learned: {},
@@ -41,10 +44,13 @@ updateWaiting: false,
     replacements: 0,
     measurementChanges: 0,
   }));
-  const copy = createSpareCopy(device.storage, device.spare, (watched) => createCheckedStore(watched, (unreadableKeys) => store.setState({ unreadableKeys })));
+  const copy = createSpareCopy(device.storage, device.spare, (watched) =>
+    createCheckedStore(watched, (unreadableKeys) => store.setState({ unreadableKeys })),
+  );
   /** Long tasks take turns among themselves, so that none clears away what another is reading. */
   const inLongTurn = createQueue();
   let opened: Logbook | undefined;
+  let shownAt = 0;
 
   function logbook(): Logbook {
     if (!opened) throw new Error('The logbook is not open');
@@ -109,16 +115,17 @@ updateWaiting: false,
   }
 
   function note(trouble: keyof AppState['troubles'], stands: boolean) {
-const { troubles } = store.getState();
-if (stands !== (troubles[trouble] ?? false)) store.setState({ troubles: { ...troubles, [trouble]: stands } });
-}
+    const { troubles } = store.getState();
+    if (stands !== (troubles[trouble] ?? false))
+      store.setState({ troubles: { ...troubles, [trouble]: stands } });
+  }
 
-const transact: Logbook['transact'] = async (work) => {
-closeShifts();
-const outcome = await logbook().transact(work);
-if (!outcome.ok && outcome.refusal === 'storageFull') note('storageFull', true);
-return outcome;
-};
+  const transact: Logbook['transact'] = async (work) => {
+    closeShifts();
+    const outcome = await logbook().transact(work);
+    if (!outcome.ok && outcome.refusal === 'storageFull') note('storageFull', true);
+    return outcome;
+  };
 
   const writeLatest = createCoalescingWriter(transact);
 
@@ -127,30 +134,41 @@ return outcome;
     transact(async (transaction) => {
       const outcome = await work(transaction);
       if (!outcome.ok) return outcome;
-note('storageFull', false);
-await refresh();
+      note('storageFull', false);
+      await refresh();
       return outcome;
     });
 
-  function show(task: LongTask, done: number) {
-    const share = Math.floor(done * 100) / 100;
-    if (share !== store.getState().progress?.share) store.setState({ progress: { task, share } });
+  function show(task: LongTask, share: number) {
+    if (
+      store.getState().progress?.task !== task ||
+      performance.now() - shownAt > PROGRESS_EVERY_MS
+    ) {
+      shownAt = performance.now();
+      store.setState({ progress: { task, share } });
+    }
     return device.pause();
   }
 
   async function hasCopy() {
-const found = await describeCopy(device.spare).catch(() => null);
-if (found) store.setState({ heatsInCopy: found.heats, header: blankHeader(found.language) });
-return found !== null;
-}
+    const found = await describeCopy(device.spare).catch(() => null);
+    if (found) store.setState({ heatsInCopy: found.heats, header: blankHeader(found.language) });
+    return found !== null;
+  }
 
-async function open(insist: boolean) {
+  async function open(insist: boolean) {
     await device.claimStorage(() => store.setState({ phase: 'otherTab' }));
     function progress(done: number) {
       if (store.getState().phase !== 'upgrading') store.setState({ phase: 'upgrading' });
       return show('upgrading', done);
     }
-    const outcome = await openLogbook(copy.main, { blank, now: device.now(), insist, hasCopy, progress });
+    const outcome = await openLogbook(copy.main, {
+      blank,
+      now: device.now(),
+      insist,
+      hasCopy,
+      progress,
+    });
     if (!outcome.ok) return store.setState({ phase: outcome.refusal });
     opened = outcome.value;
     store.setState(await opened.readTyped());
@@ -159,13 +177,13 @@ async function open(insist: boolean) {
 
   return {
     device,
-store,
-copy,
-note,
-inLongTurn,
-reopen: () => open(false),
-logbook,
-freshDraft,
+    store,
+    copy,
+    note,
+    inLongTurn,
+    reopen: () => open(false),
+    logbook,
+    freshDraft,
     refresh,
     transact,
     change,

@@ -13,7 +13,6 @@ import { accepted, refused, type Outcome, type Progress } from '../logbook/outco
 import { holdsRecords } from '../storage/layout';
 import { rawDump } from '../storage/raw-dump';
 
-
 /** A folder that failed is left alone for this long. */
 const RETRY_MINUTES = 30;
 
@@ -38,7 +37,8 @@ export function exportActions(core: Core) {
       memory: recordOf(store.getState()).memory,
       notes: await book.notes().all(),
       eachHeats: (take) => book.heats().scan({}, take, (done) => progress(0.9 * done)),
-      eachPastHeats: (take) => book.past().scan(header.facts.imports, take, (done) => progress(0.9 + 0.1 * done)),
+      eachPastHeats: (take) =>
+        book.past().scan(header.facts.imports, take, (done) => progress(0.9 + 0.1 * done)),
       pause: device.pause,
     });
     return { at, facts: header.facts, content };
@@ -48,9 +48,15 @@ export function exportActions(core: Core) {
 
   /** Only for a file that is known to be whole. Work went on meanwhile, and that still counts as not exported. */
   const clearReminder = ({ at, facts }: Written) =>
-    amendHeader((header) => withFacts(header, { lastExportAt: at, unexportedSince: header.facts === facts ? null : at }));
+    amendHeader((header) =>
+      withFacts(header, { lastExportAt: at, unexportedSince: header.facts === facts ? null : at }),
+    );
 
-  async function saveIn(folder: Folder, name: string, progress: Progress): Promise<Outcome<unknown, 'notExported' | 'partlyExported'>> {
+  async function saveIn(
+    folder: Folder,
+    name: string,
+    progress: Progress,
+  ): Promise<Outcome<unknown, 'notExported' | 'partlyExported'>> {
     try {
       const { content, ...written } = await backup(progress);
       await folder.write(`${name}.json`, content);
@@ -79,12 +85,21 @@ export function exportActions(core: Core) {
     /** Reads back the file that the user picks. If it is that export, and whole, the reminder goes. */
     async checkExport(written: Written) {
       const read = await openFile(core, readBackup);
-      return read && (read.ok && read.value.exportedAt === written.at ? clearReminder(written) : refused('notThatExport'));
+      return (
+        read &&
+        (read.ok && read.value.exportedAt === written.at
+          ? clearReminder(written)
+          : refused('notThatExport'))
+      );
     },
 
     async saveToFolder() {
       const folder = await device.folders?.pick();
-      return folder ? withProgress('exporting', (progress) => saveIn(folder, datedName('backup', device.now()), progress)) : null;
+      return folder
+        ? withProgress('exporting', (progress) =>
+            saveIn(folder, datedName('backup', device.now()), progress),
+          )
+        : null;
     },
 
     repeatsDaily: async () => Boolean(await device.folders?.remembered()),
@@ -94,7 +109,8 @@ export function exportActions(core: Core) {
       const now = device.now();
       const { lastExportAt, unexportedSince } = logbook().header().facts;
       const triedLately = lastTry && Math.abs(dayjs(now).diff(lastTry, 'minute')) < RETRY_MINUTES;
-      if (!unexportedSince || dayjs(now).isSame(lastExportAt, 'day') || triedLately || isPartial()) return;
+      if (!unexportedSince || dayjs(now).isSame(lastExportAt, 'day') || triedLately || isPartial())
+        return;
       lastTry = now;
       await device.idle();
       const folder = await device.folders?.remembered();
@@ -104,6 +120,7 @@ export function exportActions(core: Core) {
     },
 
     /** Works even when the logbook will not open. */
-    exportRaw: () => exportFile(core, 'raw', 'json', (progress) => rawDump(device.storage, progress)),
+    exportRaw: () =>
+      exportFile(core, 'raw', 'json', (progress) => rawDump(device.storage, progress)),
   };
 }

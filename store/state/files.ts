@@ -5,7 +5,8 @@ import type { FileKind } from './device';
 import type { FileContent, SourceFile } from '../formats/file';
 import { accepted, refused, type Outcome, type Progress } from '../logbook/outcome';
 
-export const datedName = (subject: string, time: dayjs.ConfigType): string => `turndown-${subject}-${dayjs(time).format('YYYY-MM-DD-HHmm')}`;
+export const datedName = (subject: string, time: dayjs.ConfigType): string =>
+  `turndown-${subject}-${dayjs(time).format('YYYY-MM-DD-HHmm')}`;
 
 /** Writes a dated file and hands it to the user. */
 export function exportFile(

@@ -7,17 +7,41 @@ import { teachingImports, withUnexported } from '../logbook/facts';
 import { withFacts, type Header } from '../logbook/header';
 import { accepted, refused } from '../logbook/outcome';
 import { observePast, type PastHeat } from '../logbook/past-heat';
-import { withAims, withAlloy, withAlloyInStock, withAlloyInUse, withConverterSaved, withGrade, withGradeShown, withMaterial, withMaterialInUse, withNewLining, withoutAlloy, withoutConverter, withoutGrade, withoutMaterial, withPractice } from '../logbook/plant-edits';
-import { PROPOSAL_HEATS, proposePlant, withProposed, type LoggedConverter, type Proposed } from '../logbook/proposal';
+import {
+  withAims,
+  withAlloy,
+  withAlloyInStock,
+  withAlloyInUse,
+  withConverterSaved,
+  withGrade,
+  withGradeShown,
+  withMaterial,
+  withMaterialInUse,
+  withNewLining,
+  withoutAlloy,
+  withoutConverter,
+  withoutGrade,
+  withoutMaterial,
+  withPractice,
+} from '../logbook/plant-edits';
+import {
+  PROPOSAL_HEATS,
+  proposePlant,
+  withProposed,
+  type LoggedConverter,
+  type Proposed,
+} from '../logbook/proposal';
 import type { Grade } from '../model/grades';
 import type { HeatFilter } from '../storage/page-index';
 
 export function plantActions(core: Core) {
   const { device, logbook, change } = core;
 
-/** A plant's set-up is worth a backup as much as its heats are. */
-const unexported = (header: Header) => withFacts(header, withUnexported(header.facts, device.now()));
-const amendHeader: Core['amendHeader'] = (make) => core.amendHeader((header) => make(unexported(header)));
+  /** A plant's set-up is worth a backup as much as its heats are. */
+  const unexported = (header: Header) =>
+    withFacts(header, withUnexported(header.facts, device.now()));
+  const amendHeader: Core['amendHeader'] = (make) =>
+    core.amendHeader((header) => make(unexported(header)));
 
   /** An edit of the header, as an action. */
   const amending =

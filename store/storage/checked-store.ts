@@ -11,18 +11,22 @@ export const UNREADABLE = 'unreadable';
 
 /** A write that was not stored. */
 export class NotStored extends Error {
-/** By the words of IndexedDB, of Android's SQLite and of iOS's file system. */
-get refusal() {
-return /quota|\bfull\b|SQLITE_FULL|ENOSPC|out of space|no space|Code=640/i.test(String(this.cause)) ? 'storageFull' : 'notSaved';
-}
+  /** By the words of IndexedDB, of Android's SQLite and of iOS's file system. */
+  get refusal() {
+    return /quota|\bfull\b|SQLITE_FULL|ENOSPC|out of space|no space|Code=640/i.test(
+      String(this.cause),
+    )
+      ? 'storageFull'
+      : 'notSaved';
+  }
 }
 
 export type WriteRefusal = NotStored['refusal'];
 
 /** For a `catch`: anything but a refused write is a bug. */
 export function refusedWrite(error: unknown) {
-if (error instanceof NotStored) return refused(error.refusal);
-throw error;
+  if (error instanceof NotStored) return refused(error.refusal);
+  throw error;
 }
 
 /** Every page says which format version it is in. */
@@ -88,7 +92,7 @@ export function createCheckedStore(store: KeyValueStore, onUnreadable: (keys: st
 
   return {
     keys: store.keys,
-load,
+    load,
     read,
     write,
     /** For a schema made by `pageSchemaOf`. */
@@ -98,19 +102,19 @@ load,
     markUnreadable: (key: string) => mark(key, true),
 
     /** For a key that is known to have been there. */
-markVanished(key: string) {
-unanswered.add(key);
-mark(key, true);
-},
+    markVanished(key: string) {
+      unanswered.add(key);
+      mark(key, true);
+    },
 
-/** Only at the user's word: it writes over an unreadable key. */
-async replace(key: string, text: string): Promise<void> {
-await save(key, text);
-unanswered.delete(key);
-mark(key, false);
-},
+    /** Only at the user's word: it writes over an unreadable key. */
+    async replace(key: string, text: string): Promise<void> {
+      await save(key, text);
+      unanswered.delete(key);
+      mark(key, false);
+    },
 
-/** False while storage itself turns the read down, which unlike damage may pass. */
+    /** False while storage itself turns the read down, which unlike damage may pass. */
     answers: (key: string) =>
       load(key).then(
         () => true,

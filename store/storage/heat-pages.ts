@@ -95,7 +95,7 @@ export function createHeatPages(store: CheckedStore, generation: number) {
       return kept;
     },
 
-    /** Fills an empty generation, a page at a time. */
+    /** Fills an empty generation. The pages of one block are written while the next are made ready. */
     async fill(
       pageNumbers: number[],
       heatsFor: (page: number) => Heat[] | Promise<Heat[]>,
@@ -106,14 +106,20 @@ export function createHeatPages(store: CheckedStore, generation: number) {
       let written = 0;
       for (const block of new Set(pageNumbers.map(blockOf))) {
         const index: Block = [];
-        for (const page of pagesIn(block)) {
-          const onPage = filled.has(page) ? sortBy(await heatsFor(page), 'number') : [];
-          index.push(summarise(onPage));
-          if (onPage.length === 0) continue;
-          await pages.write(page, onPage);
-          for (const heat of onPage) countHeat(tallies, heat, 1);
-          await progress(++written / filled.size);
+        const failures: Promise<unknown>[] = [];
+        try {
+          for (const page of pagesIn(block)) {
+            const onPage = filled.has(page) ? sortBy(await heatsFor(page), 'number') : [];
+            index.push(summarise(onPage));
+            if (onPage.length === 0) continue;
+            failures.push(pages.write(page, onPage).catch((error: unknown) => error));
+            for (const heat of onPage) countHeat(tallies, heat, 1);
+            await progress(++written / filled.size);
+          }
+        } finally {
+          await Promise.all(failures);
         }
+        for (const failure of await Promise.all(failures)) if (failure) throw failure;
         await blocks.write(block, index);
       }
       return tallies;

@@ -103,9 +103,7 @@ export function createLogbook(store: CheckedStore, opened: Root, copies: Copies)
       if (copies.retiredKeys.length < COPIES) await tidy(progress);
     },
 
-    
-
-/** Writes the contents beside the live data, switches to them, and only then clears up. */
+    /** Writes the contents beside the live data, switches to them, and only then clears up. */
     async replaceAll({ header, heats, pastHeats, notes }: Contents, progress: Progress) {
       if (!copies.agreed) await writeCopies(root);
       await sweep(store, root, () => progress(0)).catch((cause: unknown) => {
@@ -149,16 +147,21 @@ export function createLogbook(store: CheckedStore, opened: Root, copies: Copies)
     },
 
     /** For when storage is too full to take even an empty logbook's root. It cannot be taken back. */
-discardRecords: () => inTurn(async () => discardAll(store, (await store.keys()).filter((key) => !isRootKey(key)), () => {})).catch(refusedWrite),
+    discardRecords: () =>
+      inTurn(async () =>
+        discardAll(
+          store,
+          (await store.keys()).filter((key) => !isRootKey(key)),
+          () => {},
+        ),
+      ).catch(refusedWrite),
 
-/** Resolves once the transactions begun so far have ended. */
+    /** Resolves once the transactions begun so far have ended. */
     idle: () => inTurn(async () => {}),
   };
 }
 
 type Reading<Section> = Omit<Section, 'write'>;
-
-
 
 export type Logbook = ReturnType<typeof createLogbook>;
 

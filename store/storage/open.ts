@@ -14,13 +14,18 @@ export interface Opening {
   /** Carry on without a key that does not answer. That loses what it held, so it is the user's choice. */
   insist: boolean;
   /** Asked where storage has no readable root. */
-hasCopy: () => Promise<boolean>;
-/** Called only if the data has to be upgraded. */
+  hasCopy: () => Promise<boolean>;
+  /** Called only if the data has to be upgraded. */
   progress: Progress;
 }
 
 export type OpenRefusal =
-  'newerVersion' | 'copyFound' | 'storageFailed' | 'rootSilent' | 'upgradeUnread' | 'upgradeUnwritten';
+  | 'newerVersion'
+  | 'copyFound'
+  | 'storageFailed'
+  | 'rootSilent'
+  | 'upgradeUnread'
+  | 'upgradeUnwritten';
 
 /** Opening writes nothing, unless the data is of an earlier version. */
 export async function openLogbook(
@@ -38,7 +43,7 @@ export async function openLogbook(
   const newest = outlasted ? undefined : found;
 
   if (!newest && (await opening.hasCopy())) return refused('copyFound');
-const silent = (await Promise.all(copies.retiredKeys.map(store.answers))).includes(false);
+  const silent = (await Promise.all(copies.retiredKeys.map(store.answers))).includes(false);
   if (!newest && silent && !opening.insist) return refused('rootSilent');
   const old = newest ?? { generation };
   if (!newest && !(await holdsVersion1(store, old.generation))) {

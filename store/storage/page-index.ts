@@ -31,6 +31,8 @@ const placeMark = (place: number) => String.fromCharCode(40 + place);
 
 /** The standard materials and alloys cannot be deleted, so nothing asks for their heats. */
 function ownStockIn(heat: Heat): string[] {
+  if (!heat.materials.some(({ name }) => name) && !heat.events.some(({ kind }) => kind === 'tap'))
+    return [];
   const { total, tap } = courseOf(heat);
   const charged = heat.materials.filter(({ id }) => tonnesOf(heat, id) + tonnesOf(total, id) > 0);
   return idsOf([...charged, ...(tap?.alloys ?? [])].filter(({ name }) => name));

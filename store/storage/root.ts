@@ -35,7 +35,7 @@ export type Root = z.infer<typeof rootSchema>;
 const anyRootSchema = z.union([
   z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) }).transform(() => 'newer' as const),
   rootSchema,
-  V1.root,
+  z.lazy(() => V1.root),
 ]);
 
 export const blankRoot = (header: Header, generation: number, sequence: number): Root => ({

@@ -80,6 +80,11 @@ test.each([
   [{ cause: 'notABackup' }, () => '[1,2]'],
   [{ cause: 'notABackup' }, () => 'grade,c,t'],
   [{ cause: 'notABackup' }, () => ''],
+  [{ cause: 'notABackup' }, () => '['.repeat(4 * 2 ** 20)],
+  [
+    { cause: 'brokenOff' },
+    () => text.replace('"heats":[', `"heats":${'[1,{"a":'.repeat(2 ** 19)}`),
+  ],
   [{ cause: 'brokenOff' }, () => text.slice(0, -3)],
   [{ cause: 'brokenOff' }, () => text + text],
   [
@@ -100,6 +105,22 @@ test.each([
   ],
 ])('refused as %j', async (refusal, content) => {
   expect(await read(content())).toEqual({ ok: false, refusal });
+});
+
+test('brackets and quotes in a note are no nesting', async () => {
+  const notes = [{ at: '2027-01-07T04:00:00.000Z', text: `\\"${'['.repeat(100)}` }];
+  expect((await read(edited((backup) => (backup.notes = notes)))).value.contents.notes).toEqual(
+    notes,
+  );
+});
+
+test('a backup that is cut after any bracket is never taken for whole', async () => {
+  for (const { index } of [...text.matchAll(/[\]}]/g)].slice(0, -1)) {
+    expect(await read(text.slice(0, index + 1))).toEqual({
+      ok: false,
+      refusal: { cause: 'brokenOff' },
+    });
+  }
 });
 
 test('a file past the size limit is refused unread', async () => {

@@ -101,9 +101,9 @@ test('an export is overdue seven days after the first change that it would hold'
   await app.addHeat();
   expect([overdueAfter(6.9), overdueAfter(7)]).toEqual([false, true]);
   const { value: written } = await app.exportBackup();
-app.pick(app.lastShared());
-await app.checkExport(written);
-expect(overdueAfter(30)).toBe(false);
+  app.pick(app.lastShared());
+  await app.checkExport(written);
+  expect(overdueAfter(30)).toBe(false);
 });
 
 test('typed oxygen outlasts a look at Recipe, and typed targets the heat', async () => {

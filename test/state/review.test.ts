@@ -40,7 +40,9 @@ describe('a logbook of 3,100 heats', () => {
   });
 
   test('reads one page to find one old heat, and none that are old to save a new one', async () => {
-const fresh = await startApp(faultyStore(app.storage.data), app.clock, { spare: faultyStore(app.storage.data) });
+    const fresh = await startApp(faultyStore(app.storage.data), app.clock, {
+      spare: faultyStore(app.storage.data),
+    });
     expect(fresh.storage.reads.filter((key) => key.includes('heats')).length).toBeLessThan(15);
     fresh.storage.reads = [];
     expect(numbers(await fresh.list({ grade: 'C45' }, 10))).toEqual([7]);

@@ -1,4 +1,3 @@
-
 import { textOf, samplePlant } from '@/dev/sample-plant';
 
 import { startApp } from '../support/app';
@@ -49,16 +48,24 @@ test.each([
   ['a damaged page', (data) => data.set('1/heats/1', '[')],
   ['a page of the wrong shape', (data) => data.set('1/heats/1', '{}')],
   ['a month of notes that has vanished', (data) => data.delete('1/notes/2027-01')],
-])('%s never reaches the copy, and is mended from it without losing later heats', async (_, harm) => {
-  const { again, backup } = await inUse();
-  const damaged = await again(harm);
-  await damaged.addHeat();
-  await damaged.settled();
-  expect(await damaged.copyHolds(damaged.state().unreadableKeys)).toBe(true);
-  await damaged.mendFromCopy();
-  const { heats, notes } = JSON.parse(await damaged.exported());
-  expect([heats.slice(0, 61), heats.length, notes, damaged.state().unreadableKeys]).toEqual([backup.heats, 62, [NOTE], []]);
-});
+])(
+  '%s never reaches the copy, and is mended from it without losing later heats',
+  async (_, harm) => {
+    const { again, backup } = await inUse();
+    const damaged = await again(harm);
+    await damaged.addHeat();
+    await damaged.settled();
+    expect(await damaged.copyHolds(damaged.state().unreadableKeys)).toBe(true);
+    await damaged.mendFromCopy();
+    const { heats, notes } = JSON.parse(await damaged.exported());
+    expect([heats.slice(0, 61), heats.length, notes, damaged.state().unreadableKeys]).toEqual([
+      backup.heats,
+      62,
+      [NOTE],
+      [],
+    ]);
+  },
+);
 
 test('a copy that is cut off anywhere catches up at the next start', async () => {
   for (let write = 1; write <= 6; write++) {
@@ -88,7 +95,10 @@ test('full storage is named, and Delete all data still works and removes the cop
   const { app, spare, again } = await inUse();
   const { save } = app.storage;
   const size = app.storage.size();
-  app.storage.save = (key, value) => (value !== null && app.storage.size() >= size ? Promise.reject(new Error('database or disk is full')) : save(key, value));
+  app.storage.save = (key, value) =>
+    value !== null && app.storage.size() >= size
+      ? Promise.reject(new Error('database or disk is full'))
+      : save(key, value);
   expect(await app.saveHeat()).toEqual({ ok: false, refusal: 'storageFull' });
   expect(app.state().troubles.storageFull).toBe(true);
 
@@ -100,7 +110,10 @@ test('full storage is named, and Delete all data still works and removes the cop
 
 test('a restore with no room writes nothing', async () => {
   const app = await startApp(undefined, undefined, { freeBytes: async () => 20_000 });
-  expect([await app.restoreFrom(samplePlant(60)), app.storage.writes]).toEqual([{ ok: false, refusal: 'noRoom' }, 0]);
+  expect([await app.restoreFrom(samplePlant(60)), app.storage.writes]).toEqual([
+    { ok: false, refusal: 'noRoom' },
+    0,
+  ]);
 });
 
 describe('the reminder', () => {
@@ -111,7 +124,10 @@ describe('the reminder', () => {
     await app.addHeat();
     const { value: written } = await app.exportBackup();
     app.pick(app.lastShared().slice(0, -9));
-    expect([await app.checkExport(written), isDue(app)]).toEqual([{ ok: false, refusal: 'notThatExport' }, true]);
+    expect([await app.checkExport(written), isDue(app)]).toEqual([
+      { ok: false, refusal: 'notThatExport' },
+      true,
+    ]);
     app.pick(app.lastShared());
     await app.checkExport(written);
     expect(isDue(app)).toBe(false);
@@ -119,9 +135,14 @@ describe('the reminder', () => {
 
   test('goes with a save to a folder, which is repeated once on each day with changes', async () => {
     const files = [];
-    const folder = { write: async (name, content) => void files.push([name, JSON.parse(await textOf(content)).heats.length]) };
+    const folder = {
+      write: async (name, content) =>
+        void files.push([name, JSON.parse(await textOf(content)).heats.length]),
+    };
     let picked = null;
-    const app = await startApp(undefined, undefined, { folders: { pick: async () => (picked = folder), remembered: async () => picked } });
+    const app = await startApp(undefined, undefined, {
+      folders: { pick: async () => (picked = folder), remembered: async () => picked },
+    });
     const nextDay = async () => {
       app.clock.time += 24 * 3600_000;
       await app.addHeat();
@@ -133,7 +154,10 @@ describe('the reminder', () => {
     await nextDay();
     await app.addHeat();
     await app.settled();
-    expect(files).toEqual([['turndown-backup-2027-01-07-1201.json', 1], ['turndown-daily-fri.json', 2]]);
+    expect(files).toEqual([
+      ['turndown-backup-2027-01-07-1201.json', 1],
+      ['turndown-daily-fri.json', 2],
+    ]);
 
     folder.write = () => Promise.reject(new Error('No stick'));
     await nextDay();

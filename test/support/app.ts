@@ -16,7 +16,7 @@ let ids = 0;
 export async function startApp(
   storage = faultyStore(),
   clock = { time: Date.parse('2027-01-07T10:00:00Z') },
-device = {},
+  device = {},
 ) {
   const shared = [];
   let picked = null;
@@ -27,8 +27,8 @@ device = {},
 
     pickFile: async () => picked,
     shareFile: async (name, kind, content) => void shared.push(await textOf(content)),
-...device,
-});
+    ...device,
+  });
   await app.actions.open();
   await app.settled();
 

@@ -1,12 +1,19 @@
-import { JSONParser } from '@streamparser/json';
-
-import { backupFrom, checkedFrame, checkedLists, Damaged, joinHeats, type Backup, type BackupJson } from './check';
-import { BACKUP_FORMAT, BACKUP_LIMIT_MEGABYTES, frameSchema, nested, RECORDS } from './schema';
+import {
+  backupFrom,
+  checkedFrame,
+  checkedLists,
+  Damaged,
+  joinHeats,
+  type Backup,
+  type BackupJson,
+} from './check';
+import { parseBackup } from './parse';
+import { BACKUP_LIMIT_MEGABYTES, frameSchema, nested, RECORDS } from './schema';
 import { mapInSteps, runPaced, type Steps } from '../../learning/steps';
 import { withTurndownPlaced } from '../../logbook/events';
 import { CAPACITY } from '../../logbook/facts';
 import { accepted, refused, type Outcome, type Progress } from '../../logbook/outcome';
-import { MEGABYTE, readPieces, type SourceFile } from '../file';
+import { MEGABYTE, type SourceFile } from '../file';
 import { recordsAt } from '../shared-records';
 import { SCHEMA_VERSION } from '../version';
 import { readVersion1 } from '../version-1/backup';
@@ -38,26 +45,6 @@ const READERS = new Map<unknown, typeof readCurrent>([
   [SCHEMA_VERSION, readCurrent],
 ]);
 
-/** Streams through the file. Its keys may come in any order. */
-async function parse(file: SourceFile, progress: Progress) {
-  const json: BackupJson = new Map();
-  const parser = new JSONParser({ paths: ['$.*'] });
-  parser.onValue = ({ value, key }) => json.set(String(key), value);
-
-  function take(bytes: Uint8Array, last: boolean): boolean {
-    try {
-      parser.write(bytes);
-      if (last && !parser.isEnded) parser.end();
-    } catch {
-      return false;
-    }
-    const unknownVersion = json.has('schemaVersion') && !READERS.has(json.get('schemaVersion'));
-    return !json.has('0') && !(json.has('format') && unknownVersion);
-  }
-
-  return { json, whole: (await readPieces(file, take, progress)) === 'whole' };
-}
-
 /** Reads and checks a whole backup, of any released version. It writes nothing. */
 export async function readBackup(
   file: SourceFile,
@@ -65,9 +52,9 @@ export async function readBackup(
 ): Promise<Outcome<Backup, BackupRefusal>> {
   if (file.size > BACKUP_LIMIT_MEGABYTES * MEGABYTE) return refused({ cause: 'tooLarge' });
 
-  const { json, whole } = await parse(file, progress);
+  const { json, whole, isBackup } = await parseBackup(file, progress);
   const version = json.get('schemaVersion');
-  if (json.get('format') !== BACKUP_FORMAT) return refused({ cause: 'notABackup' });
+  if (!isBackup) return refused({ cause: 'notABackup' });
   if (typeof version === 'number' && version > SCHEMA_VERSION)
     return refused({ cause: 'newerVersion' });
   if (!whole && (version === undefined || READERS.has(version)))

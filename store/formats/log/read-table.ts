@@ -1,6 +1,5 @@
 import { TABLE_LIMIT, type Table, type TableRefusal } from './table';
 import { textTable } from './text-table';
-import { workbookTable } from './workbook-table';
 import type { Encoding } from '../../logbook/last-log';
 import { refused, type Outcome, type Progress } from '../../logbook/outcome';
 import { MEGABYTE, type SourceFile } from '../file';
@@ -23,6 +22,6 @@ export async function readTable(
   if (file.size > TABLE_LIMIT.megabytes * MEGABYTE) return refused({ cause: 'tooLarge' });
   const bytes = await file.read(0, file.size);
   return WORKBOOK_STARTS.includes(bytes.subarray(0, 4).join())
-    ? workbookTable(bytes, sheet)
+    ? (await import('./workbook-table')).workbookTable(bytes, sheet)
     : textTable(bytes, encoding, progress);
 }

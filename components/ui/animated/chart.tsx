@@ -7,16 +7,37 @@ import {
   useFont,
   vec,
 } from '@shopify/react-native-skia';
+import clamp from 'lodash/clamp';
 import { useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { CartesianChart, Line } from 'victory-native';
 
-import { clamp } from '@/store/model/precision';
-import { heldTo } from '@/store/model/range';
+import { FONT_FILES, useColours } from '../theme';
 
-import type { ChartProps } from './series';
-import { useWords } from '../i18n/use-words';
-import { FONT_FILES, useColours } from '../ui/theme';
+export interface ChartPoint {
+  label: number;
+  /** Null where there is none. */
+  value: number | null;
+  /** The line that the values are read against. */
+  guide: number | null;
+  flagged: boolean;
+  resetAfter: boolean;
+}
+
+interface Span {
+  min: number;
+  max: number;
+}
+
+export interface ChartProps {
+  points: ChartPoint[];
+  axis: Span;
+  band: Span;
+  writeValue: (value: number) => string;
+  /** A position in `points`. */
+  selected: number;
+  onSelect: (position: number) => void;
+}
 
 const X_LABELS = 5;
 
@@ -24,21 +45,26 @@ const X_LABELS = 5;
 const triangle = (x: number, y: number, up: boolean) =>
   up ? `M${x} ${y - 7}l7 12h-14z` : `M${x} ${y + 7}l7 -12h-14z`;
 
-export default function Chart({ series, selected, onSelect }: ChartProps) {
-  const { quantity, points, band } = series;
+export function Chart({
+  points,
+  axis: { min, max },
+  band,
+  writeValue,
+  selected,
+  onSelect,
+}: ChartProps) {
   const colours = useColours();
-  const { f } = useWords();
+
   const font = useFont(FONT_FILES['Inter-Regular'], 12);
   const frame = useRef<View>(null);
   const positionAt = useRef<(x: number) => number>(() => 0);
 
-  const { min, max } = series.axis;
   const margin = (max - min) / 20;
   const last = points.length - 1;
   const data = points.map(({ value, guide }, position) => ({
     position,
-    value: value && heldTo(value, series.axis),
-    guide: guide && heldTo(guide, series.axis),
+    value: value && clamp(value, min, max),
+    guide: guide && clamp(guide, min, max),
   }));
   const named = data[selected].value;
   const labelled = [...points.keys()].filter(
@@ -52,6 +78,8 @@ export default function Chart({ series, selected, onSelect }: ChartProps) {
     );
   }
 
+  // Without its font it would be laid out and drawn twice.
+  if (!font) return null;
   return (
     <View ref={frame} collapsable={false} style={StyleSheet.absoluteFill}>
       <CartesianChart
@@ -67,7 +95,7 @@ export default function Chart({ series, selected, onSelect }: ChartProps) {
           lineWidth: 0,
           tickValues: labelled,
           tickCount: labelled.length,
-          formatXLabel: (position) => String(points[position]?.heatNumber ?? ''),
+          formatXLabel: (position) => String(points[position]?.label ?? ''),
         }}
         yAxis={[
           {
@@ -75,7 +103,7 @@ export default function Chart({ series, selected, onSelect }: ChartProps) {
             lineWidth: 1,
             labelOffset: 6,
             tickValues: [0, 1, 2, 3, 4].map((quarter) => min + (quarter * (max - min)) / 4),
-            formatYLabel: (value) => (min < 0 ? f.signed : f.figure)(quantity, value ?? 0),
+            formatYLabel: (value) => writeValue(value ?? 0),
           },
         ]}
       >

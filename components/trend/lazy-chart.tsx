@@ -1,3 +1,0 @@
-export { default as LazyChart } from './chart';
-
-export const canDrawCharts = (): boolean => true;
