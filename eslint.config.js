@@ -134,7 +134,7 @@ module.exports = defineConfig([
           paths: ['lodash'],
           patterns: [
             {
-              group: ['expo*', 'react-native*', '@react-native*'],
+              group: ['expo', 'expo-*', 'react-native*', '@react-native*'],
               message: 'Only store/device talks to the platform.',
             },
           ],

@@ -30,7 +30,7 @@ export default defineConfig({
     {
       name: 'phone',
       use: { viewport: { width: 390, height: 844 }, hasTouch: true },
-      testMatch: /acceptance|setup|keypad|measurement/,
+      testMatch: /acceptance|setup|keypad|measurement|plant/,
     },
   ],
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { cellDate } from '@/store/formats/log/cell-date';
 import { readColumns, type ColumnReading } from '@/store/formats/log/column';
-import { choiceFor } from '@/store/formats/log/first-mapping';
+import { chosenFor } from '@/store/formats/log/guess-columns';
 import { meaningName } from '@/store/formats/log/headings';
 import { withColumn, type ColumnChoice, type Mapping } from '@/store/formats/log/mapping';
 import { meaningsFor, unitsOf } from '@/store/formats/log/meanings';
@@ -43,13 +43,8 @@ export function ColumnPickers({
   const name = columnName(words, table, column);
   const choose = (choice: ColumnChoice) => onChange(withColumn(mapping, column, choice));
 
-  function chooseMeaning(id: string) {
-    const { doubt, ...choice } = choiceFor(table, column, withId(meanings, id));
-    choose(doubt === 'meaning' ? choice : { ...choice, doubt });
-  }
-
   return (
-    <Grid cell={140} gap="xs">
+    <Grid cell={190} gap="xs">
       <Picker
         testID={`${prefix}meaning-${column}`}
         label={t('history.meaning', { name })}
@@ -58,7 +53,7 @@ export function ColumnPickers({
           ...meanings.map(({ id }) => ({ value: id, label: meaningName(id, stock, language) })),
         ]}
         value={meaning ?? NONE}
-        onChange={chooseMeaning}
+        onChange={(id) => choose(chosenFor(table, column, withId(meanings, id)))}
       />
       {units.length > 1 && (
         <Picker

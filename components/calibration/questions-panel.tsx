@@ -1,34 +1,63 @@
 import Check from 'lucide-react-native/icons/check';
 
+import { chosenFor } from '@/store/formats/log/guess-columns';
 import { meaningName } from '@/store/formats/log/headings';
 import { constantProblem, lackingIn, withColumn } from '@/store/formats/log/mapping';
-import { STANDARD_STOCK } from '@/store/formats/log/meanings';
+import { meaningsFor, STANDARD_STOCK } from '@/store/formats/log/meanings';
 import type { Question } from '@/store/formats/log/questions';
+import { withId } from '@/store/model/materials';
 import { useApp } from '@/store/state/hooks';
 
 import { ColumnPickers, type MappingProps } from './columns-panel';
-import { questionText } from './import-text';
+import { columnName, questionText } from './import-text';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Panel } from '../ui/panel';
-import { Column } from '../ui/stack';
+import { Picker } from '../ui/picker';
+import { Column, Grid } from '../ui/stack';
 
-/** One value for every heat, for each thing that the file has no column for. */
-function Constants({ mapping, onChange }: MappingProps) {
-  const { t, language } = useWords();
-  return lackingIn(mapping).map((id) => (
-    <NumberField
-      key={id}
-      field={id}
-      inputMode="decimal"
-      label={t('history.oneValue', { name: meaningName(id, STANDARD_STOCK, language) })}
-      value={mapping.constants[id] ?? ''}
-      problem={constantProblem(mapping, id)}
-      onChange={(text) => onChange({ ...mapping, constants: { ...mapping.constants, [id]: text } })}
-    />
-  ));
+/** For something that no column gives: the column after all, or one value for every heat. */
+function Lacking({ id, table, mapping, onChange }: MappingProps & { id: string }) {
+  const words = useWords();
+  const { t, language } = words;
+  const name = meaningName(id, STANDARD_STOCK, language);
+  const unused = mapping.columns.flatMap(({ meaning }, column) =>
+    meaning ? [] : { value: String(column), label: columnName(words, table, column) },
+  );
+  const choose = (column: number) =>
+    onChange(
+      withColumn(
+        mapping,
+        column,
+        chosenFor(table, column, withId(meaningsFor(STANDARD_STOCK), id)),
+      ),
+    );
+  return (
+    <Grid cell={170} gap="s">
+      {unused.length > 0 && (
+        <Picker
+          labelled
+          testID={`column-${id}`}
+          label={name}
+          options={[{ value: 'none', label: t('history.noColumn') }, ...unused]}
+          value="none"
+          onChange={(value) => value !== 'none' && choose(Number(value))}
+        />
+      )}
+      <NumberField
+        field={id}
+        inputMode="decimal"
+        label={t('history.oneValue', { name })}
+        value={mapping.constants[id] ?? ''}
+        problem={constantProblem(mapping, id)}
+        onChange={(text) =>
+          onChange({ ...mapping, constants: { ...mapping.constants, [id]: text } })
+        }
+      />
+    </Grid>
+  );
 }
 
 /** Each question, with the controls that answer it. */
@@ -77,7 +106,9 @@ export function QuestionsPanel({ questions, ...props }: MappingProps & { questio
           text={textOf({ kind: 'lacking', meanings })}
         />
       )}
-      <Constants {...props} />
+      {meanings.map((id) => (
+        <Lacking key={id} id={id} {...props} />
+      ))}
     </Panel>
   );
 }

@@ -15,7 +15,6 @@ import { UNITS } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { AdviceNotices } from '../shared/advice-notices';
 import { ordersIn, recipeText } from '../shared/advice-text';
-import { TaskButton } from '../shared/task-button';
 import { useLabKnowledge } from '../shared/use-next-step';
 import { WarningChips } from '../shared/warning-chips';
 import { Button } from '../ui/button';
@@ -96,17 +95,13 @@ function ChargeUpdateForm({ heat }: { heat: Heat }) {
   const apply = (changes: Change[]) =>
     changes.forEach(({ field, to }) => form.edit(field, '', () => f.number(to)));
 
-  const save = (
-    <TaskButton
-      testID="save-charge"
-      kind="primary"
-      once
-      label={t('update.save')}
-      disabled={!assessment || !changed}
-      action={async () => assessment && updateCharge(heat.number, assessment)}
-      onDone={() => form.leave(t('timeline.update'))}
-    />
-  );
+  const save = {
+    testID: 'save-charge',
+    label: t('update.save'),
+    disabled: !assessment || !changed,
+    action: async () => assessment && updateCharge(heat.number, assessment),
+    onDone: () => form.leave(t('timeline.update')),
+  };
   return (
     <HeatFormLayout save={save} answer={assessment && recipeText(words, assessment.advice)}>
       <Panel>

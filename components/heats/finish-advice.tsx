@@ -58,10 +58,10 @@ function Reasons({ heat, step }: { heat: Heat; step: SampleAdvice }) {
   const { sample, carbonAssumed, finish, overLimit, likelyP, headline } = step;
   const { stillOffCelsius, recarburiseKg } = finish;
   // The alloys' mix holds that carbon already.
-  const inMix = useApp(
-    ({ header: { settings } }) =>
-      settings.alloysAtTap && 'c' in aimsOf(settings, heat.grade.code).aims,
-  );
+  const inMix = useApp(({ header: { settings } }) => {
+    const { min, aim = min } = aimsOf(settings, heat.grade.code).aims.c ?? {};
+    return settings.alloysAtTap && aim !== undefined;
+  });
   const sentences = [
     t('finish.from', { sample: sampleText(words, sample) }),
     carbonAssumed && t('finish.carbonAssumed'),

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,14 +11,16 @@ import { useHeat, useHeatNumber } from './use-heat';
 import { NO_FIGURE } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { Awaited } from '../shared/awaited';
+import { TaskButton, type TaskButtonProps } from '../shared/task-button';
 import { useNamed } from '../shared/use-named';
 import { useIsClosed } from '../shared/use-next-step';
 import { Notice } from '../ui/notice';
 import { Footer, Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
-import { Column } from '../ui/stack';
+import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { space, themed } from '../ui/theme';
+import { useTyping } from '../ui/typing/form';
 import { Keypad, KeypadDock } from '../ui/typing/keypad';
 import { useLayout } from '../ui/use-layout';
 
@@ -74,22 +77,30 @@ export function openForm({ number }: Heat, form: Exclude<FormName, 'correct'>) {
 }
 
 interface LayoutProps {
-  save: ReactNode;
+  save: TaskButtonProps<unknown>;
   /** What the typed values come to. On a phone it is pinned, where the keypad cannot cover it. */
   answer?: string | null;
   children: ReactNode;
 }
 
 /** The keypad and Save stand beside the fields on a tablet, and under them on a phone. */
-export function HeatFormLayout({ save, answer, children }: LayoutProps) {
+export function HeatFormLayout({ save: task, answer, children }: LayoutProps) {
   const styles = useStyles();
   const { tablet, short, cramped } = useLayout();
+  // Large text leaves no room between the fields and the keypad, so Save then moves to the top.
+  const crowded = useTyping((state) => state.keypad) && short && !tablet;
+  const save = (
+    <TaskButton kind="primary" once {...task} {...(crowded && { icon: Check, iconOnly: true })} />
+  );
   return (
     <Column grow gap="none" style={tablet && styles.beside}>
-      {!tablet && answer !== undefined && (
-        <Text variant={cramped ? 'small' : 'strong'} testID="answer-strip" style={styles.answer}>
-          {answer ?? NO_FIGURE}
-        </Text>
+      {!tablet && (answer !== undefined || crowded) && (
+        <Row style={styles.answer}>
+          <Text grow variant={cramped ? 'small' : 'strong'} testID="answer-strip">
+            {answer === undefined ? task.label : (answer ?? NO_FIGURE)}
+          </Text>
+          {crowded && save}
+        </Row>
       )}
       <Scroller>{children}</Scroller>
       {tablet ? (
@@ -101,7 +112,7 @@ export function HeatFormLayout({ save, answer, children }: LayoutProps) {
         </View>
       ) : (
         <>
-          <Footer>{save}</Footer>
+          {!crowded && <Footer>{save}</Footer>}
           <KeypadDock />
         </>
       )}

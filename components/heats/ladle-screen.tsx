@@ -1,6 +1,7 @@
 import { ladleFields, readLadleForm } from '@/store/formats/heat-forms';
 import { courseOf } from '@/store/logbook/course';
 import type { Heat } from '@/store/logbook/heat';
+import type { LadleElement } from '@/store/model/tap/alloys';
 import { useActions } from '@/store/state/hooks';
 
 import { HeatFormLayout, HeatFormScreen } from './heat-form';
@@ -8,11 +9,12 @@ import { useHeatForm } from './use-heat-form';
 import { symbolOf } from '../i18n/format';
 import { useWords } from '../i18n/use-words';
 import { NumberField } from '../shared/number-field';
-import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
 import { useLayout } from '../ui/use-layout';
+
+const FAR = { pct: 0.04, share: 0.15 };
 
 function LadleForm({ heat }: { heat: Heat }) {
   const { t, f, language } = useWords();
@@ -22,17 +24,21 @@ function LadleForm({ heat }: { heat: Heat }) {
   const { analysis, ...fields } = readLadleForm(form.typed, heat, language);
   const expected = courseOf(heat).tap?.expected;
 
-  const save = (
-    <TaskButton
-      testID="save-ladle"
-      kind="primary"
-      once
-      label={t('finish.log')}
-      disabled={!analysis}
-      action={async () => analysis && logEvent(heat.number, { kind: 'ladle', analysis })}
-      onDone={() => form.leave(t('finish.logged'))}
-    />
-  );
+  function remarkOn(element: LadleElement) {
+    const [pct = 0, found = pct] = [expected?.[element], analysis?.[element]];
+    const text = f.number(pct, 3);
+    return Math.abs(found - pct) > FAR.pct + FAR.share * pct
+      ? { warning: t('tap.farOff', { expected: text }) }
+      : { hint: `${t('tap.expected')} ${text}` };
+  }
+
+  const save = {
+    testID: 'save-ladle',
+    label: t('finish.log'),
+    disabled: !analysis,
+    action: async () => analysis && logEvent(heat.number, { kind: 'ladle', analysis }),
+    onDone: () => form.leave(t('finish.logged')),
+  };
   return (
     <HeatFormLayout save={save}>
       <Panel>
@@ -45,7 +51,7 @@ function LadleForm({ heat }: { heat: Heat }) {
               {...form.field(fields, element)}
               quantity="content"
               label={symbolOf(element)}
-              hint={`${t('tap.expected')} ${f.number(expected?.[element] ?? 0, 3)}`}
+              {...remarkOn(element)}
             />
           ))}
         </Columns>

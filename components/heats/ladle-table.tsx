@@ -40,7 +40,7 @@ export function LadleTable({
         '%',
         found && t('heat.measured'),
         t('tap.expected'),
-        t('tap.part.aim'),
+        !found && t('tap.part.aim'),
         t('tap.limits'),
       ])}
       rows={LADLE_ELEMENTS.filter((element) => element in expected).map((element) => ({
@@ -48,7 +48,7 @@ export function LadleTable({
           symbolOf(element),
           found && contentText(words, found[element]),
           contentText(words, expected[element]),
-          contentText(words, aims[element]?.aim),
+          !found && contentText(words, aims[element]?.aim),
           limitsOf(words, aims[element]),
         ]),
       }))}

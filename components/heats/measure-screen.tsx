@@ -23,7 +23,6 @@ import { useHeatForm } from './use-heat-form';
 import { useWords } from '../i18n/use-words';
 import { headlineText } from '../shared/advice-text';
 import { ConfirmSheet } from '../shared/confirm-sheet';
-import { TaskButton } from '../shared/task-button';
 import { useLabKnowledge } from '../shared/use-next-step';
 import { useNow } from '../shared/use-now';
 import { Hint } from '../ui/hint';
@@ -62,17 +61,13 @@ function MeasureForm({ heat }: { heat: Heat }) {
   }
 
   const leave = () => form.leave(t(whole ? 'measure.saved' : 'measure.savedHalf'));
-  const button = (
-    <TaskButton
-      testID="save-measurement"
-      kind="primary"
-      once
-      label={t(whole ? 'measure.save' : 'measure.saveHalf')}
-      disabled={!entry}
-      action={error && isOutlier(error) ? ask : save}
-      onDone={leave}
-    />
-  );
+  const button = {
+    testID: 'save-measurement',
+    label: t(whole ? 'measure.save' : 'measure.saveHalf'),
+    disabled: !entry,
+    action: error && isOutlier(error) ? ask : save,
+    onDone: leave,
+  };
 
   return (
     <HeatFormLayout

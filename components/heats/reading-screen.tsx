@@ -9,7 +9,6 @@ import { useHeatForm } from './use-heat-form';
 import { useWords } from '../i18n/use-words';
 import { headlineText } from '../shared/advice-text';
 import { NumberField } from '../shared/number-field';
-import { TaskButton } from '../shared/task-button';
 import { useLabKnowledge } from '../shared/use-next-step';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
@@ -28,17 +27,13 @@ function ReadingForm({ heat }: { heat: Heat }) {
   const ifSaved = event && { ...heat, events: [...heat.events, { ...event, at: heat.createdAt }] };
   const step = ifSaved && nextStep(ifSaved, lab);
 
-  const save = (
-    <TaskButton
-      testID="save-reading"
-      kind="primary"
-      once
-      label={t('finish.log')}
-      disabled={!event}
-      action={async () => event && logEvent(heat.number, event)}
-      onDone={() => form.leave(t('finish.logged'))}
-    />
-  );
+  const save = {
+    testID: 'save-reading',
+    label: t('finish.log'),
+    disabled: !event,
+    action: async () => event && logEvent(heat.number, event),
+    onDone: () => form.leave(t('finish.logged')),
+  };
   return (
     <HeatFormLayout save={save} answer={step && headlineText(words, heat, step)}>
       <Panel>

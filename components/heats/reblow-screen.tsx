@@ -11,7 +11,6 @@ import { AmountFields } from './amount-fields';
 import { HeatFormLayout, HeatFormScreen } from './heat-form';
 import { useHeatForm } from './use-heat-form';
 import { useWords } from '../i18n/use-words';
-import { TaskButton } from '../shared/task-button';
 import { useNextStep } from '../shared/use-next-step';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
@@ -26,20 +25,14 @@ function ReblowForm({ heat }: { heat: Heat }) {
   const { amounts, ...fields } = readReblowForm(form.typed, heat, language, advised);
   const shown = uniq(['o2Volume', trimsFor(heat, heat).coolant, ...Object.keys(advised.additions)]);
 
-  const save = (
-    <TaskButton
-      testID="save-reblow"
-      kind="primary"
-      once
-      label={t('finish.log')}
-      disabled={!amounts}
-      action={async () =>
-        amounts &&
-        logEvent(heat.number, { kind: entryOf(heat) ? 'reblow' : 'followed', ...amounts })
-      }
-      onDone={() => form.leave(t('finish.logged'))}
-    />
-  );
+  const save = {
+    testID: 'save-reblow',
+    label: t('finish.log'),
+    disabled: !amounts,
+    action: async () =>
+      amounts && logEvent(heat.number, { kind: entryOf(heat) ? 'reblow' : 'followed', ...amounts }),
+    onDone: () => form.leave(t('finish.logged')),
+  };
   return (
     <HeatFormLayout save={save}>
       <Panel>

@@ -12,7 +12,6 @@ import { useWords } from '../i18n/use-words';
 import { alloysText } from '../shared/advice-text';
 import { SavedToggle } from '../shared/autosave';
 import { NumberField } from '../shared/number-field';
-import { TaskButton } from '../shared/task-button';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Columns } from '../ui/stack';
@@ -26,17 +25,13 @@ function TapForm({ heat }: { heat: Heat }) {
   const { form, asked, advice, ...fields } = useTapForm(heat);
   const columns = cramped ? 1 : roomy ? 5 : tablet ? 3 : 2;
 
-  const save = (
-    <TaskButton
-      testID="save-tap"
-      kind="primary"
-      once
-      label={t('tap.record')}
-      disabled={!advice}
-      action={async () => advice && logEvent(heat.number, { kind: 'tap', ...advice.tap })}
-      onDone={() => form.leave(t('finish.logged'))}
-    />
-  );
+  const save = {
+    testID: 'save-tap',
+    label: t('tap.record'),
+    disabled: !advice,
+    action: async () => advice && logEvent(heat.number, { kind: 'tap', ...advice.tap }),
+    onDone: () => form.leave(t('finish.logged')),
+  };
   return (
     <HeatFormLayout save={save} answer={advice && alloysText(words, advice.tap)}>
       <Panel>

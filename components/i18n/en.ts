@@ -50,7 +50,7 @@ export const en = {
     turnedDown: 'The heat has been measured',
     outdated: 'The imports have changed — retry',
     inUse: 'Saved heats use it, so it and its name stay',
-    storageFull: 'Not saved: storage is full. Free some space, then retry',
+    storageFull: 'Not saved — retry. Storage is full: free some space first',
     noRoom: 'No room for this backup. Free some space, then retry',
     notThatExport: 'That is not the whole export — choose again',
   },
@@ -459,7 +459,8 @@ export const en = {
     followed: 'Done as advised',
     log: 'Log it',
     logged: 'Logged',
-    carbonAssumed: 'The carbon is not measured: it is assumed to be as predicted.',
+    carbonAssumed:
+      'The carbon is not measured: it is assumed to be as predicted for the oxygen blown.',
     likelyP: 'Likely phosphorus {{phosphorus}}, against a limit of {{limit}}.',
     lab: {
       tap: 'No need to wait for the lab.',
@@ -685,7 +686,7 @@ export const en = {
       meaning: 'Does column “{{column}}” mean {{meaning}}?',
       basis: 'Column “{{column}}” is a share, or per tonne. Of what?',
       total:
-        'Column “{{column}}” may only repeat other columns, or be their total. Is it to be added to them?',
+        'Column “{{column}}” is not the only one of its kind. It may be a further part, or only a plan or a total. Is it to be added to the others?',
       dateOrder:
         'The dates in column “{{column}}” read either way. Does the day or the month come first?',
       twice:
@@ -721,7 +722,9 @@ export const en = {
       dayFirst: 'Day first',
       monthFirst: 'Month first',
       none: 'No unit',
+      perMille: '‰',
     },
+    noColumn: 'No column',
   },
   settings: {
     atOnce: 'Changes apply at once',
@@ -1144,6 +1147,7 @@ export const en = {
       'The share of each element that stays in the steel, by the carbon at turndown. A softer blow leaves more oxygen to burn it. Each ladle analysis teaches it.',
     taps: 'Taps',
     assumed: 'assumed',
+    farOff: 'Far from the expected {{expected}}. Check it',
   },
   trouble: {
     storageFull: {

@@ -15,7 +15,7 @@ import type { Words } from '../i18n/words';
 type Write = Words['f']['change'];
 
 /** Fuel is weighed in kilograms. */
-export const weightText = (
+const weightText = (
   { f }: Words,
   materials: Material[],
   id: string,

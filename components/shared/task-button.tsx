@@ -14,7 +14,7 @@ export interface Task<Value> {
   onDone?: (value: Value) => void;
 }
 
-interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
+export interface TaskButtonProps<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
   /** Its screen leaves on success, and meanwhile takes neither an edit nor a second tap. */
   once?: boolean;
   /** For an action that takes long enough to be seen. */
@@ -22,7 +22,13 @@ interface Props<Value> extends Task<Value>, Omit<ButtonProps, 'onPress'> {
 }
 
 /** A button for something that can fail. It then says so in its own place, ready for another try. */
-export function TaskButton<Value>({ action, onDone, once, busyLabel, ...button }: Props<Value>) {
+export function TaskButton<Value>({
+  action,
+  onDone,
+  once,
+  busyLabel,
+  ...button
+}: TaskButtonProps<Value>) {
   const { t } = useWords();
   const { run, busy, done, refusal } = useTask(action, onDone);
   useFormLock(Boolean(once && (busy || done)));

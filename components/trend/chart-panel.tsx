@@ -60,7 +60,7 @@ export function ChartPanel({
       </Column>
       <Row wrap gap="m" style={styles.legend}>
         {MARKS.filter(legend).map((mark) => (
-          <Row key={mark} gap="xs">
+          <Row key={mark} gap="xs" style={styles.mark}>
             <View style={styles[mark]} />
             <Text variant="small" tone="muted">
               {legend(mark)}
@@ -74,6 +74,7 @@ export function ChartPanel({
 
 const useStyles = themed((colours) => ({
   chart: { height: 220 },
+  mark: { maxWidth: '100%' },
   legend: { rowGap: space.xs },
   error: { width: 6, height: 6, borderRadius: 3, backgroundColor: colours.text },
   bias: { width: 14, height: 3, backgroundColor: colours.accent },

@@ -9,7 +9,7 @@ const COLUMNS = ['heat', 'errorC', 'biasC', 'errorT', 'biasT'] as const;
 
 export function TrendTable({ points }: { points: TrendPoint[] }) {
   const { t, f } = useWords();
-  const hasLab = phosphorusSeries(points) !== null;
+  const lab = phosphorusSeries(points)?.points.filter(({ value }) => value !== null);
   const rows = points.flatMap(({ heat, error, bias, outlier, resetAfter }) => [
     {
       cells: [
@@ -18,7 +18,6 @@ export function TrendTable({ points }: { points: TrendPoint[] }) {
         f.signed('biasC', bias.c),
         f.signed('t', error.t),
         f.signed('biasT', bias.t),
-        ...(hasLab ? [f.figure('p', heat.measurement.p)] : []),
       ],
     },
     resetAfter && { cells: [t('trend.wasReset')], strong: true },
@@ -28,12 +27,20 @@ export function TrendTable({ points }: { points: TrendPoint[] }) {
       <Table
         testID="trend-table"
         nameWidth={1.1}
-        headings={[
-          ...COLUMNS.map((column) => t(`trend.column.${column}`)),
-          ...(hasLab ? ['P, %'] : []),
-        ]}
+        headings={COLUMNS.map((column) => t(`trend.column.${column}`))}
         rows={rows.reverse()}
       />
+      {lab && (
+        <Table
+          testID="phosphorus-table"
+          headings={[t('trend.chart.p'), t('trend.labLegend.error'), t('trend.labLegend.bias')]}
+          rows={lab
+            .map(({ label, value, guide }) => ({
+              cells: [`#${label}`, ...[value, guide].map((pct) => f.figure('p', pct ?? undefined))],
+            }))
+            .reverse()}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import without from 'lodash/without';
 import { Platform } from 'react-native';
 
 import type { Device } from '../state/device';
@@ -10,8 +9,6 @@ const folder = () => new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.d
 // No key has a point in it.
 const fileOf = (key: string) => new File(folder(), key.replace(/\//g, '.'));
 
-const HALF_WRITTEN = 'half-written';
-
 /** A file for each key. */
 export const spare: Device['spare'] = {
   load: async (key) => (fileOf(key).exists ? fileOf(key).text() : null),
@@ -20,20 +17,13 @@ export const spare: Device['spare'] = {
     const file = fileOf(key);
     if (value === null) return void (file.exists && file.delete());
     folder().create({ idempotent: true });
-    const fresh = fileOf(HALF_WRITTEN);
+    const fresh = fileOf('half-written');
     fresh.write(value);
     await fresh.move(file, { overwrite: true });
   },
 
   keys: async () =>
-    without(
-      folder().exists
-        ? folder()
-            .list()
-            .map(({ name }) => name.replace(/\./g, '/'))
-        : [],
-      HALF_WRITTEN,
-    ),
+    (folder().exists ? folder().list() : []).map(({ name }) => name.replace(/\./g, '/')),
 };
 
 export const freeBytes: Device['freeBytes'] = async () => Paths.availableDiskSpace ?? Infinity;

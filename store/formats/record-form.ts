@@ -25,6 +25,9 @@ export interface RecordForm<Record> {
   name?: { text: string; problem?: 'empty' | 'taken' };
 }
 
+/** An analysis whose largest part is less than this is of nothing. */
+const LEAST_MAIN_PCT = 10;
+
 /** Reads a form field by field. A field that was not typed in shows, and gives, the value that it had. */
 export function formReader(typed: FormText, language: Language) {
   const form: Omit<RecordForm<never>, 'record'> = { numbers: {} };
@@ -65,8 +68,9 @@ export function formReader(typed: FormText, language: Language) {
       const spare = round(100 - sum(Object.values(given)), 6);
       const largest = maxBy(parts, (part) => given[part]);
       for (const part of parts) {
+        const min = least[part] ?? (part === largest ? LEAST_MAIN_PCT : 0);
         const max = part === largest ? Math.max(0, round(given[part] + spare, 6)) : whole.max;
-        read(part, before[part], { min: least[part] ?? 0, max }, part in least);
+        read(part, before[part], { min, max }, min > 0);
       }
       return pickBy(given) as typeof before;
     },

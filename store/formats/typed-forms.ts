@@ -18,9 +18,9 @@ export const NOTHING_TYPED: TypedForms = { drafts: {}, forms: {} };
 
 export type FormName = 'measure' | 'correct' | 'reading' | 'reblow' | 'charge' | 'tap' | 'ladle';
 
-/** What is typed belongs to one step of the heat, and does not come back at a later one. */
+/** What is typed belongs to one step of the heat, and does not come back at a later one. A tap's weights outlast further samples. */
 export const formKey = ({ id, events }: Heat, form: FormName): string =>
-  `${id}/${events.length}/${form}`;
+  `${id}/${form === 'tap' ? 0 : events.length}/${form}`;
 
 /** A change to what is on record goes when its screen is left, so that none is saved by accident later. */
 export const lastsBeyondScreen = (key: string): boolean => !/\/(correct|charge)$/.test(key);

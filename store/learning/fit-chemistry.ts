@@ -7,7 +7,7 @@ import { mapInSteps, type Steps } from './steps';
 import { byField } from '../model/by-field';
 import { PHOSPHORUS_FACTORS, physicalPhosphorus, type Chemistry } from '../model/residuals';
 
-export const FEWEST_LAB_VALUES = { p: 10, s: 30 };
+const FEWEST_LAB_VALUES = { p: 10, s: 30 };
 
 /** Fitted. */
 const HALF_LIFE_VALUES = 100;

@@ -15,7 +15,7 @@ import { chargeTonnes, tonnesOf, type Charge } from '../model/charge';
 import { STANDARD_GRADES, type Grade } from '../model/grades';
 import type { Material, Role } from '../model/materials';
 import { DEFAULT_PRACTICE, type Practice } from '../model/plant';
-import { round, roundDown, roundUp } from '../model/precision';
+import { clamp, round, roundDown, roundUp } from '../model/precision';
 import { BATH, byBath } from '../model/quantities';
 import { endPhosphorusPct, endSulphurPct, type Chemistry } from '../model/residuals';
 import { solve } from '../model/solve';
@@ -148,7 +148,7 @@ export function usualGrades(ends: End[], plantBasicity: number): { grade: Grade;
       tMax: t.max,
       pMax: limitOn('p'),
       sMax: limitOn('s'),
-      basicityTarget: round(plantBasicity + shiftOf('basicity'), 1),
+      basicityTarget: round(clamp(plantBasicity + shiftOf('basicity'), 2, 6), 1),
     };
     return { grade, heats: own.length };
   });

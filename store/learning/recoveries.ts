@@ -12,7 +12,7 @@ import { median, recencyWeights } from './statistics';
 import { mapInSteps, type Steps } from './steps';
 import { byField } from '../model/by-field';
 import { additionsOf, steelYield } from '../model/charge';
-import { heldTo, within, type Range } from '../model/range';
+import { heldTo, widened, within, type Range } from '../model/range';
 import {
   AIMED_ELEMENTS,
   elementIn,
@@ -68,6 +68,13 @@ interface Gain {
   kilograms: AlloyWeights;
   pctPerKg: number;
 }
+
+/** [%] How far two analyses of one steel may disagree. Assumed. */
+const ANALYSIS_SLACK_PCT = 0.1;
+
+/** A ladle that no recovery explains was mistyped. */
+const isPossible = (element: LadleElement, { before, after, added }: Gain) =>
+  within((after - before) / added, widened(recoveryBounds(element), ANALYSIS_SLACK_PCT / added));
 
 function* fitShare(element: LadleElement, gains: Gain[]): Steps<Recovery> {
   const start = STARTING_RECOVERIES[element];
@@ -166,7 +173,9 @@ export function* learnTapping(heats: Observation[], lab: LabHistory): Steps<Tapp
         pctPerKg,
       });
     });
-    const telling = gains.filter(({ added }) => added >= LEAST_ADDED_PCT);
+    const telling = gains.filter(
+      (gain) => gain.added >= LEAST_ADDED_PCT && isPossible(element, gain),
+    );
     if (telling.length === 0) continue;
     const recovery = yield* fitShare(element, telling);
     learned.recoveries[element] =

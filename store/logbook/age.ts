@@ -29,6 +29,10 @@ export function inAgeOrder<Heat extends Age>(inFile: Heat[]): Heat[] {
     .map(({ time, rank }, i) => Math.sign(time - aged[i].time || rank - aged[i].rank || 0));
   if (sum(steps) < 0) aged.reverse();
 
+  // Numbers that run on through the file outweigh a mistyped date, or a day that turns at six.
+  if (aged.every(({ rank }, i) => i === 0 || rank > aged[i - 1].rank))
+    return aged.map(({ heat }) => heat);
+
   // A heat that lacks one or the other stays behind the heat before it.
   aged.forEach((each, i) => {
     each.time ||= aged[i - 1]?.time ?? 0;

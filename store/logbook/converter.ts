@@ -81,4 +81,7 @@ export const withMemoryReset = (converter: Converter, marker: Marker): Converter
 
 /** "LD 2", "BOF-02" and "2" are one converter. */
 export const converterKey = (name: string): string =>
-  /^\D*0*(\d+)$/.exec(name)?.[1] ?? name.toLowerCase().replace(/\s+/g, '');
+  name
+    .toUpperCase()
+    .replace(/[\s#._-]/g, '')
+    .replace(/^(LD|BOF|CONV(ERTER)?|VESSEL|FURNACE|ΜΕΤΑΛΛ[ΑΆ]ΚΤΗΣ)?(NO)?0*(?=.)/, '');

@@ -1,6 +1,7 @@
 // A heat's events, added up once for its page, the learning, the CSV and the shift report.
 
-import omit from 'lodash/omit';
+import isEmpty from 'lodash/isEmpty';
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 
 import { entryOf, type Blown, type Heat } from './heat';
@@ -11,9 +12,10 @@ import { bathAfterMore } from '../model/finish';
 import { predictedBath } from '../model/prediction';
 import {
   ALL_MEASURED,
-  BATH,
   bathAsShown,
   byBath,
+  hasBath,
+  LAB,
   type Bath,
   type Sample,
 } from '../model/quantities';
@@ -29,7 +31,7 @@ export interface Course {
   stage: 'charged' | 'read' | 'followed' | 'sampled' | 'reblown' | 'tapped';
   /** The latest value of each quantity, as far as it still describes the bath. */
   sample: Sample;
-  /** Stands in for what `sample` lacks: the prediction, or what a reblow should have made of the last sample. */
+  /** Stands in for what `sample` lacks: the prediction or the last sample, carried on by all that was blown since. */
   expected: Bath;
   /** [Nm³] At the last reading. */
   counter: number | undefined;
@@ -53,47 +55,75 @@ export const courseOf = onceEach((heat: Heat): Course => {
   };
   let turnedDown = false;
 
+  /** The bath moves on, and what was sampled before no longer describes it. */
+  function advance({ o2Volume, additions }: Blown) {
+    const { total, sample, expected } = course;
+    const before = byBath((quantity) => sample[quantity] ?? expected[quantity]);
+    const still = o2Volume === 0 && isEmpty(additions);
+    course.expected = still
+      ? before
+      : bathAsShown(bathAfterMore({ ...heat, ...total }, before, heat, o2Volume, additions));
+    course.sample = pick(sample, o2Volume > 0 ? ['s'] : LAB);
+  }
+
   function take(sample: Sample) {
     const given = ALL_MEASURED.filter((quantity) => sample[quantity] !== undefined);
-    course.sample = { ...(turnedDown && course.sample), ...pick(sample, given) };
+    course.sample = { ...course.sample, ...pick(sample, given) };
     if (given.some((quantity) => quantity in course.expected))
       course.stage = turnedDown ? 'sampled' : 'read';
     const { c = course.expected.c, t } = course.sample;
     if (turnedDown && t !== undefined) course.final = { c, t };
   }
 
-  function add({ o2Volume, additions }: Blown) {
-    const { total, counter, sample, expected } = course;
+  /** Where no counter tells, `expected` is for the end of the blow as it is planned by now. */
+  function moveTo({ o2Volume, additions }: Blown) {
+    const { total, counter, stage } = course;
+    if (stage === 'read' && counter === undefined) course.sample = {};
+    advance({
+      o2Volume: o2Volume - (counter ?? total.o2Volume),
+      additions: plus(
+        additions,
+        mapValues(total.additions, (tonnes) => -tonnes),
+      ),
+    });
+  }
+
+  function read(reading: Sample & { counter?: number }) {
+    const { counter = course.total.o2Volume } = reading;
+    moveTo({ ...course.total, o2Volume: counter });
+    course.counter = reading.counter;
+    course.atTurndown = course.total = {
+      ...course.total,
+      o2Volume: Math.max(counter, course.total.o2Volume),
+    };
+  }
+
+  function add(blown: Blown) {
+    advance(blown);
+    const { total, counter } = course;
     // Before the turndown, oxygen is the rest of the planned blow, and only a counter tells its sum.
-    const blown = turnedDown
-      ? total.o2Volume + o2Volume
-      : counter === undefined
-        ? total.o2Volume
-        : counter + o2Volume;
-    course.total = { o2Volume: blown, additions: plus(total.additions, additions) };
+    const start = turnedDown ? total.o2Volume : (counter ?? total.o2Volume - blown.o2Volume);
+    course.total = {
+      o2Volume: start + blown.o2Volume,
+      additions: plus(total.additions, blown.additions),
+    };
     course.stage = turnedDown ? 'reblown' : 'followed';
-    if (!turnedDown) {
-      course.atTurndown = course.total;
-      course.counter &&= blown;
-      return;
-    }
-    const before = byBath((quantity) => sample[quantity] ?? expected[quantity]);
-    course.expected = bathAsShown(
-      bathAfterMore({ ...heat, ...total }, before, heat, o2Volume, additions),
-    );
-    course.sample = omit(sample, BATH);
+    if (turnedDown) return;
+    course.atTurndown = course.total;
+    course.counter &&= course.total.o2Volume;
   }
 
   for (const event of heat.events) {
     if (event.kind === 'reading') {
+      if (!turnedDown) read(event);
       take(event);
-      course.counter = event.counter;
     } else if (event.kind === 'turndown') {
-      const entry = entryOf(heat);
+      const { asBlown = planned, ...entry } = entryOf(heat) ?? {};
+      if (!hasBath(entry)) moveTo(asBlown);
       turnedDown = true;
       course.sample = {};
-      course.atTurndown = course.total = entry?.asBlown ?? planned;
-      take(entry ?? {});
+      course.atTurndown = course.total = asBlown;
+      take(entry);
     } else if (event.kind === 'followed' || event.kind === 'reblow') {
       add(event);
       if (event.kind === 'reblow' && event.o2Volume > 0) course.reblows += 1;

@@ -70,7 +70,10 @@ export function withUpdatedCharge(
     'createdAt',
     'changeLog',
   );
-  const updated = { ...newHeat(identity, assessment), ...pick(heat, 'events', 'spoilt') };
+  const updated = {
+    ...newHeat(identity, assessment),
+    ...pick(heat, 'events', 'spoilt', 'closingBias'),
+  };
   return withEvent(withLogged(updated, inputsOf(heat), inputsOf(updated), 'update', now), {
     kind: 'update',
     at: now.toISOString(),

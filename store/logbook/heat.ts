@@ -31,8 +31,6 @@ export const LOG_LENGTH = { changes: 100, events: 60 };
 
 export const SOURCES = ['sublance', 'lab'] as const;
 
-export type Source = (typeof SOURCES)[number];
-
 const blownSchema = z.object({ o2Volume: amount, additions: additionsSchema });
 
 /** What may turn out other than planned. */

@@ -1,11 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { inAgeOrder } from './age';
 import { withRefitDue } from './calibrating';
-import { converterKey } from './converter';
+import { converterKey, FIRST_CONVERTER } from './converter';
 import { FILE_NAME_LENGTH, withUnexported } from './facts';
 import { converterOf, withConverter, withFacts, type Header } from './header';
 import type { PastHeat } from './past-heat';
@@ -20,6 +21,8 @@ export interface HeldHeat {
   heat: PastHeat;
   converterId: string;
   importId?: string;
+  /** Its file said which converter it was blown in. */
+  named?: boolean;
 }
 
 /** One converter's heats in a file, oldest first. */
@@ -45,15 +48,22 @@ export function* planImport(inFile: LogPart[], held: HeldHeat[]): Steps<ImportPl
   const parts: LogPart[] = [];
 
   for (const part of inFile) {
-    const matches = yield* matchHeats(
-      part.heats,
-      held.filter(({ converterId }) => converterId === part.converterId),
+    const isElsewhere = ({ converterId }: HeldHeat) => converterId !== part.converterId;
+    const rivals = sortBy(
+      held.filter(
+        (each) => !isElsewhere(each) || Boolean(each.named) !== Boolean(part.converterName),
+      ),
+      isElsewhere,
     );
+    const matches = yield* matchHeats(part.heats, rivals, isElsewhere);
     const fresh = new Set<PastHeat>();
     /** New heats with nothing but their place in the file to tell their age. */
     const placed: PastHeat[] = [];
     yield* mapInSteps(part.heats, (heat, i) => {
-      const match = matches[i];
+      const moves = matches[i]?.importId && isElsewhere(matches[i]) && part.converterName;
+      // A file that names the converter knows better than one that did not.
+      if (moves && matches[i]) replacements.set(matches[i], []);
+      const match = moves ? undefined : matches[i];
       const mended = match?.importId ? { ...match.heat, ...heat } : match?.heat;
       const fate = !match ? 'added' : isEqual(mended, match.heat) ? 'held' : 'mended';
       counts[fate] += 1;
@@ -86,7 +96,12 @@ export function convertersNamed(names: string[], header: Header): (string | unde
   const known = names.map(
     (name) =>
       (name
-        ? [...called, ...converters].find((each) => converterKey(each.name) === converterKey(name))
+        ? [
+            ...called,
+            ...converters.filter(
+              ({ id, name }) => name !== FIRST_CONVERTER.name || !withId(called, id),
+            ),
+          ].find((each) => converterKey(each.name) === converterKey(name))
         : converterOf(header)
       )?.id,
   );
@@ -129,9 +144,10 @@ export function withImport(
     return { id, heats: heats.length, newest: pick(heats[heats.length - 1], 'number', 'at') };
   }
   const imports = [
-    ...before.facts.imports.map((each) => {
+    ...before.facts.imports.flatMap((each) => {
       const heats = rewritten.get(each.id);
-      return heats ? { ...each, ...holding(heats) } : each;
+      if (!heats) return each;
+      return heats.length > 0 ? { ...each, ...holding(heats) } : [];
     }),
     ...parts.map((part) => ({
       ...part,

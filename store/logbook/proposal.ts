@@ -2,7 +2,13 @@ import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 
 import { isCalibrated } from './calibrating';
-import { CONVERTER_NAME_LENGTH, FIRST_CONVERTER, VESSEL_LIMITS, type Converter } from './converter';
+import {
+  CONVERTER_NAME_LENGTH,
+  converterKey,
+  FIRST_CONVERTER,
+  VESSEL_LIMITS,
+  type Converter,
+} from './converter';
 import type { Header } from './header';
 import {
   MOST_OWN,
@@ -58,16 +64,18 @@ export interface LoggedConverter {
 function proposeConverter(
   header: Header,
   { id, name: called, heats }: LoggedConverter,
-  among: number,
 ): Proposed[] {
   const known = withId(header.converters, id);
-  const logged = called
-    ?.replace(/^0*(?=\d+$)/, 'LD')
-    .replace(/^(\S{4})\S{6,}(\s*\d+)$/, '$1.$2')
-    .slice(0, CONVERTER_NAME_LENGTH);
-  const keepsName =
-    known && (among === 1 || header.converters.length > 1 || known.name !== FIRST_CONVERTER.name);
-  const name = keepsName ? known.name : logged || nextConverterName(header);
+  const short =
+    called && (/^\d+$/.test(called) || called.length > CONVERTER_NAME_LENGTH)
+      ? `LD${converterKey(called)}`
+      : called;
+  const isFree =
+    short &&
+    short.length <= CONVERTER_NAME_LENGTH &&
+    !header.converters.some((other) => other.name === short);
+  const keepsName = known && (!isFree || known.name !== FIRST_CONVERTER.name);
+  const name = keepsName ? known.name : isFree ? short : nextConverterName(header);
   const least = known && known.capacity !== DEFAULT_VESSEL.capacity ? known.capacity : 0;
   const capacity = heldTo(Math.max(least, usualCapacity(heats)), VESSEL_LIMITS.capacity);
   return compact<Proposed>([
@@ -117,8 +125,12 @@ export function* proposePlant(header: Header, logged: LoggedConverter[]): Steps<
     )
     .slice(0, MOST_OWN.grades - settings.ownGrades.length);
 
+  const converters: Proposed[] = [];
+  for (const each of logged)
+    converters.push(...proposeConverter(converters.reduce(withProposed, header), each));
+
   return [
-    ...logged.flatMap((converter) => proposeConverter(header, converter, logged.length)),
+    ...converters,
     ...idsOf(materialsUsed(heats))
       .filter((id) => settings.unusedMaterials.includes(id))
       .map((id): Proposed => ({

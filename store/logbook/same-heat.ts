@@ -16,7 +16,6 @@ const figuresOf = ({ hmMass, hmTemp, hmSi, additions, o2Volume, c, t }: PastHeat
 
 /** One record may have the day alone, and the other the time of the tap. */
 const SAME_DAY_MS = 24 * 3600 * 1000;
-const SAME_BLOW_MS = 2 * 3600 * 1000;
 
 /** Of the eight figures. Two different heats share two or three at most. */
 const MOST_MENDED = { withNumber: 3, without: 1 };
@@ -27,18 +26,17 @@ const MOST_COMPARED = 50;
 const numberOf = ({ number }: PastHeat) => number?.toLowerCase().replace(/^[0#]+/, '');
 
 /** Plants give a number again, some of them every day, so a number alone settles nothing. */
-export function isSameHeat(heat: PastHeat, other: PastHeat): boolean {
+export function isSameHeat(heat: PastHeat, other: PastHeat, exactly = false): boolean {
   const theirs = figuresOf(other);
   const differing = figuresOf(heat).filter((figure, i) => figure !== theirs[i]).length;
   const apartMs =
     heat.at && other.at ? Math.abs(Date.parse(heat.at) - Date.parse(other.at)) : undefined;
-  if (heat.number && other.number) {
-    return (
-      numberOf(heat) === numberOf(other) &&
-      ((apartMs ?? Infinity) < SAME_BLOW_MS || differing <= MOST_MENDED.withNumber)
-    );
-  }
-  return (apartMs ?? 0) < SAME_DAY_MS && differing <= MOST_MENDED.without;
+  const bothNumbered = heat.number && other.number;
+  if (bothNumbered && numberOf(heat) === numberOf(other) && !exactly)
+    return differing <= MOST_MENDED.withNumber;
+  return (
+    (apartMs ?? 0) < SAME_DAY_MS && differing <= (bothNumbered || exactly ? 0 : MOST_MENDED.without)
+  );
 }
 
 /** Two records of one heat share at least one of these. The likeliest come first. */
@@ -50,10 +48,11 @@ const KEYS: ((heat: PastHeat) => string | undefined)[] = [
   (heat) => figuresOf(heat).slice(4).join(),
 ];
 
-/** For each heat, the held record of it if there is one. No record serves twice. */
+/** For each heat, the held record of it if there is one. No record serves twice, and some must match `exactly`. */
 export function* matchHeats<Held extends { heat: PastHeat }>(
   heats: PastHeat[],
   held: Held[],
+  exactly: (record: Held) => boolean,
 ): Steps<(Held | undefined)[]> {
   const matches = new Array<Held | undefined>(heats.length);
   const free = new Set(held);
@@ -68,7 +67,7 @@ export function* matchHeats<Held extends { heat: PastHeat }>(
       const alike = waiting.get(keyOf(record.heat)) ?? [];
       const place = alike
         .slice(0, MOST_COMPARED)
-        .findIndex((i) => isSameHeat(heats[i], record.heat));
+        .findIndex((i) => isSameHeat(heats[i], record.heat, exactly(record)));
       if (place < 0) return;
       matches[alike.splice(place, 1)[0]] = record;
       free.delete(record);

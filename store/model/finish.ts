@@ -61,12 +61,14 @@ function joinedAt(charge: Charge, sample: Bath, choice: ModelChoice) {
 
     after(o2Volume: number, extra: Additions): Bath {
       const blow = curveWith(extra)(blownNm3 + o2Volume);
-      return { c: reachable(blow.carbonPct), t: sample.t + blow.celsius - atSample.celsius };
+      const c =
+        o2Volume < 0 ? Math.max(CARBON_FLOOR_PCT, blow.carbonPct) : reachable(blow.carbonPct);
+      return { c, t: sample.t + blow.celsius - atSample.celsius };
     },
   };
 }
 
-/** Where a sampled heat is expected to be after more oxygen and additions. */
+/** Where a sampled heat is expected to be after more oxygen and additions, or with negative oxygen where it was before. */
 export const bathAfterMore = (
   charge: Charge,
   sample: Bath,

@@ -1,6 +1,7 @@
 import type { Core } from './core';
-import { accepted, refused } from '../logbook/outcome';
+import { accepted, refused, type Progress } from '../logbook/outcome';
 import { refusedWrite } from '../storage/checked-store';
+import { putBack, restoreWhole } from '../storage/from-copy';
 
 /** Keeps the automatic copy current without making any action wait, and brings it back on request. */
 export function keepCopy({
@@ -25,7 +26,7 @@ export function keepCopy({
     if (store.getState().phase !== 'ready') return;
     await logbook().idle();
     await (compared ??= copy
-      .compare()
+      .compare(logbook().reaches)
       .then((vanished) => vanished.forEach(copy.main.markVanished)));
     await copy.update(device.giveWay);
   }
@@ -49,10 +50,9 @@ export function keepCopy({
   store.subscribe((state, previous) => state.phase !== previous.phase && start());
 
   /** Pages that were read before are in memory, so the logbook is opened afresh. */
-  const putBack = (keys?: string[]) =>
+  const bringBack = (work: (progress: Progress) => Promise<unknown>) =>
     withProgress('restoring', async (progress) => {
-      if (keys) await logbook().idle();
-      await copy.putBack(keys, progress);
+      await work(progress);
       await reopen();
       store.setState(({ measurementChanges }) => ({ measurementChanges: measurementChanges + 1 }));
       return accepted(null);
@@ -60,9 +60,15 @@ export function keepCopy({
 
   return {
     actions: {
-      restoreCopy: () => putBack(),
-      mendFromCopy: () => putBack(store.getState().unreadableKeys),
-      copyHolds: async (keys: string[]) => (await copy.keys()).some((key) => keys.includes(key)),
+      restoreCopy: () =>
+        bringBack((progress) => restoreWhole(copy.main, device.spare, device.now(), progress)),
+      mendFromCopy: () =>
+        bringBack(async (progress) => {
+          await logbook().idle();
+          await putBack(copy.main, device.spare, store.getState().unreadableKeys, progress);
+        }),
+      copyHolds: async (keys: string[]) =>
+        (await device.spare.keys()).some((key) => keys.includes(key)),
       giveUpCopy: () =>
         inLongTurn(() => copy.remove().then(reopen)).then(accepted, () => refused('notSaved')),
     },

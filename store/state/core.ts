@@ -12,10 +12,11 @@ import { blankHeader, conditionsOf, converterOf, type Header } from '../logbook/
 import { accepted, type Progress } from '../logbook/outcome';
 import { shiftAt } from '../logbook/shift';
 import { createCheckedStore } from '../storage/checked-store';
+import { describeCopy } from '../storage/from-copy';
 import type { Logbook } from '../storage/logbook';
 import { openLogbook } from '../storage/open';
 import { createQueue } from '../storage/queue';
-import { createSpareCopy, describeCopy } from '../storage/spare-copy';
+import { createSpareCopy } from '../storage/spare-copy';
 
 /** Drawing progress more often would take time from the work. */
 const PROGRESS_EVERY_MS = 200;

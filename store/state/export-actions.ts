@@ -109,7 +109,14 @@ export function exportActions(core: Core) {
       const now = device.now();
       const { lastExportAt, unexportedSince } = logbook().header().facts;
       const triedLately = lastTry && Math.abs(dayjs(now).diff(lastTry, 'minute')) < RETRY_MINUTES;
-      if (!unexportedSince || dayjs(now).isSame(lastExportAt, 'day') || triedLately || isPartial())
+      // A logbook that was never backed up is a new one, and must not replace the files of the last.
+      if (
+        !lastExportAt ||
+        !unexportedSince ||
+        dayjs(now).isSame(lastExportAt, 'day') ||
+        triedLately ||
+        isPartial()
+      )
         return;
       lastTry = now;
       await device.idle();

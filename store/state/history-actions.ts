@@ -65,7 +65,12 @@ export function historyActions(core: Core) {
     for (const each of book.header().facts.imports) {
       const take = (heats: PastHeat[]) =>
         held.push(
-          ...heats.map((heat) => ({ heat, converterId: each.converterId, importId: each.id })),
+          ...heats.map((heat) => ({
+            heat,
+            converterId: each.converterId,
+            importId: each.id,
+            named: Boolean(each.converterName),
+          })),
         );
       await book.past().scan([each], take, device.pause);
     }

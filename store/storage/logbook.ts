@@ -3,13 +3,13 @@ import groupBy from 'lodash/groupBy';
 import { NotStored, refusedWrite, type CheckedStore, type WriteRefusal } from './checked-store';
 import { createHeatPages } from './heat-pages';
 import { heatQueries } from './heat-queries';
-import { isRootKey, pageOf } from './layout';
+import { isRootKey, pageOf, parseKey } from './layout';
 import { notePages } from './note-pages';
 import { countHeat, totalOf, type HeatFilter } from './page-index';
 import { pastPages } from './past-pages';
 import { createQueue } from './queue';
 import { blankRoot, COPIES, type Root } from './root';
-import { discardAll, sweep } from './sweep';
+import { discardAll, isStale, sweep } from './sweep';
 import { typedFormsSlot } from './typed-forms';
 import type { TypedForms } from '../formats/typed-forms';
 import type { Contents } from '../logbook/contents';
@@ -130,6 +130,7 @@ export function createLogbook(store: CheckedStore, opened: Root, copies: Copies)
 
   return {
     header: () => root.header,
+    reaches: (key: string) => parseKey(key).generation === root.generation && !isStale(key, root),
     count: (filter: Pick<HeatFilter, 'statuses' | 'converterId'> = {}) =>
       totalOf(root.tallies, filter),
     heats: () => heatQueries(sections.pages, root),

@@ -5,7 +5,7 @@ import { NotStored, pageSchemaOf, UNREADABLE, type CheckedStore } from './checke
 import { sectionKey } from './layout';
 import { isDuring, noteSchema, type Note, type Shift } from '../logbook/shift';
 
-const pageSchema = pageSchemaOf(z.array(noteSchema));
+export const notePageSchema = pageSchemaOf(z.array(noteSchema));
 
 const monthOf = (time: string | number) => new Date(time).toISOString().slice(0, 7);
 
@@ -15,7 +15,7 @@ export function notePages(store: CheckedStore, generation: number) {
   const keysOf = (month: string) => [prefix + month, `${prefix}${month}/spare`];
 
   async function readable(keys: string[]) {
-    const pages = await Promise.all(keys.map((key) => store.read(key, pageSchema)));
+    const pages = await Promise.all(keys.map((key) => store.read(key, notePageSchema)));
     return pages.flatMap((page, i) =>
       page === UNREADABLE ? [] : { key: keys[i], notes: page ?? [] },
     );

@@ -7,7 +7,7 @@ import type { HistoryImport } from '../logbook/facts';
 import type { Progress } from '../logbook/outcome';
 import { pastHeatSchema, type PastHeat } from '../logbook/past-heat';
 
-const pageSchema = pageSchemaOf(z.array(pastHeatSchema));
+export const pastPageSchema = pageSchemaOf(z.array(pastHeatSchema));
 
 const pagesOf = (imports: HistoryImport[]) =>
   imports.flatMap(({ id, heats }) =>
@@ -19,7 +19,7 @@ export function pastPages(store: CheckedStore, generation: number) {
   const keyOf = (id: string, page: number) => `${sectionKey(generation, 'past')}/${id}/${page}`;
 
   async function read(id: string, page: number): Promise<PastHeat[]> {
-    const stored = await store.read(keyOf(id, page), pageSchema, async () => true);
+    const stored = await store.read(keyOf(id, page), pastPageSchema, async () => true);
     return stored === UNREADABLE ? [] : (stored ?? []);
   }
 

@@ -1,23 +1,20 @@
 // The automatic copy: the same keys and values in a second store, which no fault of the first can reach.
 
-import attempt from 'lodash/attempt';
 import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
-import isEqual from 'lodash/isEqual';
-import isError from 'lodash/isError';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import without from 'lodash/without';
+import type { z } from 'zod';
 
-import { createCheckedStore, type CheckedStore } from './checked-store';
+import { UNREADABLE, type CheckedStore } from './checked-store';
 import type { KeyValueStore } from './key-value-store';
-import { holdsRecords, isRootKey, parseKey } from './layout';
-import { totalOf } from './page-index';
+import { isRootKey, parseKey } from './layout';
+import { notePageSchema } from './note-pages';
+import { heatPageSchema } from './page-format';
+import { blockSchema } from './page-index';
+import { pastPageSchema } from './past-pages';
 import { createQueue } from './queue';
-import { readRoots } from './root';
-import { SCHEMA_VERSION } from '../formats/version';
-import { blankHeader } from '../logbook/header';
-import type { Progress } from '../logbook/outcome';
 
 /** In the copy while it is being written. */
 const UNFINISHED = 'unfinished';
@@ -25,8 +22,19 @@ const UNFINISHED = 'unfinished';
 /** What is only typed changes with every key, and is not yet a record. */
 const isCopied = (key: string) => parseKey(key).section !== 'draft';
 
-function isJson(text: string): boolean {
-  return !isError(attempt(JSON.parse, text));
+const PAGE_SCHEMAS: Partial<Record<string, z.ZodType>> = {
+  heats: heatPageSchema,
+  index: blockSchema,
+  past: pastPageSchema,
+  notes: notePageSchema,
+};
+
+export const isPageKey = (key: string): boolean => parseKey(key).section in PAGE_SCHEMAS;
+
+export async function holdsSoundPage(store: CheckedStore, key: string): Promise<boolean> {
+  const schema = PAGE_SCHEMAS[parseKey(key).section];
+  const page = schema && (await store.read(key, schema));
+  return page !== undefined && page !== UNREADABLE;
 }
 
 /** `checked` makes the store through which all reads and writes go, the copy's own included. */
@@ -35,12 +43,11 @@ export function createSpareCopy(
   spare: KeyValueStore,
   checked: (store: KeyValueStore) => CheckedStore,
 ) {
-  /** Written since they were last copied, in the order of their last write. */
-  const changed = new Set<string>();
-  /** Whether `changed` is all that the copy lacks. */
-  let inStep = false;
-  const inTurn = createQueue();
+  /** The keys that the copy lacks. One that this run has not written itself may be damaged. */
+  const due = new Map<string, 'written' | 'removed' | 'found'>();
+  let compared = false;
   let onChange = () => {};
+  const inTurn = createQueue();
 
   const main = checked({
     load: (key) => device.load(key),
@@ -48,20 +55,21 @@ export function createSpareCopy(
     async save(key, value) {
       await device.save(key, value);
       if (!isCopied(key)) return;
-      changed.delete(key);
-      changed.add(key);
+      due.set(key, value === null ? 'removed' : 'written');
       onChange();
     },
   });
 
-  const keysInCopy = async () => without(await spare.keys(), UNFINISHED);
   const rootsIn = (store: Pick<KeyValueStore, 'load'>, keys: readonly string[]) =>
     Promise.all(keys.filter(isRootKey).map((key) => store.load(key).catch(() => null)));
 
-  /** What is damaged or will not load never replaces what the copy has. */
-  async function copy(key: string) {
-    const text = await main.load(key).catch(() => undefined);
-    if (text === null || (text && isJson(text))) await spare.save(key, text);
+  async function copy(key: string, why: ReturnType<typeof due.get>) {
+    if (why === 'removed') return spare.save(key, null);
+    const text = why && (await main.load(key).catch(() => null));
+    const before = why === 'found' ? await spare.load(key) : null;
+    if (!text || text === before) return;
+    if (before === null || isRootKey(key) || (await holdsSoundPage(main, key)))
+      await spare.save(key, text);
   }
 
   return {
@@ -70,74 +78,50 @@ export function createSpareCopy(
     whenChanged: (listener: () => void) => (onChange = listener),
 
     /** Finds what the copy lacks from earlier runs. Gives the keys that have vanished from the main store. */
-    compare: () =>
+    compare: (isLive: (key: string) => boolean) =>
       inTurn(async (): Promise<string[]> => {
         const [inMain, inCopy] = [(await main.keys()).filter(isCopied), await spare.keys()];
         const sameRoot =
           compact(intersection(await rootsIn(main, inMain), await rootsIn(spare, inCopy))).length >
           0;
-        const whole = sameRoot && !inCopy.includes(UNFINISHED);
-        const onlyInCopy = difference(inCopy, inMain, [UNFINISHED], [...changed]);
-        const due = whole
-          ? difference(inMain, inCopy)
-          : [...sortBy(inMain, isRootKey), ...onlyInCopy];
-        due.forEach((key) => changed.add(key));
-        inStep = true;
-        return whole ? onlyInCopy.filter((key) => !isRootKey(key)) : [];
+        const lacking =
+          sameRoot && !inCopy.includes(UNFINISHED) ? difference(inMain, inCopy) : inMain;
+        const [vanished, stale] = partition(
+          difference(inCopy, inMain, [...due.keys(), UNFINISHED]),
+          isLive,
+        );
+        difference(lacking, [...due.keys()]).forEach((key) => due.set(key, 'found'));
+        stale.forEach((key) => due.set(key, 'removed'));
+        compared = true;
+        return vanished;
       }),
 
     /** Copies only the keys that changed, so its cost does not grow with the logbook. */
     update: (pause: () => Promise<void>) =>
       inTurn(async () => {
-        if (!inStep || changed.size === 0) return;
+        if (!compared || due.size === 0) return;
         await spare.save(UNFINISHED, '');
-        for (const key of changed) {
-          changed.delete(key);
-          await copy(key).catch((error: unknown) => {
-            changed.add(key);
+        // Pages, then the roots that reach them, and only then what an older root needed.
+        for (const key of sortBy([...due.keys()], (each) =>
+          due.get(each) === 'removed' ? 2 : Number(isRootKey(each)),
+        )) {
+          const why = due.get(key);
+          due.delete(key);
+          await copy(key, why).catch((error: unknown) => {
+            if (why && !due.has(key)) due.set(key, why);
             throw error;
           });
           await pause();
         }
-        await spare.save(UNFINISHED, null);
+        if (due.size === 0) await spare.save(UNFINISHED, null);
       }),
-
-    /** Makes the main store the same as the copy: in these keys, or else in all. The roots go last, and commit it. */
-    putBack: (only: string[] | undefined, progress: Progress) =>
-      inTurn(async () => {
-        const keys = sortBy(
-          (await keysInCopy()).filter((key) => only?.includes(key) ?? true),
-          isRootKey,
-        );
-        for (const [i, key] of keys.entries()) {
-          const text = await spare.load(key);
-          if (text !== null) await main.replace(key, text);
-          changed.delete(key);
-          await progress(i / keys.length);
-        }
-      }),
-
-    keys: keysInCopy,
 
     remove() {
-      changed.clear();
+      due.clear();
       return inTurn(async () => {
         for (const key of sortBy(await spare.keys(), (each) => !isRootKey(each)))
           await spare.save(key, null);
       });
     },
   };
-}
-
-/** What a copy holds, if that is anything which a new device does not. */
-export async function describeCopy(spare: KeyValueStore) {
-  const roots = await readRoots(createCheckedStore(spare, () => {}));
-  const root = roots.ok ? roots.value.newest : undefined;
-  if (root?.schemaVersion !== SCHEMA_VERSION) return null;
-  const isBlank =
-    isEqual(root.header, blankHeader(root.header.settings.language)) &&
-    !(await spare.keys()).some(holdsRecords);
-  return isBlank
-    ? null
-    : { heats: totalOf(root.tallies, {}), language: root.header.settings.language };
 }

@@ -4,18 +4,26 @@ import type { CheckedStore } from './checked-store';
 import { parseKey } from './layout';
 import type { Root } from './root';
 import type { Progress } from '../logbook/outcome';
+import { withId } from '../model/materials';
 
 const KEYS_AT_ONCE = 25;
 
-/** Removes what the root does not reach: other generations, and imports that it does not list. */
+/** Whether the root does not reach a key: it is of another generation, or of an import that is not listed. */
+export function isStale(key: string, root: Root): boolean {
+  const { generation, section, name } = parseKey(key);
+  if (Number.isNaN(generation) || root.leftBehind.includes(key)) return false;
+  return (
+    generation !== root.generation ||
+    (section === 'past' && !withId(root.header.facts.imports, name))
+  );
+}
+
 export async function sweep(store: CheckedStore, root: Root, progress: Progress): Promise<void> {
-  const imports = new Set(root.header.facts.imports.map(({ id }) => id));
-  const stale = (await store.keys()).filter((key) => {
-    const { generation, section, name } = parseKey(key);
-    if (Number.isNaN(generation) || root.leftBehind.includes(key)) return false;
-    return generation !== root.generation || (section === 'past' && !imports.has(name));
-  });
-  await discardAll(store, stale, progress);
+  await discardAll(
+    store,
+    (await store.keys()).filter((key) => isStale(key, root)),
+    progress,
+  );
 }
 
 export async function discardAll(

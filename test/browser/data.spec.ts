@@ -12,6 +12,7 @@ test('export, Delete all data and import give everything back', async ({ ui, pag
   await ui.tap('nav-settings');
   await ui.type({ capacity: 175, alpha: '0,2' });
   const exported = await ui.download('export-backup');
+  await ui.pick('check-export', 'backup.json', exported);
   await ui.expectText('last-export', /7 Jan 2027 10:0/);
   await ui.tap('delete-all', 'confirm');
   await ui.expectWords('No heats yet');
@@ -31,7 +32,7 @@ test('export, Delete all data and import give everything back', async ({ ui, pag
 test('a file that is refused says why, and changes nothing', async ({ ui, page }) => {
   await ui.tap('new-heat', 'save-heat', 'heat-1', 'nav-settings');
   const good = await ui.download('export-backup');
-  await ui.expectWords('Backup written');
+  await ui.find('check-export');
   const before = await storedValues(page);
   for (const [cause, text] of [
     ['newer version', good.replace('"schemaVersion":2', '"schemaVersion":3')],
@@ -54,16 +55,15 @@ test('a plant’s log is mapped, previewed and imported, and calibrates on a tap
   await ui.tap('column-o2Volume', 'column-o2Volume-12');
   await ui.type({ hmC: '4,5' });
   await ui.expectText('preview-new', '40');
-  await ui.expectWords('The cell is empty. Row 42.');
-  await ui.tap('unit-hmMass-kg');
-  await ui.expectText('preview-left-out', '41');
-  await ui.tap('unit-hmMass-t', 'confirm-import');
-  await ui.expectText('import-row', /log\.csv40 heats/);
-
-  await ui.tap('nav-start', 'calibrate');
+  await ui.expectWords('Measured C: The cell is empty. Row 42.');
+  await ui.tap('unit-hmMass', 'unit-hmMass-kg');
+  await ui.expectText('import-questions', /has a median of 0\.127\st/);
+  await ui.expectDisabled('confirm-import');
+  await ui.tap('unit-hmMass', 'unit-hmMass-t', 'confirm-import', 'accept-proposal');
   await ui.expectWords('No heats yet');
   await ui.expectText('open-calibration', /, calibrated/);
   await ui.tap('open-calibration');
+  await ui.expectText('import-row', /log\.csv40 heats/);
   await ui.expectText('learned', /Scrap \+1\st cools \d+\s°C here/);
   await ui.tap('nav-start', 'new-heat');
   await ui.expectText('results', /8 in 10: 16\d\d–16\d\d\s°C/);
@@ -122,12 +122,35 @@ test('a damaged page is named, and can be exported raw', async ({ ui, page }) =>
   expect(JSON.parse(await ui.download('export-raw'))['1/heats/0']).toBe('[{"broken');
 });
 
-test('the dashboard reminds of an export after a week', async ({ ui, page }) => {
+test('storage that has been wiped is restored from the automatic copy', async ({ ui, page }) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1');
+  await expect
+    .poll(() => page.evaluate(async () => Boolean(await caches.match('/copy/0/index/0'))))
+    .toBe(true);
+  await page.evaluate(() => void indexedDB.deleteDatabase('turndown'));
+  await ui.open('/');
+  await ui.tap('restore-copy');
+  await ui.expectText('heat-1', /S235JR/);
+});
+
+test('the dashboard reminds of a backup after a week, until one is known to be written', async ({
+  ui,
+  page,
+}) => {
   await ui.tap('new-heat', 'save-heat', 'heat-1');
   await page.clock.fastForward(8 * 86_400_000);
   await ui.tap('nav-start');
   await ui.download('export-backup');
+  await ui.find('check-export');
+  // The browser's own private folder stands in for the one that its picker would give.
+  await page.evaluate(() => (window.showDirectoryPicker = () => navigator.storage.getDirectory()));
+  await ui.tap('save-to-folder');
   await expect(ui.control('export-reminder')).toBeHidden();
+  const saved = await page.evaluate(async () => {
+    const [file] = await Array.fromAsync((await navigator.storage.getDirectory()).values());
+    return (await file.getFile()).text();
+  });
+  expect(JSON.parse(saved).heats).toHaveLength(1);
 });
 
 test('the browser’s Back gives no way to the heats that are being deleted', async ({

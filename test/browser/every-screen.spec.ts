@@ -15,7 +15,7 @@ function flaws() {
     while (frame.parentElement && getComputedStyle(frame).overflowX === 'visible')
       frame = frame.parentElement;
     const { left, right } = frame.getBoundingClientRect();
-    for (const { 0: word, index } of node.data.matchAll(/[\d.,]*\d|\p{L}+/gu)) {
+    for (const { 0: word, index } of node.data.matchAll(/[\d.,/]*\d|\p{L}+/gu)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
@@ -40,7 +40,7 @@ function flaws() {
 
 /** Names, symbols and the files' own headings, which Greek keeps as they are. */
 const KEPT_IN_GREEK =
-  /Turndown|English|CSV|Excel|ppm|CaO|MgO|SiO|(Fe|Si|Mn|Al|Ca|Cr){2,}|min|log\.csv/g;
+  /Turndown|English|CSV|Excel|ppm|CaO|M[gn]O|SiO|(Fe|Si|Mn|Al|Ca|Cr){2,}|min|log\.csv/g;
 
 const VIEWS = [
   ['1280x800', 'en', 'dark'],

@@ -13,11 +13,7 @@ test('the browser finds the app installable', async ({ ui, page, context }) => {
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 });
 
-test('an update waits while the app is open, and the draft is there after it', async ({
-  ui,
-  page,
-  context,
-}) => {
+test('an update waits for a restart, and the draft is there after it', async ({ ui, page }) => {
   await ui.tap('new-heat');
   await ui.type({ hmMass: '131,' });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -27,16 +23,17 @@ test('an update waits while the app is open, and the draft is there after it', a
   );
   await page.waitForFunction(() => window.update.waiting);
   await ui.expectValue('hmMass', '131,');
-  await page.close();
+  await ui.tap('back');
+  await Promise.all([page.waitForEvent('load'), ui.tap('restart-to-update')]);
+  await ui.tap('new-heat');
+  await ui.expectValue('hmMass', '131,');
+  expect(await page.evaluate(() => navigator.serviceWorker.controller.scriptURL)).toContain(
+    '?next',
+  );
+});
 
-  await expect(async () => {
-    const reopened = await context.newPage();
-    await reopened.goto('/setup');
-    const found = [
-      await reopened.evaluate(() => navigator.serviceWorker.controller.scriptURL),
-      await reopened.getByTestId('input-hmMass').inputValue(),
-    ];
-    await reopened.close();
-    expect(found).toEqual([expect.stringContaining('?next'), '131,']);
-  }).toPass();
+test('a check for an update says that there is none', async ({ ui, page }) => {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await ui.tap('nav-settings', 'check-for-update');
+  await ui.expectWords('This is the newest version.');
 });

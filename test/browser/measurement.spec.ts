@@ -34,6 +34,11 @@ test('the list filters, searches, scrolls on and keeps its place', async ({ ui, 
   await expect(ui.control('correct-measurement')).toBeHidden();
   await ui.tap('nav-start', 'nav-heats');
   await expect(ui.control('heat-110')).toBeInViewport();
+
+  await ui.tap('heat-110');
+  await ui.type({ search: '109' });
+  await ui.expectText('detail', /^Heat 109/);
+  await ui.expectWords('1 of 160 heats');
 });
 
 test('Delete asks first, and a typed measurement outlasts a look elsewhere', async ({ ui }) => {
@@ -67,4 +72,47 @@ test('the time that a waiting form shows is the one that it stores', async ({ ui
   await ui.expectValue('time', '10:25');
   await ui.tap('save-measurement', 'heat-1');
   await ui.expectText('outcome', /7 Jan 2027 10:25/);
+});
+
+test('a correction that is abandoned does not come back', async ({ ui }) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1', 'enter-measurement');
+  await ui.type({ c: 0.12, t: 1645 });
+  await ui.tap('save-measurement', 'correct-measurement');
+  await ui.type({ t: 1699 });
+  await ui.tap('back', 'correct-measurement');
+  await ui.expectValue('t', '1645');
+});
+
+test('a temperature alone is advised on in view, outlasts Back, and asks if it is wild', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1', 'enter-reading');
+  await ui.type({ c: 0.4, t: 1600, counter: 6200 });
+  await expect(page.getByText(/^Blow on, stop at \d{4}/).first()).toBeInViewport({ ratio: 1 });
+  await ui.tap('back', 'enter-reading');
+  await ui.expectValue('t', '1600');
+  await ui.tap('back', 'enter-measurement');
+  await ui.type({ t: 1945 });
+  await ui.tap('save-measurement');
+  await ui.expectWords('Is this right?');
+});
+
+test('on a small phone Start shows the bias, and with large text Save stays in reach of the keypad', async ({
+  ui,
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await ui.tap('new-heat', 'save-heat');
+  await expect(ui.control('bias-t')).toBeInViewport({ ratio: 1 });
+  await (
+    await context.newCDPSession(page)
+  ).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await ui.open('/heats/1/measure');
+  await ui.type({ c: 0.12, t: 1645 });
+  for (const id of ['key-1', 'input-t', 'save-measurement'])
+    await expect(ui.control(id)).toBeInViewport({ ratio: 1 });
+  await ui.tap('save-measurement');
+  await ui.expectWords('Measurement saved');
 });

@@ -72,7 +72,7 @@ test('a failed write keeps the form, and a double tap on Retry makes one heat', 
     };
   });
   await ui.tap('save-heat');
-  await ui.expectWords('Not saved — retry');
+  await ui.expectWords('Not saved — retry. Storage is full: free some space first');
   await ui.expectValue('hmMass', '131,5');
   await page.evaluate(() => (window.full = false));
   await ui.control('save-heat').dblclick();

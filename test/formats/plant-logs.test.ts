@@ -9,7 +9,8 @@ import { columnsMeaning, withColumn } from '@/store/formats/log/mapping';
 import { STANDARD_STOCK } from '@/store/formats/log/meanings';
 import { STANDARD_MATERIALS } from '@/store/model/materials';
 
-import { editedLog, logFile, readLog } from '../support/logs';
+import { editedLog, logFile } from '../support/log-files';
+import { readLog } from '../support/logs';
 
 let clean;
 beforeAll(async () => (clean = (await readLog(logFile('clean.csv'))).heats));
@@ -76,6 +77,40 @@ test('Greek that is not Unicode asks for its script', async () => {
 const dated = (write) => editedLog((row) => ({ ...row, date: write(...row.date.split(/\D/)) }));
 
 test.each([
+  [
+    'a plan that only its twin marks',
+    editedLog(({ o2Volume, ...row }) => ({
+      ...row,
+      Oxygen: 7000,
+      'Oxygen actual': o2Volume,
+      'Lime Est.': 4,
+    })),
+  ],
+  [
+    'plan and actual under a merged heading',
+    editedLog(({ lime, ...row }) => ({ ...row, Lime: 4.5, '': lime })).replace(
+      '\n',
+      `\n${','.repeat(16)}Plan,Actual\n`,
+    ),
+  ],
+  [
+    'a band over its planned columns',
+    `Actual${','.repeat(17)}Planned,\n${editedLog((row) => ({ ...row, Lime: 4.5, Oxygen: 7000 }))}`,
+  ],
+  ['labels of its own', renamed({ heat: 'Charge No.', date: 'Prod. day' })],
+  [
+    'a mean under a number',
+    `${renamed({})}\n40,,Ave.,127,1346,4.5,0.5,0.3,0.08,0.017,29,3.9,1.5,0.1,7155,0.105,1647`,
+  ],
+  [
+    'one part as large as the others',
+    editedLog(({ scrap, ...row }) => ({
+      ...row,
+      'Heavy scrap': scrap / 2,
+      'Light scrap': scrap / 4,
+      'Home scrap': scrap / 4,
+    })),
+  ],
   ['the day first', dated((y, m, d, h, min) => `${d}.${m}.${y.slice(2)} ${h}:${min}:00`)],
   [
     'a twelve-hour clock',
@@ -140,7 +175,10 @@ test.each([
   ['median lime (kg)', renamed({ lime: 'lime (kg)' })],
   ['median c', editedLog((row) => ({ ...row, c: Math.round(row.c * 40) }))],
   ['median t', editedLog((row) => ({ ...row, t: Number(row.t) + 273 }))],
-  ['meaning Scrap price', editedLog((row) => ({ ...row, 'Scrap price': 31 }))],
+  ['total Scrap box', editedLog((row) => ({ ...row, 'Scrap box': 3 }))],
+  ['total Returns', editedLog((row) => ({ ...row, Returns: 3 }))],
+  ['basis lime_kg_t', renamed({ lime: 'lime_kg_t' })],
+  ['total Scrap price', editedLog((row) => ({ ...row, 'Scrap price': 31 }))],
   ['total scrap', editedLog((row) => ({ ...row, 'Scrap (t)': row.scrap }))],
   ['twice End C', editedLog(({ c, ...row }) => ({ ...row, 'End C': c, 'Tap C': 0.12 }))],
   ['dateOrder date', dated(() => '12/11/2026')],

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -9,6 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import * as trend from '@/store/logbook/trend';
 
 import { renderApp } from './render-app';
+import { logFile } from '../support/log-files';
 
 test('a backup leaves by the share sheet and comes back by the document picker', async () => {
   const ui = await renderApp();
@@ -32,6 +33,33 @@ test('a backup leaves by the share sheet and comes back by the document picker',
   await ui.tap('nav-settings', 'import-backup', 'confirm', 'nav-start');
   ui.expectText('heat-1', /S235JR/);
 });
+
+test('a backup is written to a picked folder, and a wiped database comes back from the app’s own files', async () => {
+  const stick = new Directory(Paths.document, 'stick');
+  stick.create({ idempotent: true });
+  Directory.pickDirectoryAsync = async () => stick;
+  const ui = await renderApp();
+  await ui.tap('new-heat', 'save-heat', 'nav-settings', 'save-to-folder');
+  expect(JSON.parse(await stick.list()[0].text()).heats).toHaveLength(1);
+  ui.expectText('last-export', /7 Jan 2027/);
+
+  await AsyncStorage.clear();
+  await ui.open('/');
+  await ui.tap('restore-copy');
+  ui.expectText('heat-1', /S235JR/);
+});
+
+test.each(['workbook.xlsx', 'excel-unicode.txt', 'excel-greek.csv'])(
+  '%s is read with a phone’s own decoder',
+  async (name) => {
+    const ui = await renderApp();
+    await ui.tap('open-calibration', 'open-import');
+    await ui.pick('pick-log', name, new Uint8Array(logFile(name)));
+    if (name.includes('greek')) await ui.tap('script-windows-1253');
+    await ui.find('preview-new');
+    ui.expectText('preview-new', '40');
+  },
+);
 
 test('the shift report is shared as an A4 PDF', async () => {
   const printed = new File(Paths.cache, 'printed.pdf');

@@ -31,3 +31,12 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
   (answer) => answer(0, 0, 300, 48),
 );
+
+// It takes Node's Buffer to mean that every decoder is native. Hermes has neither.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});

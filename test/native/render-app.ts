@@ -5,6 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { asBackup, textOf } from '@/dev/sample-plant';
+import { spare } from '@/store/device/spare';
 
 /** In steps, since a screen draws over several frames and each step ends one. */
 async function wait(milliseconds) {
@@ -20,6 +21,7 @@ export async function renderApp(now = new Date('2027-01-07T08:00:00Z')) {
     await wait(400);
   }
   await AsyncStorage.clear();
+  for (const key of await spare.keys()) await spare.save(key, null);
   await open('/');
   const control = (id) => screen.getByTestId(id);
 

@@ -217,7 +217,8 @@ test('whatever the order of events and the clock, page, learning, CSV and report
     const added = (entries) => entries.filter(({ kind }) => kind === 'add');
     let [oxygen, counter] = [saved.o2Volume, undefined];
     for (const entry of log.slice(0, turndown)) {
-      if (entry.kind === 'reading') counter = entry.counter;
+      if (entry.kind === 'reading')
+        [counter, oxygen] = [entry.counter, Math.max(oxygen, entry.counter ?? 0)];
       else if (counter) oxygen = counter += entry.oxygen;
     }
     const before = [typedOxygen ?? oxygen, sumBy(added(log.slice(0, turndown)), 'ore')];
@@ -276,4 +277,46 @@ test('whatever the order of events and the clock, page, learning, CSV and report
     }),
     { numRuns: fc.readConfigureGlobal().numRuns / 2 },
   );
+});
+
+describe('carbon that was not measured', () => {
+  const NO_LAB = { history: {}, chemistry: NO_CHEMISTRY };
+  async function blowing() {
+    const app = await startApp();
+    const heat = await app.readHeat(await app.addHeat());
+    return { app, heat, step: async () => nextStep(await app.readHeat(1), NO_LAB) };
+  }
+
+  test('is that at the counter, so a blow is not stopped early on a temperature alone', async () => {
+    const { app, heat, step } = await blowing();
+    await app.logReading(1, { t: 1635, counter: heat.o2Volume - 900 });
+    expect(
+      Math.abs(
+        (await step()).stopAt + 150 * ((await step()).finish.coolant.ore ?? 0) - heat.o2Volume,
+      ),
+    ).toBeLessThan(200);
+  });
+
+  test('is carried on from the last reading by what was blown since', async () => {
+    const { app, heat, step } = await blowing();
+    await app.logReading(1, { c: 0.15, t: 1590, counter: 6400 });
+    const { finish } = await step();
+    await app.logEvent(1, { kind: 'followed', ...advisedAmounts(finish) });
+    await app.measure(1, {
+      source: 'lab',
+      takenAt: heat.createdAt,
+      t: 1642,
+      asBlown: courseOf(await app.readHeat(1)).atTurndown,
+    });
+    expect((await step()).sample.c).toBeCloseTo(finish.predC, 2);
+    expect(finish.predC).toBeLessThan(0.08);
+  });
+
+  test('and the lab’s phosphorus does not outlast a reblow', async () => {
+    const { app, heat, step } = await blowing();
+    await app.measure(1, { source: 'lab', takenAt: heat.createdAt, c: 0.3, t: 1620, p: 0.04 });
+    await app.logReblow(1, { o2Volume: 500 });
+    await app.logReading(1, { c: 0.12, t: 1645 });
+    expect((await step()).overLimit).toEqual([]);
+  });
 });

@@ -3,7 +3,7 @@ import omit from 'lodash/omit';
 import { withColumn } from '@/store/formats/log/mapping';
 
 import { startApp } from '../support/app';
-import { editedLog } from '../support/logs';
+import { editedLog } from '../support/log-files';
 
 const CLEAN = editedLog((row) => row);
 const rows = (from, to, edit = (row) => row) =>
@@ -68,6 +68,34 @@ test('a number that is given again replaces no heat', async () => {
   const other = await startApp();
   await other.importLog(rows(0, 40, counted));
   expect(await taught(other)).toEqual(inOrder);
+});
+
+test('two shifts of one day that both count from 1 are both kept', async () => {
+  const app = await startApp();
+  const counted = (row, i) => ({ ...row, heat: 1 + (i % 8), date: '2026-11-12' });
+  await app.importLog(rows(0, 8, counted));
+  expect(await app.importLog(rows(8, 16, counted))).toMatchObject({ added: 8, mended: 0 });
+});
+
+test('heats are held once when their numbers are respelt, or a later file names their converters', async () => {
+  const app = await startApp();
+  await app.importLog(CLEAN);
+  await app.importLog(rows(0, 40, (row) => ({ ...row, heat: `H${row.heat}` })));
+  await app.commission(
+    rows(0, 40, (row, i) => ({ ...row, 'Conv. No': `Μεταλλάκτης ${'ΑΒ'[i % 2]}` })),
+  );
+  await app.importLog(CLEAN);
+  expect(app.state().header).toMatchObject({
+    converters: [{ name: 'LD1' }, { name: 'LDΒ' }],
+    facts: { imports: [{ heats: 20 }, { heats: 20 }] },
+  });
+});
+
+test('the second converter’s file may come first', async () => {
+  const app = await startApp();
+  await app.commission(rows(0, 20, (row) => ({ ...row, converter: 2 })));
+  await app.commission(rows(20, 40, (row) => ({ ...row, converter: 1 })));
+  expect(app.state().header.converters.map(({ name }) => name)).toEqual(['LD2', 'LD1']);
 });
 
 test('after a new lining, only heats that are known to be newer teach', async () => {

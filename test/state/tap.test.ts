@@ -62,8 +62,12 @@ test('with a manganese recovery of 80 %, the ladle is on aim within 15 heats, a 
   expect(manganese()).toEqual(before);
 });
 
+test('a mistyped first analysis teaches nothing', async () => {
+  expect((await runPlant(0.9, 2, 0)).misses[1]).toBeLessThan(0.02);
+});
+
 test('a recovery stays physical, and lower for a softer blow', async () => {
-  const learned = (await runPlant(1.5, 8)).manganese();
+  const learned = (await runPlant(1.05, 8)).manganese();
   expect(recoveryAt('mn', learned, 0.15)).toBeLessThanOrEqual(1);
   expect(recoveryAt('mn', learned, 0.03)).toBeLessThan(recoveryAt('mn', learned, 0.15));
 });

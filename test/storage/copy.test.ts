@@ -79,6 +79,35 @@ test('a copy that is cut off anywhere catches up at the next start', async () =>
   }
 });
 
+describe('a copy that is behind', () => {
+  async function behind() {
+    const used = await inUse();
+    used.spare.breakAt('cut', 1);
+    await used.app.addHeat();
+    await used.app.settled();
+    used.spare.fault = null;
+    return used;
+  }
+
+  test.each([(data) => data.delete('1/heats/0'), (data) => data.set('1/heats/0', '{}')])(
+    'keeps its good page while it catches up',
+    async (harm) => {
+      const damaged = await (await behind()).again(harm);
+      await damaged.mendFromCopy();
+      expect(await damaged.allHeats()).toHaveLength(62);
+    },
+  );
+
+  test('gives back lost roots without taking the newer heats away', async () => {
+    const rootless = await (
+      await behind()
+    ).again((data) => [0, 1].forEach((slot) => data.set(`root/${slot}`, '[')));
+    await rootless.restoreCopy();
+    expect(await rootless.addHeat()).toBeGreaterThan(62);
+    expect([(await rootless.allHeats()).length, rootless.state().overview.heats]).toEqual([63, 63]);
+  });
+});
+
 test('a heat costs the copy as many writes in a large logbook as in a small one', async () => {
   const costs = [];
   for (const heats of [10, 1210]) {

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { fileOf } from '@/dev/file-of';
 import { firstMapping } from '@/store/formats/log/first-mapping';
 import { STANDARD_STOCK } from '@/store/formats/log/meanings';
@@ -7,8 +5,6 @@ import { questionsAbout } from '@/store/formats/log/questions';
 import { readHeats } from '@/store/formats/log/read-heats';
 import { readTable } from '@/store/formats/log/read-table';
 import { runAtOnce } from '@/store/learning/steps';
-
-export const logFile = (name) => readFileSync(`${__dirname}/../fixtures/logs/${name}`);
 
 /** `answer` stands for the user, and may change the mapping. */
 export async function readLog(
@@ -27,16 +23,4 @@ export async function readLog(
   if (questions.length > 0) return { questions };
   const { heats, leftOut } = runAtOnce(readHeats(table.value, mapping, stock));
   return { heats: [...heats.values()].flat(), leftOut };
-}
-
-/** The log with each row, as an object by heading, changed. A row may become none, or several. */
-export function editedLog(edit, text = String(logFile('clean.csv'))) {
-  const [headings, ...lines] = text
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(','));
-  const rows = lines.flatMap((cells, i) =>
-    edit(Object.fromEntries(headings.map((heading, column) => [heading, cells[column]])), i),
-  );
-  return [Object.keys(rows[0]), ...rows.map(Object.values)].join('\n');
 }

@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- an import would run at once, and `import()` would make another chunk */
+
 // The sheet and the chart share Reanimated, and Expo loads what two chunks share at the start. So they are one.
 
 export { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';

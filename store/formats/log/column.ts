@@ -47,7 +47,7 @@ const LEAST_SHARE_JUDGED = 0.1;
 
 const BLANK = /^[-–—]?$/;
 
-export const usualRange = ({ kind, usual }: Meaning, hotMetalTonnes: number): Range | undefined =>
+const usualRange = ({ kind, usual }: Meaning, hotMetalTonnes: number): Range | undefined =>
   usual && kind === 'addition' ? { ...usual, max: round(usual.max * hotMetalTonnes, 0) } : usual;
 
 /** Undefined for an empty cell, and NaN for one that is no number. A cell's own unit wins. */
@@ -108,7 +108,7 @@ export function readColumn(
 export type ColumnReading = ReturnType<typeof readColumn>;
 
 /** [t] The plant's usual hot metal or, while that is unknown, the most that any has. */
-export function usualHotMetal(table: Table, mapping: Mapping): number {
+function usualHotMetal(table: Table, mapping: Mapping): number {
   const limits = INPUT_LIMITS.hmMass;
   const meaning = withId(meaningsFor(STANDARD_STOCK), 'hmMass');
   const tonnes = sumBy(

@@ -33,7 +33,7 @@ export const UNITS_OF = {
     'fractionOfCharge',
   ],
   alloy: ['kg', 't', 'kgPerSteel'],
-  content: ['percent', 'points', 'thousandths', 'ppm', 'fraction'],
+  content: ['percent', 'perMille', 'points', 'thousandths', 'ppm', 'fraction'],
   temperature: ['celsius', 'fahrenheit', 'kelvin'],
   oxygen: ['nm3', 'thousandNm3', 'nm3PerSteel', 'nm3PerCharge', 'nm3PerHotMetal'],
 } satisfies Record<string, Unit[]>;

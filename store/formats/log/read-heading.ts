@@ -1,70 +1,24 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { meaningName } from './headings';
-import { LAB_COLUMNS, LADLE_COLUMNS, meaningsFor, STANDARD_STOCK, type Stock } from './meanings';
+import { LADLE_COLUMNS, meaningsFor, STANDARD_STOCK, type Stock } from './meanings';
 import { plain, splitUnit } from './units';
+import {
+  ACTUAL,
+  FILLER,
+  NOT_REAL,
+  NUMBERING,
+  PART,
+  QUANTITY_NAMES,
+  SAMPLE_PLACES,
+  SYNONYMS,
+} from './vocabulary';
 import { HEADING_LENGTH } from '../../logbook/last-log';
 import { LANGUAGES } from '../../logbook/settings';
 import { idsOf } from '../../model/materials';
 
 // What a heading says, as plants write them in English or Greek.
-
-const SYNONYMS = {
-  heat: 'heat no, heat nr, heat number, heat id, melt, melt no, cast no, blow no, plant number, αρ χύτευσης, αριθμός χύτευσης, αρ χύτευσης εργοστασίου',
-  date: 'day, date time, date and time, timestamp, tap time, tap date, blow date, heat date, start, start time, ημερομηνία, ημ νία, ημερομηνία ώρα, ημερομηνία και ώρα',
-  converter:
-    'converter no, converter id, converter number, conv, vessel, vessel no, furnace, furnace no, bof, bof no, ld',
-  grade: 'grade code, steel grade, quality, ποιότητα χάλυβα',
-  hmMass: 'hm, χυτοσιδήρου',
-  scrap: 'hms, shredded, turnings, bundles, παλαιοσίδηρος',
-  lime: 'burnt lime, quicklime, ασβέστης',
-  dolomite: 'burnt dolomite, dolime, dolo, dolomitic lime',
-  ore: 'pellets, μετάλλευμα',
-  rawDolomite: 'dolomite raw, ακατέργαστος δολομίτης',
-  coal: 'coke, anthracite, κάρβουνο',
-  magnesite: 'magnesia',
-  o2Volume: 'o2, οξυγόνου',
-  steel: 'steel tapped, tapped, tap weight, steel cast, χάλυβα',
-  siMn: 'fesimn, silicomanganese',
-  feSi: 'ferrosilicon, fesi75',
-  feMn: 'ferromanganese, hc femn, femn hc',
-  feMnMediumC: 'mc femn, femn mc',
-  carburiser: 'carburizer, recarburiser, recarburizer',
-  aluminium: 'aluminum',
-};
-
-const QUANTITIES = {
-  t: 't, temp, temperature, θερμοκρασία',
-  c: 'c, carbon, άνθρακας',
-  si: 'si, silicon, πυρίτιο',
-  mn: 'mn, manganese, μαγγάνιο',
-  p: 'p, phosphorus, φώσφορος',
-  s: 's, sulphur, sulfur, θείο',
-};
-
-/** Where a sample may be from, with the meaning that this gives each quantity. */
-const PLACES: [words: string, meanings: Partial<Record<string, string>>][] = [
-  [
-    'hm, hot metal, iron, χυτοσιδήρου, χυτοσίδηρος',
-    { t: 'hmTemp', c: 'hmC', si: 'hmSi', mn: 'hmMn', p: 'hmP', s: 'hmS' },
-  ],
-  [
-    'end, end point, final, tap, tapping, turndown, td, eob, bath, sublance, measured, τελικός, τελική, τελικό, απόχυσης, λουτρού',
-    { t: 't', c: 'c', ...LAB_COLUMNS },
-  ],
-  ['ladle, product, κάδου', LADLE_COLUMNS],
-];
-
-/** Of a value that was wanted or worked out, and not what happened. */
-const NOT_REAL =
-  /^(plan|planned|aim|aimed|target|targeted|tgt|set|setpoint|sp|calc|calculated|pred|predicted|model|forecast|expected|advised|recommended|required|nominal|min|max|spec|limit|error|deviation|diff|στοχ.*|προβλε.*|σφαλμα|υπολογ.*|προγραμμ.*|σχεδι.*)$/;
-
-const FILLER =
-  /^(actual|act|real|total|weight|wt|mass|volume|vol|amount|content|charged|added|addition|blown|used|consumption|liquid|in|of|at|the|πραγματικ.*|συνολ.*|βαροσ|μαζα|ογκοσ|υγρο[συ])$/;
-
-/** Tells one of several columns of a material from the others. */
-const PART =
-  /^(\d+|[a-z]|i+|st|nd|rd|th|batch|bin|bucket|box|heavy|medium|light|home|return|own|bought|purchased|internal|external|βαρυ|ελαφρυ)$/;
 
 const wordsOf = (text: string): string[] => text.match(/o2|\p{L}+|\d+/gu) ?? [];
 
@@ -74,8 +28,8 @@ function vocabularyOf(stock: Stock) {
   const names = new Map<string, string[]>();
   const add = (name: string, id: string) =>
     names.set(keyOf(name), uniq([...(names.get(keyOf(name)) ?? []), id]));
-  for (const [quantity, spellings] of Object.entries(QUANTITIES)) {
-    for (const [places, { [quantity]: id }] of PLACES) {
+  for (const [quantity, spellings] of Object.entries(QUANTITY_NAMES)) {
+    for (const [places, { [quantity]: id }] of SAMPLE_PLACES) {
       if (!id) continue;
       for (const name of spellings.split(', ')) {
         add(name, id);
@@ -106,6 +60,7 @@ export const unitInHeading = (heading: string) =>
       heading
         .slice(0, HEADING_LENGTH)
         .replace(/_/g, ' ')
+        .replace(/#/g, ' no ')
         .replace(/([a-z\d])([A-Z][a-z])/g, '$1 $2'),
     ),
   );
@@ -116,13 +71,26 @@ interface HeadingReading {
 
   /** It has words besides, which may change its meaning. */
   loose: boolean;
+  /** It says that it is what really happened, or one of several parts. */
+  mark?: 'actual' | 'part';
+}
+
+/** Of a heading that stands over others, and says only that they are planned. */
+export function saysPlanned(heading: string): boolean {
+  const words = wordsOf(plain(heading)).filter((word) => !FILLER.test(word));
+  return words.length > 0 && words.every((word) => NOT_REAL.test(word));
 }
 
 export function headingReader(stock: Stock): (heading: string) => HeadingReading {
   const names = vocabularyOf(stock);
   const summed = [...idsOf(stock.materials), ...idsOf(stock.alloys)];
   const named = (words: string[]) =>
-    names.get(words.join('')) ?? names.get(words.filter((word) => !FILLER.test(word)).join(''));
+    names.get(words.join('')) ??
+    names.get(words.filter((word) => !FILLER.test(word) && !ACTUAL.test(word)).join(''));
+  const label = (words: string[]) =>
+    named(words.filter((word) => !NUMBERING.test(word)))?.find((id) =>
+      ['heat', 'converter', 'grade'].includes(id),
+    );
   const material = (words: string[]) =>
     named(words)
       ?.filter((id) => summed.includes(id))
@@ -135,9 +103,15 @@ export function headingReader(stock: Stock): (heading: string) => HeadingReading
     if (!whole && words.some((word) => NOT_REAL.test(word)))
       return { candidates: [], loose: false };
 
+    const exact = whole ?? named(words) ?? compact([label(words)]);
+    if (exact.length > 0)
+      return {
+        candidates: exact,
+        loose: false,
+        mark: words.some((word) => ACTUAL.test(word)) ? 'actual' : undefined,
+      };
     const part = material(words.filter((word) => !PART.test(word)));
-    const exact = whole ?? named(words) ?? (part && [part]);
-    if (exact) return { candidates: exact, loose: false };
+    if (part) return { candidates: [part], loose: false, mark: 'part' };
 
     const unbracketed = named(
       wordsOf(rest.replace(/\(.*\)|\[.*\]/, '')).filter((word) => !/^\d+$/.test(word)),
@@ -146,6 +120,9 @@ export function headingReader(stock: Stock): (heading: string) => HeadingReading
       ...words.map((word, i) => [word, words[i + 1]]),
       ...words.map((word) => [word]),
     ].flatMap((some) => material(some) ?? []);
-    return { candidates: unbracketed ?? mentioned.slice(0, 1), loose: true };
+    return {
+      candidates: unbracketed ?? (/scrap|σκραπ/.test(rest) ? ['scrap'] : mentioned.slice(0, 1)),
+      loose: true,
+    };
   };
 }

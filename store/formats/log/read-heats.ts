@@ -29,7 +29,7 @@ export interface LogReading {
 }
 
 const SUMMARY =
-  /(^|\s)(totals?|subtotal|sum|summary|averages?|avg|mean|median|min|minimum|max|maximum|std|stdev|count|συνολ[οα]|αθροισμα|μεσοσ|μεση|μ\.ο|διαμεσοσ|ελαχιστ[οη]|μεγιστ[οη])($|[\s:.])/;
+  /(^|[^a-zα-ω])(totals?|subtotals?|sum|summary|averages?|ave|avg|means?|median|min|minimum|max|maximum|std|stdev|count|συνολ[οα]|αθροισμα|μεσ(οσ|οι|η)|μ\.?ο|διαμεσοσ|ελαχιστ[οηα]|μεγιστ[οηα])($|[\s:.()])/;
 
 /** The hot metal has some of each, so zero says that it was not analysed. */
 const CARRIED_OVER = ['hmMn', 'hmP', 'hmS'] as const;
@@ -49,15 +49,21 @@ function alignmentTest({ headings, sample }: Table, mapping: Mapping) {
 }
 
 function labelReader(table: Table, mapping: Mapping) {
-  const [numbers, dates, converters, grades] = ['heat', 'date', 'converter', 'grade'].map((id) =>
+  const [numbered, dates, converters, grades] = ['heat', 'date', 'converter', 'grade'].map((id) =>
     columnsMeaning(mapping, id),
   );
+  // Of several numbers, a heat's own is the one that changes most often.
+  const numbers = sortBy(
+    numbered,
+    (column) => new Set(table.sample.map((row) => cellIn(row, column))).size,
+  ).slice(-1);
   const labels = [...numbers, ...dates, ...converters, ...grades];
   const textIn = (row: Row, columns: number[]) =>
     (columns.map((column) => cellIn(row, column)).findLast(Boolean) ?? '').slice(0, NAME_LENGTH);
   const isUsuallyFilled = (columns: number[]) =>
     table.sample.filter((row) => textIn(row, columns)).length > table.sample.length / 2;
-  const numbered = isUsuallyFilled(numbers);
+  const hasNumber = (row: Row) => /\d/.test(textIn(row, numbers));
+  const countsHeats = table.sample.filter(hasNumber).length > table.sample.length / 2;
   const isSummaryWord = memoize((text: string) => SUMMARY.test(plain(text)));
   /** A typed log gives the day only on that day's first heat. */
   let day: Date | undefined;
@@ -67,10 +73,12 @@ function labelReader(table: Table, mapping: Mapping) {
     converterIn: (row: Row) => textIn(row, converters),
 
     isSummary(row: Row): boolean {
-      if (/^\S*\d\S*$/.test(textIn(row, numbers))) return false;
+      const named = [0, ...labels].some(
+        (column) => /[^\d\s:./-]/.test(cellIn(row, column)) && isSummaryWord(cellIn(row, column)),
+      );
       return (
-        [0, ...labels].some((column) => isSummaryWord(cellIn(row, column))) ||
-        (numbered && !textIn(row, labels))
+        named ||
+        (countsHeats && !hasNumber(row) && (textIn(row, numbers) !== '' || !textIn(row, labels)))
       );
     },
 
@@ -80,7 +88,8 @@ function labelReader(table: Table, mapping: Mapping) {
       );
       day = times.find((time) => time.day)?.day ?? day;
       const minutes = times.find((time) => time.minutes)?.minutes ?? 0;
-      const number = textIn(row, numbers);
+      // A spreadsheet rounds a long number to something like 2.02611E+11.
+      const number = textIn(row, numbers).replace(/^[\d.,]+e\+\d+$/i, '');
       return {
         grade: textIn(row, grades),
         ...(number && { number }),
@@ -93,9 +102,10 @@ function labelReader(table: Table, mapping: Mapping) {
 }
 
 function carryOverAnalyses(heats: PastHeat[]): PastHeat[] {
-  heats.forEach((heat, i) =>
-    CARRIED_OVER.forEach((field) => (heat[field] ||= heats[i - 1]?.[field] ?? 0)),
-  );
+  for (const field of CARRIED_OVER) {
+    let last = heats.find((heat) => heat[field])?.[field] ?? 0;
+    for (const heat of heats) last = heat[field] ||= last;
+  }
   return heats;
 }
 

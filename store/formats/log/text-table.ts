@@ -31,7 +31,7 @@ function findHeadings(top: string) {
 
 function parseRows(
   text: string,
-  { delimiter, row: after, cells: headings }: Row & { delimiter: string },
+  { delimiter, cells: headings }: Row & { delimiter: string },
   progress: Progress,
 ) {
   return new Promise<Outcome<Row[], TableRefusal>>((resolve, reject) => {
@@ -51,9 +51,10 @@ function parseRows(
             cell.includes('\n') &&
             (badlyQuoted.has(i) || cell.split(delimiter).length >= headings.length);
           if (cells.some(swallows)) return resolve(refused({ cause: 'openQuote', row }));
-          if (row > after && isFilled(cells)) rows.push({ row, cells });
+          if (isFilled(cells)) rows.push({ row, cells });
         }
-        if (rows.length > TABLE_LIMIT.rows + 1) return resolve(refused({ cause: 'tooManyRows' }));
+        if (rows.length > TABLE_LIMIT.rows + TOP_ROWS)
+          return resolve(refused({ cause: 'tooManyRows' }));
         Promise.resolve(progress(meta.cursor / text.length))
           .then(() => parser.resume())
           .catch(reject);
@@ -73,5 +74,5 @@ export async function textTable(
   const top = findHeadings(text.slice(0, CHUNK_CHARACTERS));
   if (!top) return refused({ cause: 'noTable' });
   const rows = await parseRows(text, top, progress);
-  return rows.ok ? tableOf(top.cells, rows.value) : rows;
+  return rows.ok ? tableOf(rows.value, top.row) : rows;
 }

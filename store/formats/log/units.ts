@@ -4,17 +4,18 @@ export type Basis = 'charge' | 'hotMetal' | 'steel';
 /** How units are written, in a heading or after a number. The first that matches counts. */
 const SPELLINGS = {
   'Nm³/t': /n?m[3\uFFFD]?\s*(\/|per)\s*(t\w*|τ[α-ω]*)/,
-  'kg/t': /(kg|κιλα)\s*(\/|per|ανα)\s*(t\w*|τ[α-ω]*)/,
+  'kg/t': /(kg|κιλα)\s*(\/|per|ανα)\s*(t\w*|τ[α-ω]*)|kg[\s·.*]+t\b(\^?[-−]1)?/,
+  '‰': /‰/,
   '0.001 %': /[x×]?\s*(0[.,]001|10\^?[-−]3|1\/1000)\s*%|%\s*[x×*]\s*1000/,
   '0.01 %': /[x×]?\s*(0[.,]01|10\^?[-−]2|1\/100)\s*%|%\s*[x×*]\s*100|\b(points|pts)\b/,
   ppm: /\bppm\b/,
   '%': /(\b(wt|mass)\.?\s*)?%|\b(pct|percent|percentage|ratio|share)\b|ποσοστο/,
   '°F': /(°|\uFFFD|\bdeg\.?)\s*f\b|\(f\)/,
-  '°C': /(°|\uFFFD|\bo|\bdeg(rees|\.)?)\s*c\b|\bcelsius\b|(?<=\S\s*)\(c\)/,
+  '°C': /(°|\uFFFD|ο|\bo|\bdeg(rees|\.)?)\s*c\b|\bcelsius\b|(?<=\S\s*)\(c\)/,
   K: /[([]k[)\]]|^k$/,
   'Nm³': /\bn?m[3\uFFFD]n?|\bnm\b/,
   kg: /\b(kgs?|kilos?|kilograms?)\b|κιλα/,
-  t: /\b(tonnes?|tons?|mt)\b|τονοι|(?<=\S\s*)([([](t|τ|tn)[)\]]|[,/]\s*t$)/,
+  t: /\b(tonnes?|tons?|mt)\b|τονοι|τον\.|(?<=\S\s*)([([](t|τ|tn|τον)\.?[)\]]|[,/]\s*t$)/,
 };
 
 export type Spelling = keyof typeof SPELLINGS;
@@ -37,6 +38,7 @@ const CONVERSIONS = {
   percentOfHotMetal: { written: '%', factor: 0.01, of: 'hotMetal' },
   fractionOfCharge: { written: null, factor: 1, of: 'charge' },
   percent: { written: '%', factor: 1 },
+  perMille: { written: '‰', factor: 0.1 },
   points: { written: '0.01 %', factor: 0.01 },
   thousandths: { written: '0.001 %', factor: 1e-3 },
   ppm: { written: 'ppm', factor: 1e-4 },

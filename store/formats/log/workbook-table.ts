@@ -69,9 +69,8 @@ function logIn({ sheet, data }: Sheet) {
     .map((cells, i) => ({ row: i + 1, cells: cells.map(textOf) }))
     .filter(({ cells }) => isFilled(cells));
   const top = maxBy(rows.slice(0, TOP_ROWS), ({ cells }) => headingScore(cells));
-  const below = rows.filter(({ row }) => top && row > top.row);
-  return top && below.length > 0
-    ? { sheet, top: top.cells, below, known: knownNamesIn(top.cells) }
+  return top && top !== rows.at(-1)
+    ? { sheet, rows, top: top.row, known: knownNamesIn(top.cells) }
     : [];
 }
 
@@ -98,6 +97,6 @@ export async function workbookTable(
   if (!best) return refused({ cause: 'noTable' });
   const shown = logs.find((log) => log.sheet === sheet) ?? best;
   const all = logs.filter(({ known }) => known >= 0.75 * best.known).map((log) => log.sheet);
-  const table = tableOf(shown.top, shown.below);
+  const table = tableOf(shown.rows, shown.top);
   return table.ok ? accepted({ ...table.value, sheets: { shown: shown.sheet, all } }) : table;
 }

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 
-export const MICROALLOYS = ['nb', 'v', 'ti'] as const;
+const MICROALLOYS = ['nb', 'v', 'ti'] as const;
 
 /** Those that a grade may aim at. */
 export const AIMED_ELEMENTS = ['c', 'si', 'mn', 'al', 'cr', ...MICROALLOYS] as const;

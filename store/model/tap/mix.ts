@@ -33,7 +33,7 @@ const UNITS_PER_PCT = 1000;
 const UNSEEN_PCT = 0.0005;
 
 /** An alloy with no price counts as the dearest, so with no prices at all the lightest mix wins. */
-export function costsOf(alloys: Alloy[]): Record<string, number> {
+function costsOf(alloys: Alloy[]): Record<string, number> {
   const dearest = Math.max(0, ...alloys.map(({ price }) => price ?? 0)) || 1;
   return Object.fromEntries(alloys.map(({ id, price }) => [id, (price ?? dearest) / dearest]));
 }
