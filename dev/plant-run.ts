@@ -2,16 +2,11 @@ import type { Learned } from '@/store/learning/learn';
 import type { ObservedTap } from '@/store/learning/observation';
 import { HISTORY_WINDOW } from '@/store/learning/plant-history';
 import { runAtOnce } from '@/store/learning/steps';
-import {
-  afterMeasurement,
-  isCalibrated,
-  keepLearning,
-  withFreshFit,
-} from '@/store/logbook/calibrating';
+import { afterMeasurement, isCalibrated, keepLearning, withFreshFit } from '@/store/logbook/calibrating';
 import { conditionsOf, converterOf, withConverter, type Header } from '@/store/logbook/header';
-import { isMeasured, type Heat, type MeasuredHeat } from '@/store/logbook/heat';
+import { isMeasured, statusOf, type Heat, type MeasuredHeat } from '@/store/logbook/heat';
 import { measure, observe } from '@/store/logbook/measurement';
-import { memoryOf } from '@/store/logbook/memory';
+import { memoryCandidates, memoryOf } from '@/store/logbook/memory';
 import type { Bath, Sample } from '@/store/model/quantities';
 
 /** One converter's heats, saved, measured and learned from as the app does it, but without storage. */
@@ -33,7 +28,8 @@ export function createPlantRun(start: Header, { calibrate }: { calibrate: boolea
         now,
       );
       if (!outcome.ok || !isMeasured(outcome.value)) throw new Error('The measurement was refused');
-      measured = [...measured, outcome.value].slice(-HISTORY_WINDOW);
+      measured.push(outcome.value);
+measured = memoryCandidates(measured.filter((each) => statusOf(each) === 'measured'), measured);
 
       const { settings } = header;
       const heats = [...(learned?.heats ?? []), { ...observe(heat, sample), tap }].slice(

@@ -18,7 +18,7 @@ const TOPICS = [
   'hitRate',
   'calibration',
   'history',
-  'finish',
+  'finish', 'alarms', 'phosphorus', 'alloys', 'plant', 'data',
 ] as const;
 
 export function HelpScreen() {

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { Icon } from './icon';
 import { Row } from './stack';
 import { Text } from './text';
-import { RADIUS, space, themed } from './theme';
+import { RADIUS, space, themed, TOUCH } from './theme';
 
 const SHOWN_MS = 3000;
 
@@ -46,7 +46,8 @@ const useStyles = themed((colours) => ({
     position: 'absolute',
     left: space.l,
     right: space.l,
-    bottom: space.xl,
+    // Clear of a screen's footer.
+bottom: TOUCH + space.xl,
     alignItems: 'center',
     pointerEvents: 'none',
   },

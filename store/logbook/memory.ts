@@ -1,10 +1,12 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { choiceOf, converterOf, type Header } from './header';
 import { savedError, statusOf, type Heat, type MeasuredHeat, type MeasurementEntry } from './heat';
 import { modelErrorOf, observe, predictionError } from './measurement';
 import { hitRate } from '../learning/accuracy';
-import { biasFrom, isOutlier, latestInMemory } from '../learning/bias';
+import { biasFrom, isOutlier, latestInMemory, MEMORY_SIZE } from '../learning/bias';
 import { modelError } from '../learning/observation';
 import type { ModelChoice } from '../model/models';
 import type { Bath } from '../model/quantities';
@@ -69,3 +71,7 @@ export const hitRatesOf = (rated: MeasuredHeat[], outliersDropped: number): HitR
   modelAlone: hitRate(rated.map(({ measurement }) => savedError(measurement))),
   withCorrection: hitRate(rated.map(predictionError)),
 });
+
+/** All that `memoryOf` can need of the heats that were no outliers, and of all that teach. */
+export const memoryCandidates = (rated: MeasuredHeat[], measured: MeasuredHeat[]): MeasuredHeat[] =>
+  sortBy(uniqBy([...rated.slice(-MEMORY_SIZE), ...measured.slice(-RETRIED_HEATS)], 'number'), 'number');

@@ -1,17 +1,7 @@
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
-
 import { HIT_RATE_HEATS } from '../learning/accuracy';
-import { MEMORY_SIZE } from '../learning/bias';
 import type { Converter } from '../logbook/converter';
-import {
-  isMeasured,
-  TEACHING,
-  type Heat,
-  type HeatStatus,
-  type MeasuredHeat,
-} from '../logbook/heat';
-import { hitRatesOf, memoryOf, RETRIED_HEATS, type HitRates, type Memory } from '../logbook/memory';
+import { isMeasured, TEACHING, type Heat, type HeatStatus, type MeasuredHeat } from '../logbook/heat';
+import { hitRatesOf, memoryCandidates, memoryOf, type HitRates, type Memory } from '../logbook/memory';
 import { TREND_LOOKBACK } from '../logbook/trend';
 import type { Logbook } from '../storage/logbook';
 
@@ -48,11 +38,11 @@ async function readRecord(logbook: Logbook, converter: Converter): Promise<Conve
     rated.length < HIT_RATE_HEATS ? 0 : rated[0].number,
     converterId,
   );
-  const candidates = [...rated.slice(-MEMORY_SIZE), ...measured.slice(-RETRIED_HEATS)];
+  
   return {
     last: (await heats.find({ converterId }, 1)).at(0),
     measured,
-    memory: memoryOf(sortBy(uniqBy(candidates, 'number'), 'number'), logbook.header(), converter),
+    memory: memoryOf(memoryCandidates(rated, measured), logbook.header(), converter),
     hitRates: hitRatesOf(rated, dropped),
   };
 }

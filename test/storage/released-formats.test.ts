@@ -33,12 +33,12 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.startsWith('version-')
       expect(app.state()).toMatchObject({
         unreadableKeys: [],
         overview: {
-          heats: 4,
-          waiting: 1,
+          heats: exported.heats.length,
+waiting: 1,
           converters: { first: { memory: { heatIds: modelState.memoryHeatIds } } },
         },
       });
-      expect(await app.addHeat(0, 0)).toBe(6);
+      expect(await app.addHeat(0, 0)).toBe(exported.lastNumber + 1);
     }
 
     test('its storage opens whole, with the draft and a change that was still in the journal', async () => {

@@ -20,7 +20,7 @@ const WRITTEN_WITH: Record<Mark, RegExp> = {
 export function splitCell(cell: string): { digits: string; written?: Spelling } {
   if (cell.length > LONGEST_CELL) return { digits: '' };
   if (/^[\d.,]*$/.test(cell)) return { digits: cell };
-  const text = cell.replace('−', '-').replace(/^'/, '');
+  const text = cell.normalize('NFKC').replace('−', '-').replace(/^'/, '');
   const [, digits, suffix] = /^(.*?\d)\s*([^\d\s.,'’].*)$/.exec(text) ?? [];
   const written = suffix ? unitSpelt(suffix) : undefined;
   return written ? { digits, written } : { digits: text };
