@@ -2,7 +2,12 @@ import type { Learned } from '@/store/learning/learn';
 import type { ObservedTap } from '@/store/learning/observation';
 import { HISTORY_WINDOW } from '@/store/learning/plant-history';
 import { runAtOnce } from '@/store/learning/steps';
-import { afterMeasurement, isCalibrated, keepLearning, withFreshFit } from '@/store/logbook/calibrating';
+import {
+  afterMeasurement,
+  isCalibrated,
+  keepLearning,
+  withFreshFit,
+} from '@/store/logbook/calibrating';
 import { conditionsOf, converterOf, withConverter, type Header } from '@/store/logbook/header';
 import { isMeasured, statusOf, type Heat, type MeasuredHeat } from '@/store/logbook/heat';
 import { measure, observe } from '@/store/logbook/measurement';
@@ -29,7 +34,10 @@ export function createPlantRun(start: Header, { calibrate }: { calibrate: boolea
       );
       if (!outcome.ok || !isMeasured(outcome.value)) throw new Error('The measurement was refused');
       measured.push(outcome.value);
-measured = memoryCandidates(measured.filter((each) => statusOf(each) === 'measured'), measured);
+      measured = memoryCandidates(
+        measured.filter((each) => statusOf(each) === 'measured'),
+        measured,
+      );
 
       const { settings } = header;
       const heats = [...(learned?.heats ?? []), { ...observe(heat, sample), tap }].slice(

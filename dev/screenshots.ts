@@ -12,11 +12,13 @@ const GUIDE = [
   'setup',
   'measure',
   'reading',
-  'detail',
+  'detail-cold',
+  'detail-tap',
   'trend',
   'shift',
   'calibration',
   'import-review',
+  'proposal',
 ];
 
 /** Longer than a toast stays up, and than a sheet or a chart takes to draw. */

@@ -17,6 +17,7 @@ import { Panel } from '../ui/panel';
 import { Picker } from '../ui/picker';
 import { Column, Grid, Row } from '../ui/stack';
 import { Text } from '../ui/text';
+import { useLayout } from '../ui/use-layout';
 
 const NONE = 'none';
 
@@ -36,6 +37,7 @@ export function ColumnPickers({
 }: MappingProps & { column: number; prefix?: string }) {
   const words = useWords();
   const { t, language } = words;
+  const { tablet } = useLayout();
   const stock = useApp((state) => state.header.settings);
   const meanings = meaningsFor(stock);
   const { meaning, unit } = mapping.columns[column];
@@ -44,7 +46,7 @@ export function ColumnPickers({
   const choose = (choice: ColumnChoice) => onChange(withColumn(mapping, column, choice));
 
   return (
-    <Grid cell={190} gap="xs">
+    <Grid cell={tablet ? 150 : 190} gap="xs">
       <Picker
         testID={`${prefix}meaning-${column}`}
         label={t('history.meaning', { name })}

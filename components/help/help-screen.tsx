@@ -18,7 +18,12 @@ const TOPICS = [
   'hitRate',
   'calibration',
   'history',
-  'finish', 'alarms', 'phosphorus', 'alloys', 'plant', 'data',
+  'finish',
+  'alarms',
+  'phosphorus',
+  'alloys',
+  'plant',
+  'data',
 ] as const;
 
 export function HelpScreen() {

@@ -58,7 +58,7 @@ export function PlantLinks() {
       <Text variant="strong" heading={2}>
         {t('plant.title')}
       </Text>
-      <Grid cell={300}>
+      <Grid cell={250}>
         {sections.map(({ name, ...section }) => (
           <LinkRow
             key={name}

@@ -15,9 +15,11 @@ import { LinkRow } from '../ui/link-row';
 import { Screen } from '../ui/screen';
 import { Scroller } from '../ui/scroller';
 import { Grid, Split } from '../ui/stack';
+import { useLayout } from '../ui/use-layout';
 
 export function SettingsScreen() {
   const { t } = useWords();
+  const { wide } = useLayout();
   const { hosting } = useActions();
   // Fields keep their own text, which must not outlive the logbook that it was typed for.
   const replacements = useApp((state) => state.replacements);
@@ -27,11 +29,13 @@ export function SettingsScreen() {
       <Scroller>
         <Split
           first={
-            <Grid cell={330}>
-              <ConverterPanel key={`${replacements} ${converterId}`} />
-
-              <ModelPanel />
-            </Grid>
+            <>
+              <Grid cell={330}>
+                <ConverterPanel key={`${replacements} ${converterId}`} />
+                <ModelPanel />
+              </Grid>
+              {wide && <PlantLinks />}
+            </>
           }
           second={
             <>
@@ -43,8 +47,7 @@ export function SettingsScreen() {
             </>
           }
         />
-
-        <PlantLinks />
+        {!wide && <PlantLinks />}
         <Grid cell={300}>
           <LinkRow
             testID="open-help"

@@ -33,8 +33,9 @@ function ScreenFrame({ route, children }: FrameProps) {
 const screenLayout = (props: FrameProps) => <ScreenFrame {...props} />;
 
 export function Navigator() {
-  const hasSettled = useApp((state) => learnedOf(state) !== undefined);
-  useEffect(() => (hasSettled ? fetchAhead() : undefined), [hasSettled]);
+  // Learning runs only in spare time, so its end is a sign that nobody is waiting.
+  const due = useApp((state) => Boolean(learnedOf(state)?.heats.length));
+  useEffect(() => (due ? fetchAhead() : undefined), [due]);
   const styles = useStyles();
   const { tablet } = useLayout();
   const several = useApp((state) => state.header.converters.length > 1);

@@ -47,7 +47,7 @@ const useStyles = themed((colours) => ({
     left: space.l,
     right: space.l,
     // Clear of a screen's footer.
-bottom: TOUCH + space.xl,
+    bottom: TOUCH + space.xl,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -74,4 +74,7 @@ export const hitRatesOf = (rated: MeasuredHeat[], outliersDropped: number): HitR
 
 /** All that `memoryOf` can need of the heats that were no outliers, and of all that teach. */
 export const memoryCandidates = (rated: MeasuredHeat[], measured: MeasuredHeat[]): MeasuredHeat[] =>
-  sortBy(uniqBy([...rated.slice(-MEMORY_SIZE), ...measured.slice(-RETRIED_HEATS)], 'number'), 'number');
+  sortBy(
+    uniqBy([...rated.slice(-MEMORY_SIZE), ...measured.slice(-RETRIED_HEATS)], 'number'),
+    'number',
+  );

@@ -1,7 +1,19 @@
 import { HIT_RATE_HEATS } from '../learning/accuracy';
 import type { Converter } from '../logbook/converter';
-import { isMeasured, TEACHING, type Heat, type HeatStatus, type MeasuredHeat } from '../logbook/heat';
-import { hitRatesOf, memoryCandidates, memoryOf, type HitRates, type Memory } from '../logbook/memory';
+import {
+  isMeasured,
+  TEACHING,
+  type Heat,
+  type HeatStatus,
+  type MeasuredHeat,
+} from '../logbook/heat';
+import {
+  hitRatesOf,
+  memoryCandidates,
+  memoryOf,
+  type HitRates,
+  type Memory,
+} from '../logbook/memory';
 import { TREND_LOOKBACK } from '../logbook/trend';
 import type { Logbook } from '../storage/logbook';
 
@@ -38,7 +50,7 @@ async function readRecord(logbook: Logbook, converter: Converter): Promise<Conve
     rated.length < HIT_RATE_HEATS ? 0 : rated[0].number,
     converterId,
   );
-  
+
   return {
     last: (await heats.find({ converterId }, 1)).at(0),
     measured,

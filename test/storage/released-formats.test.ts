@@ -34,7 +34,7 @@ describe.each(readdirSync(FIXTURES).filter((name) => name.startsWith('version-')
         unreadableKeys: [],
         overview: {
           heats: exported.heats.length,
-waiting: 1,
+          waiting: 1,
           converters: { first: { memory: { heatIds: modelState.memoryHeatIds } } },
         },
       });
