@@ -15,9 +15,8 @@ import { useWords } from '../i18n/use-words';
 import { Hint } from '../ui/hint';
 import { Panel } from '../ui/panel';
 import { Picker } from '../ui/picker';
-import { Column, Grid, Row } from '../ui/stack';
+import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
-import { useLayout } from '../ui/use-layout';
 
 const NONE = 'none';
 
@@ -37,7 +36,7 @@ export function ColumnPickers({
 }: MappingProps & { column: number; prefix?: string }) {
   const words = useWords();
   const { t, language } = words;
-  const { tablet } = useLayout();
+
   const stock = useApp((state) => state.header.settings);
   const meanings = meaningsFor(stock);
   const { meaning, unit } = mapping.columns[column];
@@ -46,27 +45,31 @@ export function ColumnPickers({
   const choose = (choice: ColumnChoice) => onChange(withColumn(mapping, column, choice));
 
   return (
-    <Grid cell={tablet ? 150 : 190} gap="xs">
-      <Picker
-        testID={`${prefix}meaning-${column}`}
-        label={t('history.meaning', { name })}
-        options={[
-          { value: NONE, label: t('history.notUsed') },
-          ...meanings.map(({ id }) => ({ value: id, label: meaningName(id, stock, language) })),
-        ]}
-        value={meaning ?? NONE}
-        onChange={(id) => choose(chosenFor(table, column, withId(meanings, id)))}
-      />
-      {units.length > 1 && (
+    <Row wrap gap="xs">
+      <Column style={styles.meaning}>
         <Picker
-          testID={`${prefix}unit-${meaning}`}
-          label={t('history.unit', { name })}
-          options={units.map((value) => ({ value, label: t(`history.units.${value}`) }))}
-          value={unit}
-          onChange={(chosen) => choose({ meaning, unit: chosen })}
+          testID={`${prefix}meaning-${column}`}
+          label={t('history.meaning', { name })}
+          options={[
+            { value: NONE, label: t('history.notUsed') },
+            ...meanings.map(({ id }) => ({ value: id, label: meaningName(id, stock, language) })),
+          ]}
+          value={meaning ?? NONE}
+          onChange={(id) => choose(chosenFor(table, column, withId(meanings, id)))}
         />
+      </Column>
+      {units.length > 1 && (
+        <Column style={styles.unit}>
+          <Picker
+            testID={`${prefix}unit-${meaning}`}
+            label={t('history.unit', { name })}
+            options={units.map((value) => ({ value, label: t(`history.units.${value}`) }))}
+            value={unit}
+            onChange={(chosen) => choose({ meaning, unit: chosen })}
+          />
+        </Column>
       )}
-    </Grid>
+    </Row>
   );
 }
 
@@ -110,6 +113,8 @@ export function ColumnsPanel(props: MappingProps) {
 }
 
 const styles = StyleSheet.create({
+  meaning: { flexGrow: 1, flexShrink: 1, flexBasis: 195 },
+  unit: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   pickers: { flexGrow: 3, flexShrink: 1, flexBasis: 300 },
 });

@@ -120,6 +120,8 @@ test('a damaged page is named, and can be exported raw', async ({ ui, page }) =>
   await ui.tap('open-recovery');
   await expect(page.getByText(/^Heats 1 to 50/)).toBeVisible();
   expect(JSON.parse(await ui.download('export-raw'))['1/heats/0']).toBe('[{"broken');
+  await ui.tap('nav-shift');
+  await ui.expectWords('Some stored heats could not be read, so this report may lack heats.');
 });
 
 test('storage that has been wiped is restored from the automatic copy', async ({ ui, page }) => {
@@ -191,4 +193,16 @@ test('Shift tells when its shift has ended, and its tab then opens the new one',
   await ui.tap('nav-shift');
   await ui.expectWords('In progress');
   await ui.expectValue('note', '');
+});
+
+test('a report prints its note as typed though storage fails, and its Day is the report’s', async ({
+  ui,
+  page,
+}) => {
+  await ui.tap('nav-shift');
+  await page.evaluate(() => (IDBObjectStore.prototype.put = undefined));
+  await ui.type({ day: '31/02', note: 'Lance 2 leaks' });
+  await ui.expectValue('day', '07/01/2027');
+  await ui.tap('share-report');
+  await expect(page.frameLocator('#print-frame').locator('p')).toHaveText(['Lance 2 leaks']);
 });

@@ -35,9 +35,10 @@ test('the list filters, searches, scrolls on and keeps its place', async ({ ui, 
   await ui.tap('nav-start', 'nav-heats');
   await expect(ui.control('heat-110')).toBeInViewport();
 
-  await ui.tap('heat-110');
+  const besideDetail = page.viewportSize().width > 700;
+  if (besideDetail) await ui.tap('heat-110');
   await ui.type({ search: '109' });
-  await ui.expectText('detail', /^Heat 109/);
+  if (besideDetail) await ui.expectText('detail', /^Heat 109/);
   await ui.expectWords('1 of 160 heats');
 });
 
@@ -115,4 +116,27 @@ test('on a small phone Start shows the bias, and with large text Save stays in r
     await expect(ui.control(id)).toBeInViewport({ ratio: 1 });
   await ui.tap('save-measurement');
   await ui.expectWords('Measurement saved');
+});
+
+test('with As blown changed, the model’s value and its error add up to the measurement', async ({
+  ui,
+}) => {
+  await ui.tap('new-heat', 'save-heat', 'heat-1', 'enter-measurement');
+  await ui.type({ c: 0.12, t: 1630, ore: 0.5 });
+  await ui.tap('save-measurement');
+  const celsiusIn = async (name) =>
+    Number(
+      (
+        await ui
+          .control('outcome')
+          .getByRole('row')
+          .filter({ hasText: name })
+          .getByRole('cell')
+          .last()
+          .innerText()
+      )
+        .replace('−', '-')
+        .replace(/\s°C/, ''),
+    );
+  expect((await celsiusIn('Model, as blown')) + (await celsiusIn('Model error'))).toBe(1630);
 });
