@@ -197,6 +197,9 @@ export async function tour(
   await stop('start-damaged', 'open-recovery');
   await tap('open-recovery');
   await stop('recovery', 'export-raw');
+  for (const key of ['root/0', 'root/1']) await damage(key, '[');
+  await open('/');
+  await stop('copy-offer', 'give-up-copy');
   await damage('root/0', '{"schemaVersion":999}');
   await open('/');
   await stop('newer-version', 'way-on');
